@@ -1,0 +1,75 @@
+// Package realtime delivers events to Socket.IO clients on every server instance. An event is
+// published with PostgreSQL's NOTIFY, so clients receive it only after its transaction commits.
+package realtime
+
+import (
+	"context"
+	"encoding/json"
+	"fmt"
+	"maps"
+
+	"github.com/google/uuid"
+
+	"calendula/internal/db"
+)
+
+const channelName = "realtime"
+
+// IDs is an event's payload. Clients fetch the data over HTTP, so it holds no health data.
+type IDs map[string]uuid.UUID
+
+// Room is a set of sockets. notify_care_team, in the migrations, builds the same names.
+type Room string
+
+// AccountRoom holds an account's sockets.
+func AccountRoom(accountID uuid.UUID) Room { return Room("account:" + accountID.String()) }
+
+// SessionRoom holds one session's sockets.
+func SessionRoom(sessionID uuid.UUID) Room { return Room("session:" + sessionID.String()) }
+
+// ParticipantRoom holds the sockets of a participant's own phones.
+func ParticipantRoom(participantID uuid.UUID) Room {
+	return Room("participant:" + participantID.String())
+}
+
+// CoordinatorsRoom holds the sockets of a site's coordinators.
+func CoordinatorsRoom(siteID uuid.UUID) Room { return Room("coordinators:" + siteID.String()) }
+
+// SiteRoom holds the sockets of a site's staff and participants.
+func SiteRoom(siteID uuid.UUID) Room { return Room("site:" + siteID.String()) }
+
+type message struct {
+	Rooms      []Room `json:"rooms"`
+	Event      string `json:"event,omitempty"`
+	Payload    IDs    `json:"payload,omitempty"`
+	Disconnect bool   `json:"disconnect,omitempty"`
+}
+
+// Publish sends event to the sockets in rooms.
+func Publish(ctx context.Context, queries *db.Queries, event string, ids IDs, rooms ...Room) error {
+	return notify(ctx, queries, message{Rooms: rooms, Event: event, Payload: ids})
+}
+
+// PublishToCareTeam sends event to the staff who may see a participant, adding participantId to ids.
+func PublishToCareTeam(ctx context.Context, queries *db.Queries, event string, participantID uuid.UUID, ids IDs) error {
+	payload := IDs{"participantId": participantID}
+	maps.Copy(payload, ids)
+	encoded, err := json.Marshal(payload)
+	if err != nil {
+		return fmt.Errorf("encode payload of %s: %w", event, err)
+	}
+	return queries.NotifyCareTeam(ctx, db.NotifyCareTeamParams{EventName: event, ParticipantID: participantID, Payload: encoded})
+}
+
+// Disconnect closes the sockets in rooms. Their clients reconnect, which rechecks their sessions.
+func Disconnect(ctx context.Context, queries *db.Queries, rooms ...Room) error {
+	return notify(ctx, queries, message{Rooms: rooms, Disconnect: true})
+}
+
+func notify(ctx context.Context, queries *db.Queries, msg message) error {
+	encoded, err := json.Marshal(msg)
+	if err != nil {
+		return fmt.Errorf("encode realtime message: %w", err)
+	}
+	return queries.NotifyRealtime(ctx, string(encoded))
+}

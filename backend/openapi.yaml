@@ -1,0 +1,907 @@
+# Code generated from backend/openapi/ by npm run generate. DO NOT EDIT.
+openapi: 3.0.3
+info:
+  title: Calendula API
+  version: 0.1.0
+  description: |
+    Every operation declares `x-access`, which the server enforces before it reads the body:
+
+    - `public`: no session.
+    - `account`: any session, whatever the participant's status.
+    - `applicant`: a patient who is not enrolled, is pending or was rejected.
+    - `member`: an active participant or a staff member.
+    - `patient`: an active participant.
+    - `staff`: a clinician or a coordinator.
+    - `coordinator`: a coordinator.
+
+    A path with `{participantId}` answers 404 unless the caller may see that participant, and
+    each GET on it is audited. A request body may be 1 MB, or the operation's `x-max-body-bytes`.
+security:
+  - bearerToken: []
+  - sessionCookie: []
+paths:
+  /auth/code:
+    post:
+      operationId: requestSignInCode
+      summary: E-mail a six-digit code. The response is the same for known and unknown addresses.
+      x-access: public
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - email
+              properties:
+                email:
+                  type: string
+                  maxLength: 254
+      responses:
+        "204":
+          description: The code was sent.
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/verify:
+    post:
+      operationId: verifySignInCode
+      summary: Exchange a code for a session. The app receives a token, the portal a cookie.
+      x-access: public
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - email
+                - code
+              properties:
+                email:
+                  type: string
+                  maxLength: 254
+                code:
+                  type: string
+                  pattern: ^[0-9]{6}$
+                client:
+                  $ref: "#/components/schemas/ClientKind"
+      responses:
+        "200":
+          description: Signed in.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SignInResult"
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      summary: End the current session and close its sockets.
+      x-access: account
+      responses:
+        "204":
+          description: Signed out.
+        default:
+          $ref: "#/components/responses/Problem"
+  /me:
+    get:
+      operationId: getAccount
+      summary: The caller's account, status and site.
+      x-access: account
+      responses:
+        "200":
+          description: The account.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Account"
+        default:
+          $ref: "#/components/responses/Problem"
+  /catalogue:
+    get:
+      operationId: getCatalogue
+      summary: The site's symptom catalogue.
+      x-access: member
+      parameters:
+        - name: version
+          in: query
+          description: Defaults to the latest version.
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 1000000
+      responses:
+        "200":
+          description: The catalogue.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Catalogue"
+        default:
+          $ref: "#/components/responses/Problem"
+  /enrol:
+    post:
+      operationId: enrol
+      summary: Claim a roster row by participant code and date of birth. The status becomes `pending`.
+      x-access: applicant
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - participantCode
+                - birthDate
+                - privacyNoticeVersion
+                - timeZone
+              properties:
+                participantCode:
+                  type: string
+                  minLength: 1
+                  maxLength: 64
+                birthDate:
+                  type: string
+                  format: date
+                privacyNoticeVersion:
+                  type: integer
+                  minimum: 1
+                  maximum: 10000
+                timeZone:
+                  $ref: "#/components/schemas/TimeZone"
+      responses:
+        "200":
+          description: The account, now pending.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Account"
+        default:
+          $ref: "#/components/responses/Problem"
+  /entries:
+    post:
+      operationId: saveEntry
+      summary: Store one immutable revision of a day's entry.
+      x-access: patient
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EntryWrite"
+      responses:
+        "200":
+          description: The revision is stored.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/EntryReceipt"
+        default:
+          $ref: "#/components/responses/Problem"
+    get:
+      operationId: listEntries
+      summary: The caller's entries, newest first.
+      x-access: patient
+      parameters:
+        - name: before
+          in: query
+          description: Exclusive.
+          schema:
+            type: string
+            format: date
+        - name: limit
+          in: query
+          description: Defaults to 90.
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 400
+      responses:
+        "200":
+          description: The entries.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/Entry"
+        default:
+          $ref: "#/components/responses/Problem"
+  /photos:
+    post:
+      operationId: uploadPhoto
+      summary: Store a JPEG of at most 10 MB. It may arrive before or after the entry that names it.
+      x-access: patient
+      x-max-body-bytes: 10551296
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - id
+                - file
+              properties:
+                id:
+                  type: string
+                  format: uuid
+                file:
+                  type: string
+                  format: binary
+      responses:
+        "200":
+          description: The photo is stored.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WriteReceipt"
+        default:
+          $ref: "#/components/responses/Problem"
+  /photos/{photoId}:
+    get:
+      operationId: getPhoto
+      summary: A photo, for its participant and the staff who may see her.
+      x-access: member
+      parameters:
+        - name: photoId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: The image.
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Problem"
+  /cycles:
+    get:
+      operationId: listCycles
+      summary: The caller's cycles, by start date.
+      x-access: patient
+      responses:
+        "200":
+          description: The cycles.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/Cycle"
+        default:
+          $ref: "#/components/responses/Problem"
+components:
+  securitySchemes:
+    bearerToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+    sessionCookie:
+      type: apiKey
+      in: cookie
+      name: calendula_session
+  parameters:
+    ParticipantId:
+      name: participantId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+  responses:
+    Problem:
+      description: RFC 9457 problem details.
+      content:
+        application/problem+json:
+          schema:
+            $ref: "#/components/schemas/Problem"
+  schemas:
+    Problem:
+      type: object
+      required:
+        - title
+        - status
+        - code
+        - detail
+      properties:
+        title:
+          type: string
+        status:
+          type: integer
+        code:
+          type: string
+          description: Stable identifier that clients map to their wording.
+        detail:
+          type: string
+        field:
+          type: string
+          description: The field at fault, such as `items.0.grade`.
+    Grade:
+      type: integer
+      minimum: 0
+      maximum: 4
+    Urgency:
+      type: string
+      enum:
+        - none
+        - urgent
+        - emergency
+    TimeZone:
+      type: string
+      minLength: 1
+      maxLength: 64
+      description: IANA time zone name.
+    WriteEnvelope:
+      description: The fields of every write that the phone's sync queue sends.
+      type: object
+      required:
+        - id
+        - recordedAt
+        - timeZone
+        - sentAt
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the phone. A repeat returns the first result.
+        recordedAt:
+          type: string
+          format: date-time
+          description: The phone's time at saving, with its UTC offset.
+        timeZone:
+          $ref: "#/components/schemas/TimeZone"
+        sentAt:
+          type: string
+          format: date-time
+          description: The phone's time at this attempt.
+    WriteReceipt:
+      type: object
+      required:
+        - id
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of the stored write.
+    AlertStatus:
+      type: string
+      enum:
+        - open
+        - acknowledged
+    AlertCause:
+      type: object
+      required:
+        - key
+        - urgency
+        - severity
+        - summary
+      properties:
+        key:
+          type: string
+          description: Identifies the cause across revisions, such as `fever:grade`.
+        urgency:
+          $ref: "#/components/schemas/Urgency"
+        severity:
+          type: number
+          format: double
+          description: Orders causes of one key; higher is worse.
+        summary:
+          type: string
+          description: For staff, such as `Temperature 38.2 °C`.
+        symptomId:
+          type: string
+    ClientKind:
+      type: string
+      enum:
+        - app
+        - portal
+      description: Defaults to `app`.
+    Role:
+      type: string
+      enum:
+        - patient
+        - clinician
+        - coordinator
+    ParticipantStatus:
+      type: string
+      enum:
+        - pending
+        - active
+        - rejected
+        - suspended
+        - withdrawn
+        - completed
+    SignInResult:
+      type: object
+      required:
+        - account
+      properties:
+        token:
+          type: string
+          description: Absent for the portal.
+        account:
+          $ref: "#/components/schemas/Account"
+    Account:
+      type: object
+      required:
+        - id
+        - email
+        - role
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+        name:
+          type: string
+        participant:
+          $ref: "#/components/schemas/OwnParticipant"
+        site:
+          $ref: "#/components/schemas/SiteProfile"
+    OwnParticipant:
+      type: object
+      required:
+        - id
+        - participantCode
+        - status
+        - enrolledAt
+        - absences
+      properties:
+        id:
+          type: string
+          format: uuid
+        participantCode:
+          type: string
+        status:
+          $ref: "#/components/schemas/ParticipantStatus"
+        rejectionReason:
+          type: string
+        enrolledAt:
+          type: string
+          format: date-time
+        withdrawalRequestedAt:
+          type: string
+          format: date-time
+        absences:
+          description: Recent and future absences, during which reminders pause.
+          type: array
+          items:
+            $ref: "#/components/schemas/DateRange"
+    DateRange:
+      type: object
+      required:
+        - startDate
+        - endDate
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          description: Inclusive.
+    SiteProfile:
+      type: object
+      required:
+        - id
+        - name
+        - timeZone
+        - contacts
+        - thresholds
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        timeZone:
+          $ref: "#/components/schemas/TimeZone"
+        contacts:
+          $ref: "#/components/schemas/SiteContacts"
+        thresholds:
+          $ref: "#/components/schemas/AlertThresholds"
+    SiteContacts:
+      description: A value is empty until the site sets it.
+      type: object
+      required:
+        - staffName
+        - staffPhone
+        - staffEmail
+        - urgentPhone
+        - emergencyPhone
+        - crisisPhone
+        - staffedHours
+      properties:
+        staffName:
+          type: string
+          maxLength: 120
+        staffPhone:
+          type: string
+          maxLength: 32
+        staffEmail:
+          type: string
+          maxLength: 254
+        urgentPhone:
+          type: string
+          maxLength: 32
+          description: The 24-hour number.
+        emergencyPhone:
+          type: string
+          maxLength: 32
+        crisisPhone:
+          type: string
+          maxLength: 32
+        staffedHours:
+          type: string
+          maxLength: 200
+    AlertThresholds:
+      description: A value at a threshold alerts, except `lowTemperatureCelsius`, which alerts below it.
+      type: object
+      required:
+        - highTemperatureCelsius
+        - lowTemperatureCelsius
+        - highSystolic
+        - highDiastolic
+        - lowSystolic
+        - highPulse
+      properties:
+        highTemperatureCelsius:
+          type: number
+          format: double
+          minimum: 37
+          maximum: 38
+        lowTemperatureCelsius:
+          type: number
+          format: double
+          minimum: 35
+          maximum: 36.5
+        highSystolic:
+          type: integer
+          minimum: 140
+          maximum: 180
+        highDiastolic:
+          type: integer
+          minimum: 90
+          maximum: 110
+        lowSystolic:
+          type: integer
+          minimum: 70
+          maximum: 110
+        highPulse:
+          type: integer
+          minimum: 90
+          maximum: 150
+    Catalogue:
+      type: object
+      required:
+        - version
+        - symptoms
+      properties:
+        version:
+          type: integer
+        symptoms:
+          type: array
+          items:
+            $ref: "#/components/schemas/Symptom"
+    Identifier:
+      type: string
+      pattern: ^[a-z][a-z0-9_]{0,47}$
+    SymptomGroup:
+      type: string
+      enum:
+        - urgent
+        - digestion
+        - body
+        - skin
+        - mind
+        - other
+    Symptom:
+      type: object
+      required:
+        - id
+        - name
+        - group
+        - gradeAnchors
+        - alertGrade
+        - emergencyGrade
+        - questions
+      properties:
+        id:
+          $ref: "#/components/schemas/Identifier"
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        group:
+          $ref: "#/components/schemas/SymptomGroup"
+        gradeAnchors:
+          type: array
+          minItems: 5
+          maxItems: 5
+          items:
+            type: string
+            minLength: 1
+            maxLength: 160
+        ctcaeTerm:
+          type: string
+          maxLength: 100
+          description: The nearest CTCAE v5.0 term.
+        ctcaeMaxGrade:
+          type: integer
+          minimum: 1
+          maximum: 4
+          description: Higher grades are outside CTCAE.
+        alertGrade:
+          type: integer
+          minimum: 1
+          maximum: 3
+          description: The lowest grade that alerts.
+        emergencyGrade:
+          type: integer
+          minimum: 1
+          maximum: 5
+          description: The lowest grade that is an emergency; 5 means none.
+        questions:
+          type: array
+          maxItems: 8
+          items:
+            $ref: "#/components/schemas/Question"
+    QuestionType:
+      type: string
+      enum:
+        - single
+        - multi
+        - scale
+        - text
+        - number
+      description: "`number` is a body temperature, judged by the thresholds of the site."
+    Question:
+      type: object
+      required:
+        - id
+        - text
+        - type
+        - fromGrade
+        - isRequired
+      properties:
+        id:
+          $ref: "#/components/schemas/Identifier"
+        text:
+          type: string
+          minLength: 1
+          maxLength: 200
+        type:
+          $ref: "#/components/schemas/QuestionType"
+        fromGrade:
+          $ref: "#/components/schemas/Grade"
+        isRequired:
+          type: boolean
+          description: The app asks for an answer. The server accepts an entry without one.
+        options:
+          type: array
+          maxItems: 12
+          items:
+            $ref: "#/components/schemas/QuestionOption"
+          x-go-type-skip-optional-pointer: true
+        min:
+          type: integer
+        max:
+          type: integer
+        minLabel:
+          type: string
+          maxLength: 40
+        maxLabel:
+          type: string
+          maxLength: 40
+    QuestionOption:
+      type: object
+      required:
+        - id
+        - label
+      properties:
+        id:
+          $ref: "#/components/schemas/Identifier"
+        label:
+          type: string
+          minLength: 1
+          maxLength: 120
+        alert:
+          $ref: "#/components/schemas/OptionAlert"
+    OptionAlert:
+      type: object
+      required:
+        - urgency
+        - fromGrade
+        - summary
+      properties:
+        urgency:
+          $ref: "#/components/schemas/Urgency"
+        fromGrade:
+          $ref: "#/components/schemas/Grade"
+        summary:
+          type: string
+          minLength: 1
+          maxLength: 120
+          description: Names the cause to patient and staff.
+        showsCrisisContact:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+    TemperatureUnit:
+      type: string
+      enum:
+        - C
+        - F
+    Answer:
+      description: "`optionIds` answers a single or multi question, `number` a scale, `number` with `unit`
+        a temperature, and `text` a text question."
+      type: object
+      required:
+        - questionId
+      properties:
+        questionId:
+          type: string
+          maxLength: 48
+        optionIds:
+          type: array
+          maxItems: 12
+          uniqueItems: true
+          items:
+            type: string
+            maxLength: 48
+          x-go-type-skip-optional-pointer: true
+        number:
+          type: number
+          format: double
+        unit:
+          $ref: "#/components/schemas/TemperatureUnit"
+        text:
+          type: string
+          maxLength: 2000
+    SymptomItem:
+      type: object
+      required:
+        - symptomId
+        - grade
+        - answers
+        - photoIds
+      properties:
+        symptomId:
+          type: string
+          maxLength: 48
+        grade:
+          $ref: "#/components/schemas/Grade"
+        answers:
+          type: array
+          maxItems: 16
+          items:
+            $ref: "#/components/schemas/Answer"
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: A write may name 3. A merged entry keeps those of both phones.
+    EntryWrite:
+      allOf:
+        - $ref: "#/components/schemas/WriteEnvelope"
+        - type: object
+          required:
+            - date
+            - catalogueVersion
+            - isPartial
+            - items
+          properties:
+            date:
+              type: string
+              format: date
+              description: The local date of `recordedAt`.
+            baseRevisionId:
+              type: string
+              format: uuid
+              description: The revision that was edited. If it is not the current one
+              the two are merged.: null
+            catalogueVersion:
+              type: integer
+              minimum: 1
+              maximum: 1000000
+            isPartial:
+              type: boolean
+              description: Saved at an alerting symptom
+              before the form was finished.: null
+            emotionTemp:
+              type: integer
+              minimum: 0
+              maximum: 100
+              description: From 0 (worst) to 100 (best). Required unless `isPartial`.
+            items:
+              type: array
+              maxItems: 64
+              items:
+                $ref: "#/components/schemas/SymptomItem"
+    EntryReceipt:
+      type: object
+      required:
+        - id
+        - entryId
+        - urgency
+      properties:
+        id:
+          type: string
+          format: uuid
+        entryId:
+          type: string
+          format: uuid
+        urgency:
+          $ref: "#/components/schemas/Urgency"
+    Entry:
+      type: object
+      required:
+        - id
+        - date
+        - revisionId
+        - catalogueVersion
+        - items
+        - urgency
+        - recordedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        revisionId:
+          type: string
+          format: uuid
+        catalogueVersion:
+          type: integer
+        emotionTemp:
+          type: integer
+          description: Absent while the entry has only partial revisions.
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/SymptomItem"
+        urgency:
+          $ref: "#/components/schemas/Urgency"
+        recordedAt:
+          type: string
+          format: date-time
+        alertStatus:
+          $ref: "#/components/schemas/AlertStatus"
+        alertAcknowledgedAt:
+          type: string
+          format: date-time
+    Cycle:
+      type: object
+      required:
+        - id
+        - number
+        - startDate
+        - lengthDays
+        - regimen
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        startDate:
+          type: string
+          format: date
+        lengthDays:
+          type: integer
+          minimum: 7
+          maximum: 42
+        regimen:
+          type: string

@@ -1,0 +1,60 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A calendar date as `YYYY-MM-DD`. Such strings sort chronologically. */
+export type IsoDate = string;
+
+/** Returns the date of `instant` in the device's time zone. */
+export function toIsoDate(instant: Date): IsoDate {
+  return lightFormat(instant, 'yyyy-MM-dd');
+}
+
+/** Returns local midnight of a date, or the instant that an ISO timestamp names. */
+export function parseIso(text: string): Date {
+  return parseISO(text);
+}
+
+export function shiftDate(date: IsoDate, dayCount: number): IsoDate {
+  return toIsoDate(addDays(parseISO(date), dayCount));
+}
+
+export function countDays(from: IsoDate, to: IsoDate): number {
+  return differenceInCalendarDays(parseISO(to), parseISO(from));
+}
+
+/** Lists `dayCount` consecutive dates, starting at `from`. */
+export function listDates(from: IsoDate, dayCount: number): IsoDate[] {
+  return Array.from({ length: dayCount }, (_, index) => shiftDate(from, index));
+}
+
+const DATE_FORMATS = {
+  time: { hour: 'numeric', minute: '2-digit' },
+  weekday: { weekday: 'long' },
+  weekdayShort: { weekday: 'short' },
+  dayMonth: { day: 'numeric', month: 'long' },
+  dayMonthShort: { day: 'numeric', month: 'short' },
+  weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
+  monthYear: { month: 'long', year: 'numeric' },
+  date: { day: 'numeric', month: 'short', year: 'numeric' },
+  dateTime: { day: 'numeric', month: 'short', year: 'numeric', hour: 'numeric', minute: '2-digit' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateFormat = keyof typeof DATE_FORMATS;
+
+/**
+ * Formats a date or an instant in the device's locale. `timeZone` is for instants only; it defaults
+ * to the device's.
+ */
+export function formatDate(value: string | Date, format: DateFormat, timeZone?: string): string {
+  const instant = typeof value === 'string' ? parseISO(value) : value;
+  return instant.toLocaleString(undefined, { ...DATE_FORMATS[format], timeZone });
+}
+
+export function formatNumber(value: number, fractionDigits = 0): string {
+  return value.toLocaleString(undefined, {
+    minimumFractionDigits: fractionDigits,
+    maximumFractionDigits: fractionDigits,
+  });
+}
