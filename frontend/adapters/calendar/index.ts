@@ -1,0 +1,5 @@
+import type { CalendarPorts } from '../../services/calendar/ports';
+
+export function createCalendarAdapters(): CalendarPorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { CallPorts } from '../../services/call/ports';
+
+export function createCallAdapters(): CallPorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ConditionPorts } from '../../services/condition/ports';
+
+export function createConditionAdapters(): ConditionPorts {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { GuidancePorts } from '../../services/guidance/ports';
+
+export function createGuidanceAdapters(): GuidancePorts {
+  return {};
+}

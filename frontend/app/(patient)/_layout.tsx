@@ -1,0 +1,3 @@
+export { PatientLayout as default } from '../../components/shell/PatientLayout';
+
+export const unstable_settings = { anchor: '(tabs)' };

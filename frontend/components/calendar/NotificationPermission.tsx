@@ -1,0 +1,3 @@
+export function NotificationPermission() {
+  return null;
+}

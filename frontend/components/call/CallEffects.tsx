@@ -1,0 +1,3 @@
+export function CallEffects() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CallPermissions() {
+  return null;
+}

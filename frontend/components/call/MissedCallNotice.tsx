@@ -1,0 +1,3 @@
+export function MissedCallNotice() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ConditionTile() {
+  return null;
+}

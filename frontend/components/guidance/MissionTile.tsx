@@ -1,0 +1,3 @@
+export function MissionTile() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PasskeySettings() {
+  return null;
+}

@@ -1,0 +1,39 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { SessionProvider, useSessionState } from '../../context/SessionContext';
+import { useTheme } from '../../hooks/useTheme';
+import { getDestination } from '../../utils/destination';
+
+export function RootLayout() {
+  const { scheme, colors } = useTheme();
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return (
+    <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.background } }}>
+      <StatusBar style="auto" />
+      <SessionProvider>
+        <RootStack />
+      </SessionProvider>
+    </ThemeProvider>
+  );
+}
+
+function RootStack() {
+  const destination = getDestination(useSessionState());
+  return (
+    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+      <Stack.Protected guard={destination === 'home'}>
+        <Stack.Screen name="(patient)" />
+      </Stack.Protected>
+      <Stack.Protected guard={destination === 'applicant'}>
+        <Stack.Screen name="enrolment" />
+      </Stack.Protected>
+      <Stack.Protected guard={destination === 'closed'}>
+        <Stack.Screen name="closed" />
+      </Stack.Protected>
+      <Stack.Protected guard={destination === 'welcome'}>
+        <Stack.Screen name="(public)" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

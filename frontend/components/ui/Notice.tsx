@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import { createStyles, useTheme } from '../../hooks/useTheme';
+import { Icon, TONES, type IconName, type Tone } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const DEFAULT_ICONS = {
+  neutral: 'information-outline',
+  accent: 'cloud-off-outline',
+  success: 'check-circle-outline',
+  danger: 'alert-circle-outline',
+} as const;
+
+interface Props {
+  tone?: Exclude<Tone, 'highlight'>;
+  icon?: IconName;
+  title?: string;
+  message: string;
+  onPress?: () => void;
+}
+
+/** An inline message. A danger notice is announced when it appears. */
+export function Notice({ tone = 'neutral', icon, title, message, onPress }: Props) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { fill, foreground } = TONES[tone];
+  const notice = (
+    <View
+      role={tone === 'danger' && !onPress ? 'alert' : undefined}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: colors[fill] }]}
+    >
+      <Icon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
+      <Text style={styles.message}>
+        {!!title && <Text variant="label">{`${title} `}</Text>}
+        {message}
+      </Text>
+      {onPress && <Icon name="chevron-right" />}
+    </View>
+  );
+  if (!onPress) return notice;
+  return (
+    <Touchable label={title ? `${title} ${message}` : message} onPress={onPress}>
+      {notice}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ radius, spacing }) => ({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.row,
+  },
+  message: { flex: 1, lineHeight: 22 },
+}));

@@ -1,0 +1,76 @@
+import { useState, type Ref } from 'react';
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { createStyles, useTheme } from '../../hooks/useTheme';
+import { Text } from './Text';
+
+interface Props extends TextInputProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  /** Shows the value in large type, for numbers and codes. */
+  isLarge?: boolean;
+  containerStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({ label, hint, error, isLarge, containerStyle, style, ...props }: Props) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.field, containerStyle]}>
+      <Text variant="label">{label}</Text>
+      {!!hint && (
+        <Text variant="caption" color="textSecondary">
+          {hint}
+        </Text>
+      )}
+      <TextInput
+        aria-label={label}
+        accessibilityHint={error ?? hint}
+        placeholderTextColor={colors.textSecondary}
+        {...props}
+        onFocus={(event) => {
+          setIsFocused(true);
+          props.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          props.onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          isLarge && styles.large,
+          props.multiline && styles.multiline,
+          isFocused && styles.focused,
+          !!error && styles.invalid,
+          style,
+        ]}
+      />
+      {!!error && (
+        <Text role="alert" variant="captionStrong" color="danger">
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, spacing, typography }) => ({
+  field: { gap: spacing.sm },
+  input: {
+    minHeight: 56,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.input,
+    borderWidth: 1.5,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.surface,
+    color: colors.text,
+    fontSize: typography.body.fontSize,
+  },
+  large: { fontSize: typography.title.fontSize, fontWeight: '800' },
+  multiline: { minHeight: 112, textAlignVertical: 'top' },
+  focused: { borderColor: colors.text },
+  invalid: { borderColor: colors.danger },
+}));

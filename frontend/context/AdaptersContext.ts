@@ -1,0 +1,9 @@
+import { createContext } from 'react';
+import type { Adapters } from '../services/ports';
+import { useRequiredContext } from './useRequiredContext';
+
+export const AdaptersContext = createContext<Adapters | null>(null);
+
+export function useAdapters(): Adapters {
+  return useRequiredContext(AdaptersContext, 'AdaptersContext');
+}

@@ -1,0 +1,5 @@
+import type { CalendarPorts } from '../../services/calendar/ports';
+
+export function createCalendarStandIns(): CalendarPorts {
+  return {};
+}

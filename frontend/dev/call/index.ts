@@ -1,0 +1,5 @@
+import type { CallPorts } from '../../services/call/ports';
+
+export function createCallStandIns(): CallPorts {
+  return {};
+}

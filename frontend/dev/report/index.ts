@@ -1,0 +1,5 @@
+import type { ReportPorts } from '../../services/report/ports';
+
+export function createReportStandIns(): ReportPorts {
+  return {};
+}

@@ -1,0 +1,14 @@
+const shared = {
+  rootDir: __dirname,
+  setupFiles: ['<rootDir>/__tests__/support/setup.ts'],
+  modulePathIgnorePatterns: ['/dist/'],
+};
+
+// Screen tests (.tsx) run under both platforms' presets; logic tests (.ts) need only one.
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    { ...shared, preset: 'jest-expo/ios', testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'] },
+    { ...shared, preset: 'jest-expo/android', testMatch: ['<rootDir>/__tests__/**/*.test.tsx'] },
+  ],
+};

@@ -1,0 +1,26 @@
+import type { ApiClient } from '@calendula/common';
+import * as z from 'zod/mini';
+import type { PhotoFiles } from '../record/ports';
+import { Outbox, type OutboxItem } from './outbox';
+
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+const photoSchema = z.object({ queuedAt: z.string() });
+
+export type QueuedPhoto = OutboxItem<z.infer<typeof photoSchema>>;
+export type PhotoQueue = Outbox<z.infer<typeof photoSchema>>;
+
+/** Photos have their own queue, so that a slow upload never delays an entry. */
+export function createPhotoQueue(accountId: string, api: ApiClient, files: PhotoFiles): PhotoQueue {
+  return new Outbox({
+    keyPrefix: `account/${accountId}/photos/`,
+    payloadSchema: photoSchema,
+    send: async ({ id }) => {
+      const form = new FormData();
+      form.append('id', id);
+      await files.appendToForm(form, 'file', id);
+      return api.post('/photos', { body: form, config: { timeout: UPLOAD_TIMEOUT_MS } });
+    },
+    onSent: ({ id }) => files.remove(id),
+  });
+}
