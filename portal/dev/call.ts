@@ -1,0 +1,5 @@
+import type { CallPorts } from '../src/features/call/ports';
+
+export function createCallStandIns(): CallPorts {
+  return {};
+}

@@ -1,0 +1,4 @@
+import { renderPortal } from '../src/shell/renderPortal';
+import { createCallStandIns } from './call';
+
+renderPortal(createCallStandIns());

@@ -1,0 +1,3 @@
+export function CallButtons({ participantId }: { participantId: string }) {
+  return <span hidden>{participantId}</span>;
+}

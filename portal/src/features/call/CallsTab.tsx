@@ -1,0 +1,3 @@
+export function CallsTab({ participantId }: { participantId: string }) {
+  return <span hidden>{participantId}</span>;
+}

@@ -1,0 +1,3 @@
+export function MissedCallNotice({ participantId }: { participantId: string }) {
+  return <span hidden>{participantId}</span>;
+}

@@ -1,0 +1,5 @@
+import type { CallPorts } from './ports';
+
+export function createCallAdapters(): CallPorts {
+  return {};
+}

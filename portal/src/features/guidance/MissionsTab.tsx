@@ -1,0 +1,3 @@
+export function MissionsTab({ participantId }: { participantId: string }) {
+  return <span hidden>{participantId}</span>;
+}

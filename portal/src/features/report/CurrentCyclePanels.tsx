@@ -1,0 +1,3 @@
+export function CurrentCyclePanels({ participantId }: { participantId: string }) {
+  return <span hidden>{participantId}</span>;
+}

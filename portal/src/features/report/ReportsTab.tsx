@@ -1,0 +1,3 @@
+export function ReportsTab({ participantId }: { participantId: string }) {
+  return <span hidden>{participantId}</span>;
+}

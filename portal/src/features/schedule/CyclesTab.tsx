@@ -1,0 +1,3 @@
+export function CyclesTab({ participantId }: { participantId: string }) {
+  return <span hidden>{participantId}</span>;
+}

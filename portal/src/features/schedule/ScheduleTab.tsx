@@ -1,0 +1,3 @@
+export function ScheduleTab({ participantId }: { participantId: string }) {
+  return <span hidden>{participantId}</span>;
+}

@@ -1,0 +1,3 @@
+export function ManageTab({ participantId }: { participantId: string }) {
+  return <span hidden>{participantId}</span>;
+}

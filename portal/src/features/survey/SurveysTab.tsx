@@ -1,0 +1,3 @@
+export function SurveysTab({ participantId }: { participantId: string }) {
+  return <span hidden>{participantId}</span>;
+}

@@ -1,0 +1,3 @@
+export function VitalsTab({ participantId }: { participantId: string }) {
+  return <span hidden>{participantId}</span>;
+}

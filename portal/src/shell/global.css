@@ -1,0 +1,53 @@
+body {
+  background: var(--color-background);
+}
+
+.mantine-Modal-title {
+  font-size: 20px;
+  font-weight: 800;
+}
+
+.mantine-Table-table {
+  --table-border-color: var(--color-border);
+  --table-hover-color: var(--color-background);
+}
+
+.mantine-Table-th {
+  color: var(--color-textSecondary);
+  font-size: var(--mantine-font-size-xs);
+}
+
+.mantine-Badge-root {
+  --badge-fz: var(--mantine-font-size-xs);
+  --badge-height: 24px;
+  letter-spacing: 0;
+  text-transform: none;
+}
+
+.mantine-Tabs-root {
+  --tabs-color: var(--color-accent);
+  --tab-border-color: var(--color-border);
+}
+
+.mantine-Tabs-tab {
+  color: var(--color-textSecondary);
+  font-weight: 600;
+}
+
+.mantine-Tabs-tab[data-active] {
+  color: var(--color-text);
+}
+
+.mantine-SegmentedControl-label {
+  color: var(--color-text);
+}
+
+@media print {
+  body {
+    background: none;
+  }
+
+  [data-print='hidden'] {
+    display: none !important;
+  }
+}

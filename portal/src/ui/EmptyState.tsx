@@ -1,0 +1,28 @@
+import { Stack, Text, ThemeIcon, Title } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { Icon } from './Icon';
+
+interface Props {
+  icon: string;
+  title: string;
+  message?: string;
+  /** The action to take next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, message, children }: Props) {
+  return (
+    <Stack align="center" ta="center" gap="xs" py={48} px="md">
+      <ThemeIcon size={72} radius={72} color="yellow" variant="light" mb="xs">
+        <Icon path={icon} size={36} />
+      </ThemeIcon>
+      <Title order={2}>{title}</Title>
+      {message && (
+        <Text c="dimmed" maw={440} mb="xs">
+          {message}
+        </Text>
+      )}
+      {children}
+    </Stack>
+  );
+}

@@ -1,0 +1,57 @@
+import { Button, Group, Modal, Stack } from '@mantine/core';
+import type { FlatNamespace } from 'i18next';
+import type { FormEvent, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorAlert } from './ErrorAlert';
+
+interface Props {
+  title: string;
+  submitLabel: string;
+  isDestructive?: boolean;
+  size?: string;
+  mutation: { isPending: boolean; error: Error | null };
+  /** Where the wording of the mutation's errors is. */
+  namespace: FlatNamespace;
+  onSubmit: (event: FormEvent<HTMLFormElement>) => void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A dialog around one form. Mount it to open it, so that each opening starts with fresh values. */
+export function FormModal(props: Props) {
+  const { title, submitLabel, isDestructive, size, mutation, namespace, onSubmit, onClose } = props;
+  const { t } = useTranslation();
+  const submitForm = (event: FormEvent<HTMLFormElement>) => {
+    event.preventDefault();
+    onSubmit(event);
+  };
+  return (
+    <Modal
+      opened
+      title={title}
+      size={size}
+      onClose={onClose}
+      closeOnClickOutside={false}
+      closeButtonProps={{ 'aria-label': t('actions.close') }}
+    >
+      <form noValidate onSubmit={submitForm}>
+        <Stack>
+          {props.children}
+          <ErrorAlert error={mutation.error} namespace={namespace} />
+          <Group justify="flex-end">
+            <Button variant="default" onClick={onClose}>
+              {t('actions.cancel')}
+            </Button>
+            <Button
+              type="submit"
+              color={isDestructive ? 'red' : undefined}
+              loading={mutation.isPending}
+            >
+              {submitLabel}
+            </Button>
+          </Group>
+        </Stack>
+      </form>
+    </Modal>
+  );
+}
