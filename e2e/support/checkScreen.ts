@@ -1,0 +1,62 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test, type Page } from '@playwright/test';
+import path from 'node:path';
+import { ROOT_DIRECTORY } from './paths';
+
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const SMALL_PHONE = { width: 320, height: 568 };
+const TABLET = { width: 820, height: 1100 };
+
+async function waitForPaint(page: Page) {
+  await page.evaluate(async () => {
+    await document.fonts.ready;
+    const finite = document
+      .getAnimations()
+      .filter((animation) => animation.effect?.getTiming().iterations !== Infinity);
+    await Promise.allSettled(finite.map((animation) => animation.finished));
+  });
+  // A screenshot forces a frame even while a test has paused the page's clock.
+  await page.screenshot({ clip: { x: 0, y: 0, width: 1, height: 1 } });
+}
+
+async function listViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .withTags(WCAG_TAGS)
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
+  );
+}
+
+/**
+ * Checks what the page shows now against WCAG 2.2 AA, in the light and the dark theme. Under
+ * `npm run screenshots` it also saves both, and a narrow layout, as screenshots/app|portal/<name>.
+ */
+export async function checkScreen(page: Page, name: string) {
+  const isPortal = new URL(page.url()).pathname.startsWith('/portal');
+  const shouldSave = test.info().config.metadata.savesScreenshots === true;
+  const saveScreenshot = (suffix: string) =>
+    page.screenshot({
+      path: path.join(
+        ROOT_DIRECTORY,
+        'screenshots',
+        isPortal ? 'portal' : 'app',
+        `${name}${suffix}.png`,
+      ),
+      fullPage: isPortal,
+    });
+
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await waitForPaint(page);
+    expect.soft(await listViolations(page), `${name}, ${colorScheme} theme`).toEqual([]);
+    if (shouldSave) await saveScreenshot(colorScheme === 'dark' ? '.dark' : '');
+  }
+  const viewport = page.viewportSize();
+  if (!shouldSave || !viewport) return;
+  await page.setViewportSize(isPortal ? TABLET : SMALL_PHONE);
+  await waitForPaint(page);
+  await saveScreenshot('.narrow');
+  await page.setViewportSize(viewport);
+}

@@ -1,0 +1,38 @@
+import { toIsoDate, type Schema } from '@calendula/common';
+import { formatISO } from 'date-fns/formatISO';
+import { randomUUID } from 'node:crypto';
+import { TIME_ZONE, type Person } from './site';
+
+export function buildEnvelope(recordedAt = new Date()): Schema<'WriteEnvelope'> {
+  return {
+    id: randomUUID(),
+    recordedAt: formatISO(recordedAt),
+    sentAt: formatISO(new Date()),
+    timeZone: TIME_ZONE,
+  };
+}
+
+export function buildItem(
+  symptomId: string,
+  grade: number,
+  answers: Schema<'Answer'>[] = [],
+): Schema<'SymptomItem'> {
+  return { symptomId, grade, answers, photoIds: [] };
+}
+
+/** Saves an entry through the API, for today unless `recordedAt` is given. */
+export function saveEntry(
+  patient: Person,
+  items: Schema<'SymptomItem'>[],
+  { recordedAt = new Date(), emotionTemp = 60 } = {},
+) {
+  const body = {
+    ...buildEnvelope(recordedAt),
+    date: toIsoDate(recordedAt),
+    catalogueVersion: 1,
+    isPartial: false,
+    emotionTemp,
+    items,
+  };
+  return patient.api.post('/entries', { body });
+}
