@@ -1,5 +1,6 @@
 import type { CalendarPorts } from '../../services/calendar/ports';
+import { createNotifier } from './notifier';
 
 export function createCalendarAdapters(): CalendarPorts {
-  return {};
+  return { notifier: createNotifier() };
 }
