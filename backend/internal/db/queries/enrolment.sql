@@ -18,3 +18,48 @@ ON CONFLICT (account_id) DO UPDATE SET
     privacy_accepted_at = excluded.privacy_accepted_at, enrolled_at = excluded.enrolled_at
 WHERE participant.status = 'rejected'
 RETURNING id;
+
+-- name: ListEnrolments :many
+SELECT sqlc.embed(participant), account.email, count(*) OVER ()::int AS total_count
+FROM participant
+JOIN account ON account.id = participant.account_id
+WHERE participant.site_id = @site_id
+  AND CASE WHEN @group_name::text = 'waiting' THEN status = 'pending' OR withdrawal_requested_at IS NOT NULL
+           ELSE status = @group_name END
+  AND strpos(lower(concat_ws(' ', participant_code, participant.name, account.email)), lower(@search)) > 0
+ORDER BY CASE WHEN @group_name = 'waiting' THEN coalesce(withdrawal_requested_at, enrolled_at) END,
+         status_changed_at DESC, participant_code, participant.id
+LIMIT @row_limit::int OFFSET @row_offset::int;
+
+-- name: CountEnrolments :one
+SELECT count(*) FILTER (WHERE status = 'pending' OR withdrawal_requested_at IS NOT NULL)::int AS waiting,
+       count(*) FILTER (WHERE status = 'active')::int AS active,
+       count(*) FILTER (WHERE status = 'suspended')::int AS suspended,
+       count(*) FILTER (WHERE status = 'withdrawn')::int AS withdrawn,
+       count(*) FILTER (WHERE status = 'completed')::int AS completed,
+       count(*) FILTER (WHERE status = 'rejected')::int AS rejected
+FROM participant WHERE site_id = @site_id;
+
+-- name: LockEnrolment :one
+SELECT * FROM participant WHERE id = @id AND site_id = @site_id FOR NO KEY UPDATE;
+
+-- name: SetEnrolmentStatus :exec
+UPDATE participant
+SET status = @status, status_reason = @status_reason, status_changed_at = @now,
+    approved_at = coalesce(approved_at, CASE WHEN @status = 'active' THEN @now::timestamptz END)
+WHERE id = @id;
+
+-- name: InsertWithdrawalRequest :execrows
+INSERT INTO withdrawal_request (id, participant_id, note, recorded_at, received_at)
+VALUES (@id, @participant_id, @note, @recorded_at, @received_at)
+ON CONFLICT (id) DO NOTHING;
+
+-- name: OpenWithdrawalRequest :exec
+-- A further request keeps the first one's position in the queue.
+UPDATE participant
+SET withdrawal_requested_at = coalesce(withdrawal_requested_at, @now::timestamptz),
+    withdrawal_request_note = coalesce(nullif(@note::text, ''), withdrawal_request_note)
+WHERE id = @id;
+
+-- name: CloseWithdrawalRequest :exec
+UPDATE participant SET withdrawal_requested_at = NULL, withdrawal_request_note = '' WHERE id = @id;
