@@ -4,12 +4,18 @@ package schedule
 import (
 	"context"
 	"fmt"
-
-	"github.com/oapi-codegen/runtime/types"
+	"time"
 
 	"calendula/internal/access"
-	"calendula/internal/api"
+	"calendula/internal/localtime"
+	"calendula/internal/problem"
 	"calendula/internal/service"
+)
+
+// The years between which a date is accepted. One outside them is a typing error.
+const (
+	minYear = 2000
+	maxYear = 2100
 )
 
 // Handler implements the operations in openapi/schedule.yaml.
@@ -18,17 +24,22 @@ type Handler struct{ deps *service.Dependencies }
 // NewHandler returns a Handler.
 func NewHandler(deps *service.Dependencies) *Handler { return &Handler{deps: deps} }
 
-// ListCycles returns the caller's cycles by start date.
-func (h *Handler) ListCycles(ctx context.Context, _ api.ListCyclesRequestObject) (api.ListCyclesResponseObject, error) {
-	rows, err := h.deps.Queries.ListCycles(ctx, access.GetPrincipal(ctx).ParticipantID)
+// loadSiteZone returns the time zone of the caller's site, in which staff read and write times.
+func (h *Handler) loadSiteZone(ctx context.Context) (*time.Location, error) {
+	name, err := h.deps.Queries.GetScheduleTimeZone(ctx, access.GetPrincipal(ctx).SiteID)
 	if err != nil {
-		return nil, fmt.Errorf("list cycles: %w", err)
+		return nil, fmt.Errorf("read site time zone: %w", err)
 	}
-	cycles := make(api.ListCycles200JSONResponse, len(rows))
-	for index, row := range rows {
-		cycles[index] = api.Cycle{
-			ID: row.ID, Number: row.Number, StartDate: types.Date{Time: row.StartDate}, LengthDays: row.LengthDays, Regimen: row.Regimen,
-		}
+	zone, ok := localtime.LoadZone(name)
+	if !ok {
+		return nil, fmt.Errorf("site time zone %q is unknown", name)
 	}
-	return cycles, nil
+	return zone, nil
+}
+
+func validateYear(field string, value time.Time) error {
+	if value.Year() < minYear || value.Year() > maxYear {
+		return problem.Invalid(field, "date_out_of_range", "%s must be in the years %d to %d", field, minYear, maxYear)
+	}
+	return nil
 }
