@@ -3,6 +3,9 @@ package alert
 import (
 	"context"
 	"fmt"
+	"log/slog"
+	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/riverqueue/river"
@@ -12,33 +15,84 @@ import (
 	"calendula/internal/service"
 )
 
+const (
+	minRetryDelay = time.Second
+	maxRetryDelay = 30 * time.Second
+	// maxEmailAge ends the retries to an address that never accepts. An alert that is still open by
+	// then has queued newer e-mails with each escalation.
+	maxEmailAge = 7 * 24 * time.Hour
+)
+
 // emailArgs is one e-mail to one recipient, so that a failing address delays no other.
 type emailArgs struct {
 	ParticipantID uuid.UUID `json:"participantId"`
 	Recipient     string    `json:"recipient"`
+	IsEscalation  bool      `json:"isEscalation"`
 }
 
 func (emailArgs) Kind() string { return "alert_email" }
 
-// RegisterJobs adds the worker that e-mails staff about alerts.
+// RegisterJobs adds the workers that e-mail staff about alerts and escalate the unacknowledged ones.
 func RegisterJobs(registry *service.JobRegistry, deps *service.Dependencies) {
 	river.AddWorker(registry.Workers, river.WorkFunc(func(ctx context.Context, job *river.Job[emailArgs]) error {
-		return deps.Mail.Send(ctx, mail.Message{
-			To:      job.Args.Recipient,
-			Subject: "Calendula: a participant needs attention",
-			Body: fmt.Sprintf("An alert is open. Sign in to see it:\n\n%s/portal/patients/%s\n",
-				deps.Config.GetPublicOrigin(), job.Args.ParticipantID),
-		})
+		return sendEmail(ctx, deps, job)
 	}))
+	river.AddWorker(registry.Workers, river.WorkFunc(func(ctx context.Context, _ *river.Job[escalationArgs]) error {
+		return EscalateOverdue(ctx, deps)
+	}))
+	registry.AddPeriodic(escalationCheckInterval, escalationArgs{})
 }
 
+// sendEmail snoozes the job on failure, because River's own backoff grows to hours.
+func sendEmail(ctx context.Context, deps *service.Dependencies, job *river.Job[emailArgs]) error {
+	err := deps.Mail.Send(ctx, buildMessage(deps.Config.GetPublicOrigin(), job.Args))
+	if err == nil {
+		return nil
+	}
+	slog.ErrorContext(ctx, "alert e-mail failed", "job_id", job.ID, "error", err)
+	age := time.Since(job.CreatedAt)
+	if age > maxEmailAge {
+		return river.JobCancel(err)
+	}
+	return river.JobSnooze(min(max(age/2, minRetryDelay), maxRetryDelay))
+}
+
+func buildMessage(origin string, args emailArgs) mail.Message {
+	link := fmt.Sprintf("%s/portal/patients/%s", origin, args.ParticipantID)
+	if args.IsEscalation {
+		return mail.Message{
+			To:      args.Recipient,
+			Subject: "Calendula: an alert has not been acknowledged",
+			Body: "An alert is still open and nobody has acknowledged it. Sign in to see it:\n\n" + link +
+				"\n\nIf you cannot sign in, phone the care team now. This message repeats until the alert is acknowledged.\n",
+		}
+	}
+	return mail.Message{
+		To:      args.Recipient,
+		Subject: "Calendula: a participant needs attention",
+		Body:    "An alert is open. Sign in to see it:\n\n" + link + "\n",
+	}
+}
+
+// scheduleNotifications e-mails the care team. It adds the site's coordinators and on-call address
+// once the alert has escalated, or at once if the care team has no active member.
 func scheduleNotifications(ctx context.Context, tx service.Tx, alert db.Alert) error {
 	recipients, err := tx.ListCareTeamEmails(ctx, alert.ParticipantID)
 	if err != nil {
 		return fmt.Errorf("list care team: %w", err)
 	}
-	for _, recipient := range recipients {
-		if err := tx.InsertJob(ctx, emailArgs{ParticipantID: alert.ParticipantID, Recipient: recipient}, nil); err != nil {
+	isEscalation := alert.EscalationCount > 0
+	if isEscalation || len(recipients) == 0 {
+		siteRecipients, err := tx.ListEscalationEmails(ctx, alert.ParticipantID)
+		if err != nil {
+			return fmt.Errorf("list escalation recipients: %w", err)
+		}
+		recipients = append(recipients, siteRecipients...)
+	}
+	slices.Sort(recipients)
+	for _, recipient := range slices.Compact(recipients) {
+		args := emailArgs{ParticipantID: alert.ParticipantID, Recipient: recipient, IsEscalation: isEscalation}
+		if err := tx.InsertJob(ctx, args, nil); err != nil {
 			return fmt.Errorf("enqueue alert e-mail: %w", err)
 		}
 	}
