@@ -20,6 +20,114 @@ security:
   - bearerToken: []
   - sessionCookie: []
 paths:
+  /alerts:
+    get:
+      operationId: listAlerts
+      summary: The caller's inbox. Open alerts come by urgency, then oldest first; acknowledged ones
+        newest first.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/AlertStatusFilter"
+        - $ref: "#/components/parameters/CareListOffset"
+        - $ref: "#/components/parameters/CareListLimit"
+      responses:
+        "200":
+          description: A page of alerts.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AlertPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /alerts/count:
+    get:
+      operationId: countOpenAlerts
+      summary: The number of open alerts that the caller may see.
+      x-access: staff
+      responses:
+        "200":
+          description: The count.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - openCount
+                properties:
+                  openCount:
+                    type: integer
+        default:
+          $ref: "#/components/responses/Problem"
+  /alerts/{alertId}:
+    get:
+      operationId: getAlert
+      summary: One alert.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/AlertId"
+      responses:
+        "200":
+          description: The alert.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Alert"
+        default:
+          $ref: "#/components/responses/Problem"
+  /alerts/{alertId}/acknowledgement:
+    post:
+      operationId: acknowledgeAlert
+      summary: Close an alert with its outcome.
+      description: Answers 409 with `alert_changed` if `alertVersion` is stale, or with
+        `alert_already_acknowledged`.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/AlertId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - alertVersion
+                - outcome
+              properties:
+                alertVersion:
+                  type: integer
+                  minimum: 1
+                  maximum: 1000000
+                  description: The version that was on screen.
+                outcome:
+                  $ref: "#/components/schemas/AlertOutcome"
+                note:
+                  type: string
+                  maxLength: 2000
+                  x-go-type-skip-optional-pointer: true
+      responses:
+        "204":
+          description: The alert is acknowledged.
+        default:
+          $ref: "#/components/responses/Problem"
+  /participants/{participantId}/alerts:
+    get:
+      operationId: listParticipantAlerts
+      summary: One participant's alerts, in the order of the inbox.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ParticipantId"
+        - $ref: "#/components/parameters/AlertStatusFilter"
+        - $ref: "#/components/parameters/CareListOffset"
+        - $ref: "#/components/parameters/CareListLimit"
+      responses:
+        "200":
+          description: A page of alerts.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AlertPage"
+        default:
+          $ref: "#/components/responses/Problem"
   /auth/code:
     post:
       operationId: requestSignInCode
@@ -405,6 +513,150 @@ paths:
               schema:
                 type: string
                 format: binary
+        default:
+          $ref: "#/components/responses/Problem"
+  /participants:
+    get:
+      operationId: listParticipants
+      summary: The approved participants whom the caller may see, most urgent first.
+      x-access: staff
+      parameters:
+        - name: search
+          in: query
+          description: Part of a code or a name.
+          schema:
+            type: string
+            maxLength: 120
+        - name: isUnreviewed
+          in: query
+          description: Only those with an entry that the caller has not reviewed.
+          schema:
+            type: boolean
+          x-go-type-skip-optional-pointer: true
+        - name: hasTreatmentThisWeek
+          in: query
+          description: Only those with a cycle that starts from this Monday to Sunday.
+          schema:
+            type: boolean
+          x-go-type-skip-optional-pointer: true
+        - $ref: "#/components/parameters/CareListOffset"
+        - $ref: "#/components/parameters/CareListLimit"
+      responses:
+        "200":
+          description: A page of participants.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ParticipantPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /caseload:
+    get:
+      operationId: getCaseload
+      summary: Figures over the participants whom the caller may see.
+      x-access: staff
+      responses:
+        "200":
+          description: The figures.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Caseload"
+        default:
+          $ref: "#/components/responses/Problem"
+  /participants/{participantId}:
+    get:
+      operationId: getParticipant
+      summary: One participant.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ParticipantId"
+      responses:
+        "200":
+          description: The participant.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ParticipantDetail"
+        default:
+          $ref: "#/components/responses/Problem"
+  /participants/{participantId}/timeline:
+    get:
+      operationId: getTimeline
+      summary: A participant's entries with all their revisions and annotations, newest first.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ParticipantId"
+        - name: before
+          in: query
+          description: Exclusive.
+          schema:
+            type: string
+            format: date
+        - $ref: "#/components/parameters/CareListLimit"
+      responses:
+        "200":
+          description: A page of entries.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TimelinePage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /participants/{participantId}/review:
+    put:
+      operationId: reviewDiary
+      summary: Record that the caller has read the participant's entries.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ParticipantId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - reviewedThrough
+              properties:
+                reviewedThrough:
+                  type: string
+                  format: date-time
+                  description: The `diaryUpdatedAt` of the timeline that was on screen.
+      responses:
+        "204":
+          description: The review is stored.
+        default:
+          $ref: "#/components/responses/Problem"
+  /participants/{participantId}/entries/{entryId}/annotations:
+    post:
+      operationId: annotateEntry
+      summary: Add a permanent staff note to an entry, which itself stays unchanged.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ParticipantId"
+        - name: entryId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - text
+              properties:
+                text:
+                  type: string
+                  minLength: 1
+                  maxLength: 2000
+      responses:
+        "204":
+          description: The annotation is stored.
         default:
           $ref: "#/components/responses/Problem"
   /readings:
@@ -1387,6 +1639,35 @@ components:
       schema:
         type: string
         format: uuid
+    AlertId:
+      name: alertId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    AlertStatusFilter:
+      name: status
+      in: query
+      description: Defaults to `open`.
+      schema:
+        $ref: "#/components/schemas/AlertStatus"
+    CareListOffset:
+      name: offset
+      in: query
+      schema:
+        type: integer
+        minimum: 0
+        maximum: 1000000
+      x-go-type-skip-optional-pointer: true
+    CareListLimit:
+      name: limit
+      in: query
+      description: Defaults to 25.
+      schema:
+        type: integer
+        minimum: 1
+        maximum: 100
     ReadingCursor:
       name: before
       in: query
@@ -1532,6 +1813,123 @@ components:
           description: For staff, such as `Temperature 38.2 °C`.
         symptomId:
           type: string
+    AlertOutcome:
+      type: string
+      enum:
+        - advised_by_phone
+        - clinic_visit
+        - sent_to_hospital
+        - already_in_care
+        - not_reached
+        - entered_by_mistake
+        - other
+    AlertPage:
+      type: object
+      required:
+        - items
+        - hasMore
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Alert"
+        hasMore:
+          type: boolean
+    Alert:
+      type: object
+      required:
+        - id
+        - participant
+        - status
+        - urgency
+        - version
+        - causes
+        - date
+        - openedAt
+        - escalationCount
+        - photoIds
+        - pendingPhotoIds
+      properties:
+        id:
+          type: string
+          format: uuid
+        participant:
+          $ref: "#/components/schemas/ParticipantIdentity"
+        status:
+          $ref: "#/components/schemas/AlertStatus"
+        urgency:
+          $ref: "#/components/schemas/Urgency"
+        version:
+          type: integer
+          description: Incremented by each new or worse cause.
+        causes:
+          type: array
+          items:
+            $ref: "#/components/schemas/AlertCause"
+          description: Most urgent first.
+        entryId:
+          type: string
+          format: uuid
+        readingId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+          description: The entry's date, or the participant's date when a reading's alert opened.
+        openedAt:
+          type: string
+          format: date-time
+        escalatesAt:
+          type: string
+          format: date-time
+          description: Present while the alert is open.
+        escalationCount:
+          type: integer
+        photoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        pendingPhotoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Those of `photoIds` that the phone has not uploaded yet.
+        acknowledgement:
+          $ref: "#/components/schemas/AlertAcknowledgement"
+        repeatOf:
+          $ref: "#/components/schemas/AlertRepeat"
+    AlertAcknowledgement:
+      type: object
+      required:
+        - staffName
+        - acknowledgedAt
+        - outcome
+        - note
+      properties:
+        staffName:
+          type: string
+        acknowledgedAt:
+          type: string
+          format: date-time
+        outcome:
+          $ref: "#/components/schemas/AlertOutcome"
+        note:
+          type: string
+    AlertRepeat:
+      description: The latest acknowledged alert that shares a cause, from the same day or the day before.
+      type: object
+      required:
+        - date
+        - acknowledgement
+      properties:
+        date:
+          type: string
+          format: date
+        acknowledgement:
+          $ref: "#/components/schemas/AlertAcknowledgement"
     ClientKind:
       type: string
       enum:
@@ -2136,6 +2534,271 @@ components:
         alertStatus:
           $ref: "#/components/schemas/AlertStatus"
         alertAcknowledgedAt:
+          type: string
+          format: date-time
+    ParticipantIdentity:
+      type: object
+      required:
+        - id
+        - participantCode
+        - name
+        - phone
+        - status
+      properties:
+        id:
+          type: string
+          format: uuid
+        participantCode:
+          type: string
+        name:
+          type: string
+        phone:
+          type: string
+        status:
+          $ref: "#/components/schemas/ParticipantStatus"
+    ParticipantCycleDay:
+      type: object
+      required:
+        - number
+        - day
+        - lengthDays
+        - regimen
+      properties:
+        number:
+          type: integer
+        day:
+          type: integer
+          description: Greater than `lengthDays` once the cycle has ended and no other has started.
+        lengthDays:
+          type: integer
+        regimen:
+          type: string
+    ParticipantDetail:
+      allOf:
+        - $ref: "#/components/schemas/ParticipantIdentity"
+        - type: object
+          required:
+            - timeZone
+            - today
+          properties:
+            timeZone:
+              $ref: "#/components/schemas/TimeZone"
+            today:
+              type: string
+              format: date
+              description: In `timeZone`.
+            cycle:
+              $ref: "#/components/schemas/ParticipantCycleDay"
+            withdrawalRequestedAt:
+              type: string
+              format: date-time
+            absentUntil:
+              type: string
+              format: date
+              description: The last day of an absence that includes today.
+    ParticipantPage:
+      type: object
+      required:
+        - items
+        - hasMore
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/ParticipantRow"
+        hasMore:
+          type: boolean
+    ParticipantRow:
+      allOf:
+        - $ref: "#/components/schemas/ParticipantDetail"
+        - type: object
+          required:
+            - recentGrades
+            - openAlertCauses
+            - gradeRises
+            - isUnreviewed
+            - recordedDayCount
+            - expectedDayCount
+          properties:
+            latestRecordedAt:
+              type: string
+              format: date-time
+            recentGrades:
+              description: The highest grade of each of the 7 days that end today; null for a day without an
+                entry.
+              type: array
+              items:
+                type: integer
+                nullable: true
+            openAlertCauses:
+              type: array
+              items:
+                $ref: "#/components/schemas/AlertCause"
+            gradeRises:
+              type: array
+              items:
+                $ref: "#/components/schemas/ParticipantGradeRise"
+            daysWithoutRecord:
+              type: integer
+              description: Present from 2 days. It counts today.
+            missedCallAt:
+              type: string
+              format: date-time
+              description: When she made a call that nobody has answered or returned.
+            isUnreviewed:
+              type: boolean
+            recordedDayCount:
+              type: integer
+            expectedDayCount:
+              type: integer
+    ParticipantGradeRise:
+      description: A symptom that is 2 or more grades higher in the latest entry than in the one before.
+      type: object
+      required:
+        - symptomId
+        - symptomName
+        - fromGrade
+        - toGrade
+      properties:
+        symptomId:
+          type: string
+        symptomName:
+          type: string
+        fromGrade:
+          $ref: "#/components/schemas/Grade"
+        toGrade:
+          $ref: "#/components/schemas/Grade"
+    Caseload:
+      type: object
+      required:
+        - activeCount
+        - recordedTodayCount
+        - withoutRecordCount
+      properties:
+        activeCount:
+          type: integer
+        recordedTodayCount:
+          type: integer
+        withoutRecordCount:
+          type: integer
+          description: Those with 2 or more days without a record.
+        medianAcknowledgeSeconds:
+          type: integer
+          description: Over the last 50 acknowledged alerts.
+    TimelinePage:
+      type: object
+      required:
+        - items
+        - hasMore
+        - pendingPhotoIds
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/TimelineEntry"
+        hasMore:
+          type: boolean
+        pendingPhotoIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Photos that a revision names and the phone has not uploaded yet.
+        diaryUpdatedAt:
+          type: string
+          format: date-time
+          description: Present if an entry has arrived since the caller's last review.
+    TimelineEntry:
+      type: object
+      required:
+        - id
+        - date
+        - isUnreviewed
+        - revisions
+        - annotations
+      properties:
+        id:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        cycle:
+          $ref: "#/components/schemas/ParticipantCycleDay"
+        emotionTemp:
+          type: integer
+        isUnreviewed:
+          type: boolean
+        revisions:
+          type: array
+          items:
+            $ref: "#/components/schemas/TimelineRevision"
+          description: Newest first. The first is the current one.
+        annotations:
+          type: array
+          items:
+            $ref: "#/components/schemas/TimelineAnnotation"
+    TimelineRevision:
+      type: object
+      required:
+        - id
+        - number
+        - catalogueVersion
+        - items
+        - recordedAt
+        - receivedAt
+        - timeZone
+        - isPartial
+        - isMerge
+        - isLate
+      properties:
+        id:
+          type: string
+          format: uuid
+        number:
+          type: integer
+        catalogueVersion:
+          type: integer
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/SymptomItem"
+        emotionTemp:
+          type: integer
+        recordedAt:
+          type: string
+          format: date-time
+        receivedAt:
+          type: string
+          format: date-time
+        timeZone:
+          $ref: "#/components/schemas/TimeZone"
+        isPartial:
+          type: boolean
+        isMerge:
+          type: boolean
+        isLate:
+          type: boolean
+        clockSkewSeconds:
+          type: integer
+          format: int64
+          description: How far the phone's clock was ahead. Present if it was wrong by over 5 minutes.
+    TimelineAnnotation:
+      type: object
+      required:
+        - id
+        - authorName
+        - text
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        authorName:
+          type: string
+        text:
+          type: string
+        createdAt:
           type: string
           format: date-time
     ReadingSource:
