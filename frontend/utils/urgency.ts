@@ -1,4 +1,5 @@
 import type { Schema } from '@calendula/common';
+import { convertToCelsius } from './temperature';
 
 const ALWAYS_ALERT_GRADE = 3;
 
@@ -13,11 +14,6 @@ export type UrgentCause = { key: string; symptomId: string; urgency: Schema<'Urg
   | { kind: 'temperature'; value: number; unit: Schema<'TemperatureUnit'> }
   | { kind: 'answer'; summary: string; showsCrisisContact: boolean }
 );
-
-/** Rounds to 0.01, so that 100.4 °F equals 38 °C. */
-export function convertToCelsius(value: number, unit: Schema<'TemperatureUnit'>): number {
-  return Math.round((unit === 'F' ? ((value - 32) * 5) / 9 : value) * 100) / 100;
-}
 
 /**
  * Returns every reason for which `items` alert, and the highest urgency. The server runs the same

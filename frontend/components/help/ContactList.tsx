@@ -1,6 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSessionState } from '../../context/SessionContext';
-import { Button, Icon, ListRow, Notice, Sheet, Text } from '../ui';
+import { Button, Icon, IconButton, ListRow, Notice, Sheet, Text } from '../ui';
 import { useDialler } from './useDialler';
 
 /** The site's phone numbers. They are kept on the phone, so this works offline and signed out. */
@@ -77,5 +78,24 @@ export function ContactSheet({ isVisible, onClose }: { isVisible: boolean; onClo
     >
       <ContactList />
     </Sheet>
+  );
+}
+
+/** A header action that opens the site's numbers. It is absent until the phone knows a site. */
+export function ContactButton() {
+  const { t } = useTranslation();
+  const { contacts } = useSessionState();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  if (!contacts) return null;
+  return (
+    <>
+      <IconButton
+        label={t('contacts.title')}
+        icon="phone-outline"
+        isOutlined
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <ContactSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+    </>
   );
 }

@@ -7,11 +7,15 @@ import { useWindowDimensions, View } from 'react-native';
 import { createStyles } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { NextEventCard } from '../calendar/NextEventCard';
+import { MissedCallNotice } from '../call/MissedCallNotice';
 import { ConditionTile } from '../condition/ConditionTile';
 import { MissionTile } from '../guidance/MissionTile';
+import { PasskeyOffer } from '../passkey/PasskeyOffer';
+import { AlertNotice } from '../record/AlertNotice';
 import { RecordTile } from '../record/RecordTile';
 import { PatternNote } from '../report/PatternNote';
 import { SurveyTile } from '../survey/SurveyTile';
+import { SyncNotice } from '../sync/SyncNotice';
 import { IconButton, Screen, TabHeader } from '../ui';
 import { CycleHero } from './CycleHero';
 import { DeviceBanner } from './DeviceBanner';
@@ -46,6 +50,9 @@ export function TodayScreen() {
   return (
     <View style={styles.fill}>
       <Screen isTab header={header} onRefresh={() => queryClient.invalidateQueries()}>
+        <SyncNotice />
+        <AlertNotice />
+        <MissedCallNotice />
         <CycleHero />
         <TileRow>
           <RecordTile />
@@ -57,6 +64,7 @@ export function TodayScreen() {
         </TileRow>
         <NextEventCard />
         <PatternNote />
+        <PasskeyOffer />
       </Screen>
       <DeviceBanner />
     </View>

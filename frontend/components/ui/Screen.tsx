@@ -90,7 +90,7 @@ export function StackHeader(props: HeaderProps & { onBack?: () => void }) {
           </Text>
         )}
       </View>
-      {action ?? <View style={styles.actionSpacer} />}
+      <View style={styles.action}>{action}</View>
     </View>
   );
 }
@@ -127,7 +127,7 @@ const useStyles = createStyles(({ colors, spacing, touchSize }) => ({
     backgroundColor: colors.surface,
   },
   stackHeader: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-  actionSpacer: { width: touchSize },
+  action: { minWidth: touchSize },
   tabHeader: {
     minHeight: 76,
     flexDirection: 'row',

@@ -14,14 +14,16 @@ export function useCatalogue() {
   });
 }
 
+export const RECENT_ENTRY_COUNT = 90;
+
 const NO_ENTRIES: Schema<'Entry'>[] = [];
 
-/** Returns the latest 90 entries by date, including those that are still on the phone. */
+/** Returns the recent entries by date, including those that are still on the phone. */
 export function useDiary() {
   const api = useApi();
   const query = useQuery({
     queryKey: ['entries'],
-    queryFn: () => api.get('/entries'),
+    queryFn: () => api.get('/entries', { query: { limit: RECENT_ENTRY_COUNT } }),
     meta: { refetchOn: ['/entries', 'alert:acknowledged'] },
   });
   const stored = query.data ?? NO_ENTRIES;

@@ -1,0 +1,1 @@
+export { DiaryDayScreen as default } from '../../../components/diary/DiaryDayScreen';

@@ -1,0 +1,1 @@
+export { ApplicantScreen as default } from '../components/enrolment/ApplicantScreen';

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../context/SessionContext';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useRequest } from '../../hooks/useRequest';
+import { ContactButton } from '../help/ContactList';
+import { Button, Heading, Screen, StackHeader, Text, TextField } from '../ui';
+import { CodeScreen } from './CodeScreen';
+
+export function SignInScreen() {
+  const { t } = useTranslation('auth');
+  const getErrorMessage = useErrorMessage('auth');
+  const { publicApi } = useSession();
+  const { isPending, error, runRequest } = useRequest();
+  const [email, setEmail] = useState('');
+  const [isCodeSent, setIsCodeSent] = useState(false);
+  const requestCode = () => publicApi.post('/auth/code', { body: { email } });
+  const submitEmail = () => runRequest(() => requestCode().then(() => setIsCodeSent(true)));
+
+  if (isCodeSent) {
+    return (
+      <CodeScreen
+        email={email.trim()}
+        requestCode={requestCode}
+        onBack={() => setIsCodeSent(false)}
+      />
+    );
+  }
+  return (
+    <Screen
+      header={<StackHeader title={t('signIn.title')} action={<ContactButton />} />}
+      footer={
+        <Button
+          label={t('signIn.sendCode')}
+          isBusy={isPending}
+          isDisabled={!email.trim()}
+          onPress={submitEmail}
+        />
+      }
+    >
+      <Heading variant="title">{t('signIn.question')}</Heading>
+      <Text color="textSecondary">{t('signIn.explanation')}</Text>
+      <TextField
+        label={t('signIn.email')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        maxLength={254}
+        enterKeyHint="send"
+        value={email}
+        error={error ? getErrorMessage(error) : undefined}
+        onChangeText={setEmail}
+        onSubmitEditing={submitEmail}
+      />
+    </Screen>
+  );
+}

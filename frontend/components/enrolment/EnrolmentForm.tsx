@@ -1,0 +1,141 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAccount, useAccountServices } from '../../context/AccountContext';
+import { useSession } from '../../context/SessionContext';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { createStyles } from '../../hooks/useTheme';
+import { useToday } from '../../hooks/useToday';
+import { getTimeZone } from '../../services/timeZone';
+import { parseBirthDate } from '../../utils/birthDate';
+import { ContactButton } from '../help/ContactList';
+import { PRIVACY_NOTICE_VERSION, PrivacyNotice } from '../settings/PrivacyNotice';
+import { Button, Choice, Notice, Screen, Sheet, TabHeader, Text, TextField } from '../ui';
+
+const DATE_FIELDS = [
+  { name: 'day', maxLength: 2 },
+  { name: 'month', maxLength: 2 },
+  { name: 'year', maxLength: 4 },
+] as const;
+
+export function EnrolmentForm({ onSubmitted }: { onSubmitted: () => void }) {
+  const { t } = useTranslation(['auth', 'common']);
+  const getErrorMessage = useErrorMessage('auth');
+  const styles = useStyles();
+  const session = useSession();
+  const { api, token } = useAccountServices();
+  const { email } = useAccount();
+  const [participantCode, setParticipantCode] = useState('');
+  const [dateFields, setDateFields] = useState({ day: '', month: '', year: '' });
+  const [hasAccepted, setHasAccepted] = useState(false);
+  const [showsErrors, setShowsErrors] = useState(false);
+  const [isNoticeVisible, setIsNoticeVisible] = useState(false);
+  const birthDate = parseBirthDate(dateFields, useToday());
+
+  const enrolling = useMutation({
+    mutationFn: async (birthDate: string) => {
+      const body = {
+        participantCode,
+        birthDate,
+        privacyNoticeVersion: PRIVACY_NOTICE_VERSION,
+        timeZone: getTimeZone(),
+      };
+      await session.updateAccount(token, await api.post('/enrol', { body }));
+    },
+    onSuccess: onSubmitted,
+  });
+  const submitForm = () => {
+    setShowsErrors(true);
+    if (participantCode.trim() && birthDate && hasAccepted) enrolling.mutate(birthDate);
+  };
+  const renderError = (isInvalid: boolean, message: string) =>
+    showsErrors &&
+    isInvalid && (
+      <Text role="alert" variant="captionStrong" color="danger">
+        {message}
+      </Text>
+    );
+
+  return (
+    <Screen
+      header={
+        <TabHeader title={t('enrolment.title')} subtitle={email} action={<ContactButton />} />
+      }
+      footer={
+        <>
+          {enrolling.error && <Notice tone="danger" message={getErrorMessage(enrolling.error)} />}
+          <Button label={t('enrolment.submit')} isBusy={enrolling.isPending} onPress={submitForm} />
+        </>
+      }
+    >
+      <TextField
+        label={t('enrolment.code')}
+        hint={t('enrolment.codeHint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        maxLength={64}
+        value={participantCode}
+        error={showsErrors && !participantCode.trim() ? t('enrolment.codeMissing') : undefined}
+        onChangeText={setParticipantCode}
+      />
+      <View role="group" aria-label={t('enrolment.birthDate')} style={styles.group}>
+        <Text variant="heading">{t('enrolment.birthDate')}</Text>
+        <Text variant="caption" color="textSecondary">
+          {t('enrolment.birthDateHint')}
+        </Text>
+        <View style={styles.dateFields}>
+          {DATE_FIELDS.map(({ name, maxLength }) => (
+            <TextField
+              key={name}
+              label={t(`enrolment.${name}`)}
+              inputMode="numeric"
+              maxLength={maxLength}
+              value={dateFields[name]}
+              onChangeText={(text) =>
+                setDateFields({ ...dateFields, [name]: text.replace(/\D/g, '') })
+              }
+              containerStyle={{ flex: maxLength + 2 }}
+            />
+          ))}
+        </View>
+        {renderError(!birthDate, t('enrolment.birthDateInvalid'))}
+      </View>
+      <View style={styles.group}>
+        <Button
+          label={t('enrolment.readNotice')}
+          variant="secondary"
+          icon="shield-lock-outline"
+          onPress={() => setIsNoticeVisible(true)}
+        />
+        <Choice
+          role="checkbox"
+          label={t('enrolment.accept')}
+          isSelected={hasAccepted}
+          onPress={() => setHasAccepted(!hasAccepted)}
+        />
+        {renderError(!hasAccepted, t('enrolment.acceptMissing'))}
+      </View>
+      <Button
+        label={t('enrolment.otherAddress')}
+        variant="plain"
+        onPress={() => void session.signOut()}
+      />
+      <Sheet
+        isVisible={isNoticeVisible}
+        title={t('enrolment.noticeTitle')}
+        onClose={() => setIsNoticeVisible(false)}
+        footer={
+          <Button label={t('common:actions.close')} onPress={() => setIsNoticeVisible(false)} />
+        }
+      >
+        <PrivacyNotice />
+      </Sheet>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  group: { gap: spacing.sm, marginTop: spacing.md },
+  dateFields: { flexDirection: 'row', gap: spacing.sm },
+}));

@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createStyles } from '../../hooks/useTheme';
+import { Card, Choice, Icon, IconButton, ProgressBar, Text } from '../ui';
+
+const MAX_VALUE = 100;
+const FINE_STEP = 5;
+const LEVEL_SPACING = 25;
+
+const LEVELS = [
+  { value: 100, name: 'veryGood', icon: 'emoticon-excited-outline' },
+  { value: 75, name: 'good', icon: 'emoticon-happy-outline' },
+  { value: 50, name: 'middling', icon: 'emoticon-neutral-outline' },
+  { value: 25, name: 'low', icon: 'emoticon-sad-outline' },
+  { value: 0, name: 'veryLow', icon: 'emoticon-cry-outline' },
+] as const;
+
+interface Props {
+  value: number | undefined;
+  onChange: (value: number) => void;
+}
+
+/** Emotional temperature from 0 to 100: five levels to tap, then buttons for the values between. */
+export function MoodScale({ value, onChange }: Props) {
+  const { t } = useTranslation('record');
+  const styles = useStyles();
+  const nearestLevel =
+    value === undefined ? undefined : Math.round(value / LEVEL_SPACING) * LEVEL_SPACING;
+  return (
+    <>
+      <View role="radiogroup" aria-label={t('mood.title')} style={styles.levels}>
+        {LEVELS.map((level) => (
+          <Choice
+            key={level.value}
+            role="radio"
+            label={t(`mood.levels.${level.name}`)}
+            leading={
+              <Icon
+                name={level.icon}
+                size={34}
+                color={level.value === nearestLevel ? 'text' : 'primary'}
+              />
+            }
+            isSelected={level.value === nearestLevel}
+            onPress={() => onChange(level.value)}
+          />
+        ))}
+      </View>
+      {value !== undefined && (
+        <Card>
+          <View style={styles.stepper}>
+            <IconButton
+              label={t('mood.lower')}
+              icon="minus"
+              isOutlined
+              isDisabled={value === 0}
+              onPress={() => onChange(Math.max(0, value - FINE_STEP))}
+            />
+            <View accessible aria-live="polite" style={styles.reading}>
+              <Text variant="display">{value}</Text>
+              <Text variant="caption" color="textSecondary" isCentered>
+                {t('mood.title')}
+              </Text>
+            </View>
+            <IconButton
+              label={t('mood.higher')}
+              icon="plus"
+              isOutlined
+              isDisabled={value === MAX_VALUE}
+              onPress={() => onChange(Math.min(MAX_VALUE, value + FINE_STEP))}
+            />
+          </View>
+          <ProgressBar label={t('mood.title')} value={value} max={MAX_VALUE} />
+        </Card>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  levels: { gap: spacing.sm },
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  reading: { flex: 1, alignItems: 'center' },
+}));

@@ -1,0 +1,63 @@
+import { formatDate } from '@calendula/common';
+import { Stack } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useStoredDraft } from '../../services/record/draft';
+import { useCatalogue } from '../../services/record/queries';
+import { buildItems } from '../../utils/recordDraft';
+import { ContactButton } from '../help/ContactList';
+import { Button, Card, EmptyState, QueryView, Screen, StackHeader, Text } from '../ui';
+import { RecordFormProvider, useRecordForm } from './RecordFormContext';
+import { useEntryWording } from './useEntryWording';
+
+export function RecordLayout() {
+  const { t } = useTranslation('record');
+  const catalogue = useCatalogue();
+  const [storedDraft, storeDraft] = useStoredDraft();
+  if (!catalogue.data || storedDraft === undefined) {
+    return (
+      <Screen header={<StackHeader title={t('title')} action={<ContactButton />} />}>
+        <QueryView query={catalogue}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
+  return (
+    <RecordFormProvider
+      catalogue={catalogue.data}
+      storedDraft={storedDraft}
+      storeDraft={storeDraft}
+    >
+      <RecordPages />
+    </RecordFormProvider>
+  );
+}
+
+function RecordPages() {
+  const { t } = useTranslation('record');
+  const { describeItems } = useEntryWording();
+  const { draft, symptoms, isFromEarlierDay, moveDraftToToday, discardDraft } = useRecordForm();
+  if (!isFromEarlierDay) return <Stack screenOptions={{ headerShown: false }} />;
+  const items = buildItems(draft, symptoms);
+  return (
+    <Screen
+      header={<StackHeader title={t('title')} />}
+      footer={
+        <>
+          <Button label={t('earlierDraft.keep')} onPress={moveDraftToToday} />
+          <Button label={t('earlierDraft.discard')} variant="secondary" onPress={discardDraft} />
+        </>
+      }
+    >
+      <EmptyState
+        icon="weather-sunset-up"
+        title={t('earlierDraft.title')}
+        message={t('earlierDraft.message', { date: formatDate(draft.date, 'weekdayDayMonth') })}
+      >
+        {items.length > 0 && (
+          <Card>
+            <Text>{describeItems(items, symptoms)}</Text>
+          </Card>
+        )}
+      </EmptyState>
+    </Screen>
+  );
+}

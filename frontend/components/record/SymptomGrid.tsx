@@ -1,0 +1,78 @@
+import type { Schema } from '@calendula/common';
+import { useWindowDimensions, View } from 'react-native';
+import { createStyles } from '../../hooks/useTheme';
+import { Heading, Icon, Text, Touchable } from '../ui';
+import { getSymptomIcon } from './symptomIcons';
+
+/** The screen width, in dp at normal text size, from which two names fit side by side. */
+const MIN_WIDTH_FOR_TWO_COLUMNS = 350;
+
+interface Props {
+  title: string;
+  symptoms: Schema<'Symptom'>[];
+  selectedIds: string[];
+  onToggle: (symptomId: string) => void;
+}
+
+export function SymptomGrid({ title, symptoms, selectedIds, onToggle }: Props) {
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = width / fontScale >= MIN_WIDTH_FOR_TWO_COLUMNS && symptoms.length > 1;
+  return (
+    <View style={styles.section}>
+      <Heading variant="captionStrong" color="textSecondary">
+        {title}
+      </Heading>
+      <View style={styles.grid}>
+        {symptoms.map(({ id, name }) => {
+          const isSelected = selectedIds.includes(id);
+          return (
+            <Touchable
+              key={id}
+              role="checkbox"
+              label={name}
+              aria-checked={isSelected}
+              onPress={() => onToggle(id)}
+              style={[styles.symptom, hasTwoColumns && styles.half, isSelected && styles.selected]}
+            >
+              <Icon
+                name={isSelected ? 'check-circle' : getSymptomIcon(id)}
+                color={isSelected ? 'text' : 'primary'}
+              />
+              <Text variant="label" style={[styles.name, !isSelected && styles.unselectedName]}>
+                {name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, spacing }) => ({
+  section: { gap: spacing.sm, marginTop: spacing.xs },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.sm,
+  },
+  symptom: {
+    width: '100%',
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md - 2,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.row,
+    borderWidth: 2,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  half: { width: '48.8%' },
+  selected: { borderColor: colors.text, backgroundColor: colors.selected },
+  name: { flex: 1 },
+  unselectedName: { fontWeight: '500' },
+}));

@@ -1,0 +1,164 @@
+import { GRADES, type Schema } from '@calendula/common';
+import { useMutation } from '@tanstack/react-query';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { createStyles } from '../../hooks/useTheme';
+import { useUrgency } from '../../services/record/urgency';
+import {
+  buildItem,
+  EMPTY_ITEM,
+  findAnswerError,
+  listQuestions,
+  listSelectedSymptoms,
+  replaceAnswer,
+  type DraftItem,
+} from '../../utils/recordDraft';
+import {
+  Button,
+  Choice,
+  GradeBadge,
+  Heading,
+  Notice,
+  ProgressBar,
+  Screen,
+  StackHeader,
+  Text,
+} from '../ui';
+import { EntryUrgentSheet } from './EntryUrgentSheet';
+import { MistakeSheet } from './MistakeSheet';
+import { PhotoField } from './PhotoField';
+import { QuestionField } from './QuestionField';
+import { useRecordForm } from './RecordFormContext';
+import { useEntryWording } from './useEntryWording';
+
+export function SymptomScreen() {
+  const { symptomId } = useLocalSearchParams<{ symptomId: string }>();
+  const { draft, symptoms } = useRecordForm();
+  const selected = listSelectedSymptoms(draft, symptoms);
+  const index = selected.findIndex(({ id }) => id === symptomId);
+  const symptom = selected[index];
+  if (!symptom) return <Redirect href="/record" />;
+  return (
+    <SymptomPage
+      symptom={symptom}
+      next={selected[index + 1]}
+      position={index + 1}
+      count={selected.length}
+    />
+  );
+}
+
+interface Props {
+  symptom: Schema<'Symptom'>;
+  next: Schema<'Symptom'> | undefined;
+  position: number;
+  count: number;
+}
+
+function SymptomPage({ symptom, next, position, count }: Props) {
+  const { t } = useTranslation('record');
+  const styles = useStyles();
+  const { describeGrade } = useEntryWording();
+  const { draft, setDraft, saveRevision, getSavedGrade } = useRecordForm();
+  const [pendingChange, setPendingChange] = useState<() => void>();
+  const [showsErrors, setShowsErrors] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  const item = draft.items[symptom.id] ?? EMPTY_ITEM;
+  const setItem = (newItem: DraftItem) =>
+    setDraft({ ...draft, items: { ...draft.items, [symptom.id]: newItem } });
+  const questions = listQuestions(symptom, item.grade);
+  // A fever typed before any grade is chosen must already warn.
+  const gradedItem = buildItem(symptom, { ...item, grade: item.grade ?? 0 });
+  const { causes } = useUrgency(gradedItem && [gradedItem]);
+  const isAlerting = causes.length > 0;
+
+  // An unanswered question never holds back an alert. A mistyped temperature does, as it may be one.
+  const errors = questions.map((question) => findAnswerError(question, item));
+  const isComplete =
+    item.grade !== undefined &&
+    !errors.includes('invalid') &&
+    (isAlerting || !errors.includes('missing'));
+
+  const partialSave = useMutation({
+    mutationFn: () => saveRevision(true),
+    onSettled: () => setIsSheetVisible(true),
+  });
+  const openNextPage = () => router.push(next ? `/record/symptom/${next.id}` : '/record/mood');
+  const confirmPage = () => {
+    Keyboard.dismiss();
+    if (!isComplete) setShowsErrors(true);
+    else if (isAlerting) partialSave.mutate();
+    else openNextPage();
+  };
+  const chooseGrade = (grade: number) => {
+    const applyChange = () => setItem({ ...item, grade });
+    const savedGrade = getSavedGrade(symptom.id);
+    if (grade < savedGrade && (item.grade ?? savedGrade) >= savedGrade)
+      setPendingChange(() => applyChange);
+    else applyChange();
+  };
+
+  const progressLabel = t('symptomPosition', { position, count });
+  const nextLabel = next ? t('nextSymptom', { symptom: next.name }) : t('nextMood');
+  return (
+    <Screen
+      header={<StackHeader title={symptom.name} subtitle={progressLabel} />}
+      footer={
+        <>
+          {showsErrors && !isComplete && (
+            <Text role="alert" variant="captionStrong" color="danger" isCentered>
+              {t(item.grade === undefined ? 'gradeMissing' : 'checkAnswers')}
+            </Text>
+          )}
+          <Button
+            label={isAlerting ? t('tellTeam') : nextLabel}
+            variant={isAlerting ? 'danger' : 'primary'}
+            trailingIcon="arrow-right"
+            isBusy={partialSave.isPending}
+            onPress={confirmPage}
+          />
+        </>
+      }
+    >
+      <ProgressBar label={progressLabel} value={position} max={count + 1} />
+      <Heading variant="title">{t('gradeQuestion')}</Heading>
+      <View role="radiogroup" aria-label={t('gradeQuestion')} style={styles.grades}>
+        {GRADES.map((grade) => (
+          <Choice
+            key={grade}
+            role="radio"
+            label={describeGrade(grade)}
+            description={symptom.gradeAnchors[grade]}
+            leading={<GradeBadge grade={grade} />}
+            isSelected={item.grade === grade}
+            onPress={() => chooseGrade(grade)}
+          />
+        ))}
+      </View>
+      {questions.map((question, index) => (
+        <QuestionField
+          key={question.id}
+          question={question}
+          answer={item.answers.find(({ questionId }) => questionId === question.id)}
+          error={showsErrors && !isComplete ? errors[index] : undefined}
+          onChange={(answer) => setItem(replaceAnswer(item, question.id, answer))}
+        />
+      ))}
+      {isAlerting && <Notice tone="danger" icon="phone-alert" message={t('needsCall')} />}
+      <PhotoField symptomId={symptom.id} />
+      <MistakeSheet applyChange={pendingChange} onClose={() => setPendingChange(undefined)} />
+      <EntryUrgentSheet
+        isVisible={isSheetVisible}
+        causes={causes}
+        revisionId={partialSave.data}
+        onClose={() => setIsSheetVisible(false)}
+        onHidden={openNextPage}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({ grades: { gap: spacing.sm } }));

@@ -1,0 +1,102 @@
+import { formatDate } from '@calendula/common';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccountServices } from '../../context/AccountContext';
+import { useAdapters } from '../../context/AdaptersContext';
+import { useQueuedPhotos, useQueuedWrites } from '../../services/sync/hooks';
+import { ContactButton } from '../help/ContactList';
+import {
+  Button,
+  Card,
+  ConfirmSheet,
+  EmptyState,
+  Heading,
+  ListRow,
+  Notice,
+  Screen,
+  StackHeader,
+  Text,
+} from '../ui';
+
+export function SyncScreen() {
+  const { t } = useTranslation('sync');
+  const { syncQueue, photoQueue } = useAccountServices();
+  const { photoFiles } = useAdapters();
+  const [pendingRemoval, setPendingRemoval] = useState<() => Promise<unknown>>();
+  const writes = useQueuedWrites().map(({ payload: { title, summary, body }, ...item }) => ({
+    ...item,
+    title,
+    summary,
+    time: formatDate(body.recordedAt, 'dateTime'),
+    remove: () => syncQueue.remove(item.id),
+  }));
+  const photos = useQueuedPhotos().map(({ payload, ...item }) => ({
+    ...item,
+    title: t('photo'),
+    summary: '',
+    time: formatDate(payload.queuedAt, 'dateTime'),
+    remove: () => Promise.all([photoQueue.remove(item.id), photoFiles.remove(item.id)]),
+  }));
+  const waiting = [...writes, ...photos].filter(({ status }) => status === 'waiting');
+  const refused = [...writes, ...photos].filter(({ status }) => status === 'refused');
+  const flushQueues = () => {
+    syncQueue.flush();
+    photoQueue.flush();
+  };
+
+  return (
+    <Screen
+      header={<StackHeader title={t('title')} action={<ContactButton />} />}
+      footer={
+        waiting.length > 0 && <Button label={t('sendNow')} icon="sync" onPress={flushQueues} />
+      }
+    >
+      {waiting.length + refused.length === 0 && (
+        <EmptyState
+          icon="cloud-check-outline"
+          tone="success"
+          title={t('allSentTitle')}
+          message={t('allSent')}
+        />
+      )}
+      {refused.length > 0 && <Heading>{t('refusedTitle')}</Heading>}
+      {refused.map(({ id, title, time, summary, refusalCode, remove }) => (
+        <Card key={id}>
+          <Text variant="label">{`${title} · ${time}`}</Text>
+          {!!summary && <Text selectable>{summary}</Text>}
+          <Notice
+            tone="danger"
+            message={t(`refusals.${refusalCode}`, t('refusals.other', { code: refusalCode }))}
+          />
+          <Button
+            label={t('remove.action')}
+            variant="plain"
+            icon="trash-can-outline"
+            onPress={() => setPendingRemoval(() => remove)}
+          />
+        </Card>
+      ))}
+      {waiting.length > 0 && (
+        <>
+          <Heading>{t('waitingTitle')}</Heading>
+          <Text color="textSecondary">{t('waiting')}</Text>
+        </>
+      )}
+      {waiting.map(({ id, title, time }) => (
+        <ListRow key={id} title={title} subtitle={time} icon="cloud-off-outline" tone="accent" />
+      ))}
+      <ConfirmSheet
+        isVisible={pendingRemoval !== undefined}
+        title={t('remove.title')}
+        message={t('remove.message')}
+        confirmLabel={t('remove.confirm')}
+        isDestructive
+        onConfirm={() => {
+          pendingRemoval?.().catch(console.warn);
+          setPendingRemoval(undefined);
+        }}
+        onClose={() => setPendingRemoval(undefined)}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,120 @@
+import type { IsoDate, Schema } from '@calendula/common';
+import * as z from 'zod/mini';
+import type { DiaryEntry } from './diary';
+import { isBodyTemperature } from './temperature';
+
+type Symptom = Schema<'Symptom'>;
+type Question = Schema<'Question'>;
+type Answer = Schema<'Answer'>;
+
+const draftItemSchema = z.object({
+  grade: z.optional(z.number()),
+  answers: z.array(
+    z.object({
+      questionId: z.string(),
+      optionIds: z.optional(z.array(z.string())),
+      number: z.optional(z.number()),
+      unit: z.optional(z.enum(['C', 'F'])),
+      text: z.optional(z.string()),
+    }),
+  ),
+  photoIds: z.array(z.string()),
+});
+
+export const draftSchema = z.object({
+  date: z.string(),
+  baseRevisionId: z.optional(z.string()),
+  /** The ticked symptoms, by id. */
+  items: z.record(z.string(), draftItemSchema),
+  emotionTemp: z.optional(z.number()),
+  /** Photos that are on the phone and not yet in the upload queue. */
+  newPhotoIds: z.array(z.string()),
+});
+
+/** An unfinished record form. */
+export type RecordDraft = z.infer<typeof draftSchema>;
+export type DraftItem = z.infer<typeof draftItemSchema>;
+
+export const MAX_PHOTOS_PER_SYMPTOM = 3;
+
+export const EMPTY_ITEM: DraftItem = { answers: [], photoIds: [] };
+
+/** Starts a form for `date`: empty, or with the answers of that date's entry. */
+export function createDraft(date: IsoDate, entry?: DiaryEntry): RecordDraft {
+  const items = (entry?.items ?? []).map(({ symptomId, ...item }) => [symptomId, item] as const);
+  return {
+    date,
+    baseRevisionId: entry?.revisionId,
+    items: Object.fromEntries(items),
+    emotionTemp: entry?.emotionTemp,
+    newPhotoIds: [],
+  };
+}
+
+/** Returns the ticked symptoms in catalogue order, which puts the urgent ones first. */
+export function listSelectedSymptoms(draft: RecordDraft, symptoms: Symptom[]): Symptom[] {
+  return symptoms.filter(({ id }) => id in draft.items);
+}
+
+export function listQuestions(symptom: Symptom, grade: number | undefined): Question[] {
+  return symptom.questions.filter(({ fromGrade }) => fromGrade <= (grade ?? 0));
+}
+
+/** Replaces the answer to a question, or removes it if `answer` is undefined. */
+export function replaceAnswer(
+  item: DraftItem,
+  questionId: string,
+  answer?: Omit<Answer, 'questionId'>,
+): DraftItem {
+  const others = item.answers.filter((other) => other.questionId !== questionId);
+  return { ...item, answers: answer ? [...others, { ...answer, questionId }] : others };
+}
+
+/** The server would refuse the whole entry, and so its alert, for one answer that fails this. */
+function isValidAnswer(
+  { type, options = [], min = 0, max = 0 }: Question,
+  answer: Answer,
+): boolean {
+  const { optionIds = [], number, unit, text } = answer;
+  const areOptionsKnown = optionIds.every((optionId) => options.some(({ id }) => id === optionId));
+  switch (type) {
+    case 'single':
+      return optionIds.length === 1 && areOptionsKnown;
+    case 'multi':
+      return areOptionsKnown && number === undefined && text === undefined;
+    case 'scale':
+      return number !== undefined && !unit && number >= min && number <= max;
+    case 'number':
+      return number !== undefined && unit !== undefined && isBodyTemperature(number, unit);
+    case 'text':
+      return Boolean(text?.trim());
+  }
+}
+
+export type AnswerError = 'missing' | 'invalid';
+
+export function findAnswerError(question: Question, item: DraftItem): AnswerError | undefined {
+  const answer = item.answers.find(({ questionId }) => questionId === question.id);
+  if (answer && isValidAnswer(question, answer)) return undefined;
+  if (answer && question.type === 'number') return 'invalid';
+  return question.isRequired ? 'missing' : undefined;
+}
+
+/** Returns the item to save, with the valid answers to the questions that its grade asks. */
+export function buildItem(symptom: Symptom, item: DraftItem): Schema<'SymptomItem'> | undefined {
+  if (item.grade === undefined) return undefined;
+  const answers = listQuestions(symptom, item.grade).flatMap((question) =>
+    item.answers.filter(
+      (answer) => answer.questionId === question.id && isValidAnswer(question, answer),
+    ),
+  );
+  const photoIds = item.photoIds.slice(0, MAX_PHOTOS_PER_SYMPTOM);
+  return { symptomId: symptom.id, grade: item.grade, answers, photoIds };
+}
+
+/** Returns the items of every ticked symptom that has a grade. */
+export function buildItems(draft: RecordDraft, symptoms: Symptom[]): Schema<'SymptomItem'>[] {
+  return symptoms.flatMap(
+    (symptom) => buildItem(symptom, draft.items[symptom.id] ?? EMPTY_ITEM) ?? [],
+  );
+}
