@@ -1,0 +1,163 @@
+import { checkScreen } from '../support/checkScreen';
+import { expect, test } from '../support/fixtures';
+import { chooseAnswer, chooseGrade, closeSheet, confirmAlertingPage, confirmPage, finishRecord, startRecord } from '../support/record';
+import { signInToDemo } from '../support/site';
+import { buildItem, saveEntry } from '../support/writes';
+
+test('a symptom-free day takes four taps from Today', async ({ site, openApp }) => {
+  const patient = await site.createPatient();
+  const app = await openApp(patient);
+
+  await app.getByRole('button', { name: /^Record,/ }).click();
+  await app.getByRole('button', { name: 'No symptoms today' }).click();
+  await app.getByRole('radio', { name: 'Good', exact: true }).click();
+  await checkScreen(app, 'record-mood');
+  await app.getByRole('button', { name: "Save today's record" }).click();
+
+  await expect.poll(() => patient.api.get('/entries')).toMatchObject([{ items: [], emotionTemp: 75 }]);
+});
+
+test('going back from Mission leads to Today', async ({ site, openApp }) => {
+  const app = await openApp(await site.createPatient());
+  await app.getByRole('button', { name: /^Record,/ }).click();
+  await app.getByRole('button', { name: 'No symptoms today' }).click();
+  await finishRecord(app);
+
+  await app.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await expect(app.getByRole('button', { name: 'Record, Sent. Tap to add or change' })).toBeVisible();
+});
+
+test("yesterday's symptoms are listed first, unselected", async ({ stack, openApp }) => {
+  const app = await openApp(await signInToDemo(stack, 'patient@example.org'), { path: '/record' });
+
+  await expect(app.getByRole('heading', { name: 'You had these yesterday' })).toBeVisible();
+  await expect(app.getByRole('checkbox', { checked: true })).toHaveCount(0);
+  await app.getByRole('checkbox', { name: 'Nausea' }).click();
+  await app.getByRole('checkbox', { name: 'Tiredness' }).click();
+  await checkScreen(app, 'record-checklist');
+  await app.getByRole('button', { name: 'Continue with 2 symptoms' }).click();
+  await chooseGrade(app, 'Mild');
+  await chooseAnswer(app, 'Can you keep drinks down?', 'Yes');
+  await checkScreen(app, 'record-symptom');
+});
+
+test("an evening edit that adds a symptom keeps the morning's", async ({ site, openApp }) => {
+  const patient = await site.createPatient();
+  await saveEntry(patient, [buildItem('fatigue', 1)]);
+  const app = await openApp(patient);
+  await expect(app.getByRole('button', { name: /^Record, Sent/ })).toBeVisible();
+
+  await startRecord(app, 'Hair loss');
+  await expect(app.getByRole('radio', { name: /^Mild,/ })).toBeChecked();
+  await confirmPage(app);
+  await chooseGrade(app, 'Moderate');
+  await confirmPage(app);
+  await finishRecord(app);
+
+  await expect
+    .poll(() => patient.api.get('/entries'))
+    .toMatchObject([{ items: [{ symptomId: 'fatigue', grade: 1 }, { symptomId: 'hair_loss', grade: 2 }] }]);
+});
+
+test('38.0 °C at grade 1 shows the sheet offline, and alerts though she leaves the form', async ({ stack, site, openApp }) => {
+  const patient = await site.createPatient();
+  const app = await openApp(patient);
+  await startRecord(app, 'Fever or chills');
+  await app.context().setOffline(true);
+
+  await chooseGrade(app, 'Mild');
+  await app.getByLabel('What was your highest temperature?').fill('38.0');
+  await checkScreen(app, 'record-fever');
+  await confirmAlertingPage(app);
+
+  await expect(app.getByRole('heading', { name: 'Contact your care team now' })).toBeVisible();
+  await expect(app.getByText(/You recorded a temperature of 38.0\s°C/)).toBeVisible();
+  await expect(app.getByRole('button', { name: 'Call 020 7946 0123' })).toBeVisible();
+  await expect(app.getByText('Your team has not received this record yet.')).toBeVisible();
+  await checkScreen(app, 'urgent-sheet-offline');
+
+  await app.context().setOffline(false);
+  await expect(app.getByText('Your team has this record')).toBeVisible();
+  await app.close();
+  const alerts = await stack.runSql('SELECT status, urgency FROM alert WHERE participant_id = $1', [patient.participantId]);
+  expect(alerts).toEqual([{ status: 'open', urgency: 'urgent' }]);
+});
+
+test('chest pain shows the emergency number, and Today keeps the reminder', async ({ site, openApp }) => {
+  const app = await openApp(await site.createPatient());
+  await startRecord(app, 'Chest pain');
+  await chooseGrade(app, 'Mild');
+
+  await confirmAlertingPage(app);
+
+  await expect(app.getByRole('heading', { name: 'Call 999 now' })).toBeVisible();
+  await expect(app.getByText('Your team has this record')).toBeVisible();
+  await checkScreen(app, 'urgent-sheet-emergency');
+  await closeSheet(app);
+  await app.goto('/');
+  await expect(app.getByText("Today's record needs a call.")).toBeVisible();
+  await checkScreen(app, 'today-alert');
+});
+
+test('an unfinished form survives a restart', async ({ site, openApp }) => {
+  const app = await openApp(await site.createPatient());
+  await startRecord(app, 'Tiredness');
+  await chooseGrade(app, 'Moderate');
+
+  await app.goto('/');
+  await app.getByRole('button', { name: 'Record, Finish your record' }).click();
+  await app.getByRole('button', { name: 'Continue with 1 symptom' }).click();
+
+  await expect(app.getByRole('radio', { name: /^Moderate,/ })).toBeChecked();
+});
+
+test('a photo is resized to 1600 px and uploaded as JPEG', async ({ stack, site, openApp }) => {
+  const patient = await site.createPatient();
+  const app = await openApp(patient);
+  const original = await (await openApp(undefined, { viewport: { width: 2400, height: 1800 } })).screenshot();
+  await startRecord(app, 'Hair loss');
+  await chooseGrade(app, 'Mild');
+
+  const fileChooser = app.waitForEvent('filechooser');
+  await app.getByRole('button', { name: 'Choose a photo' }).click();
+  await (await fileChooser).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer: original });
+  await app.getByRole('button', { name: 'Remove photo 1' }).scrollIntoViewIfNeeded();
+  await checkScreen(app, 'record-photo');
+  await confirmPage(app);
+  await finishRecord(app);
+
+  await expect
+    .poll(() => stack.runSql('SELECT width, height FROM photo WHERE participant_id = $1', [patient.participantId]))
+    .toEqual([{ width: 1600, height: 1200 }]);
+});
+
+test('an earlier day is read-only', async ({ stack, openApp }) => {
+  const app = await openApp(await signInToDemo(stack, 'patient@example.org'));
+  await app.getByRole('button', { name: /See earlier days/ }).click();
+  const latestDay = app.getByRole('button', { name: /Tiredness/ }).first();
+  await latestDay.waitFor();
+  await checkScreen(app, 'diary');
+
+  await latestDay.click();
+
+  await expect(app.getByText("Earlier days can't be changed.")).toBeVisible();
+  await expect(app.getByRole('button', { name: "Change today's record" })).toHaveCount(0);
+  await checkScreen(app, 'diary-day');
+});
+
+test('the diary tells loading, failure and emptiness apart', async ({ site, openApp }) => {
+  const app = await openApp(await site.createPatient(), { path: '/diary', prepare: (page) => page.route('**/entries?*', () => undefined) });
+  await expect(app.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await checkScreen(app, 'diary-loading');
+
+  await app.route('**/entries?*', (route) => route.abort());
+  await app.reload();
+  await expect(app.getByText("You're offline")).toBeVisible();
+  await checkScreen(app, 'diary-offline');
+
+  await app.unrouteAll({ behavior: 'ignoreErrors' });
+  await app.getByRole('button', { name: 'Try again' }).click();
+  await expect(app.getByText('Nothing here yet')).toBeVisible();
+  await checkScreen(app, 'diary-empty');
+});
