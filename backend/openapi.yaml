@@ -206,6 +206,172 @@ paths:
                 $ref: "#/components/schemas/Account"
         default:
           $ref: "#/components/responses/Problem"
+  /calls:
+    get:
+      operationId: getCallOverview
+      summary: Whether calls are set up, and the calls that need the caller's attention.
+      x-access: member
+      responses:
+        "200":
+          description: The overview.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CallOverview"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: startCall
+      summary: Create a private, expiring room and ring the other side for 45 seconds.
+      description: |
+        Answers 503 `calls_unavailable` when no Daily key is set, and 409 `call_in_progress` while
+        someone else has a call with the participant. If Daily fails, it records the call as missed
+        and answers 502 `call_failed`.
+      x-access: member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - mode
+              properties:
+                mode:
+                  $ref: "#/components/schemas/CallMode"
+                participantId:
+                  type: string
+                  format: uuid
+                  description: Required from staff. A patient calls her care team.
+      responses:
+        "201":
+          description: The call is ringing.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CallTicket"
+        default:
+          $ref: "#/components/responses/Problem"
+  /calls/{callId}:
+    get:
+      operationId: getCall
+      summary: One call.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/CallId"
+      responses:
+        "200":
+          description: The call.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Call"
+        default:
+          $ref: "#/components/responses/Problem"
+  /calls/{callId}/delivery:
+    post:
+      operationId: confirmCallDelivery
+      summary: Report that a device of the called side is ringing.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/CallId"
+      responses:
+        "204":
+          description: Recorded.
+        default:
+          $ref: "#/components/responses/Problem"
+  /calls/{callId}/join:
+    post:
+      operationId: joinCall
+      summary: Answer a ringing call, or return to one's own open call.
+      description: Answers 409 `call_taken` if a colleague has the call, and 409 `call_over` once it has
+        finished.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/CallId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - mode
+              properties:
+                mode:
+                  $ref: "#/components/schemas/CallMode"
+      responses:
+        "200":
+          description: The call, which is a voice call from now on if `mode` was `voice`.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CallTicket"
+        default:
+          $ref: "#/components/responses/Problem"
+  /calls/{callId}/end:
+    post:
+      operationId: endCall
+      summary: Hang up, cancel or decline, and close the room.
+      description: It changes nothing for a finished call, or for staff who are not on the call.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/CallId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - hasFailed
+              properties:
+                hasFailed:
+                  type: boolean
+                  description: The two sides could not connect, so the call counts as missed.
+      responses:
+        "200":
+          description: The call.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Call"
+        default:
+          $ref: "#/components/responses/Problem"
+  /calls/{callId}/resolve:
+    post:
+      operationId: resolveMissedCall
+      summary: As the called side, clear this missed call and the earlier ones.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/CallId"
+      responses:
+        "204":
+          description: Cleared.
+        default:
+          $ref: "#/components/responses/Problem"
+  /participants/{participantId}/calls:
+    get:
+      operationId: listParticipantCalls
+      summary: A participant's calls, newest first, 25 a page.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ParticipantId"
+        - name: before
+          in: query
+          description: The previous page's `nextBefore`.
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CallPage"
+        default:
+          $ref: "#/components/responses/Problem"
   /catalogue:
     get:
       operationId: getCatalogue
@@ -657,6 +823,165 @@ paths:
       responses:
         "204":
           description: The annotation is stored.
+        default:
+          $ref: "#/components/responses/Problem"
+  /passkeys:
+    get:
+      operationId: listPasskeys
+      summary: The caller's passkeys, oldest first.
+      x-access: member
+      responses:
+        "200":
+          description: At most 10 passkeys.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/Passkey"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: registerPasskey
+      summary: Store the credential that an authenticator created for a challenge.
+      x-access: member
+      x-max-body-bytes: 65536
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - challengeId
+                - credential
+                - name
+              properties:
+                challengeId:
+                  type: string
+                  format: uuid
+                credential:
+                  $ref: "#/components/schemas/PasskeyJson"
+                name:
+                  type: string
+                  minLength: 1
+                  maxLength: 60
+                  description: The device that created it.
+      responses:
+        "201":
+          description: The passkey.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Passkey"
+        default:
+          $ref: "#/components/responses/Problem"
+  /passkeys/challenge:
+    post:
+      operationId: beginPasskeyRegistration
+      summary: Issue the options for creating a passkey.
+      x-access: member
+      responses:
+        "200":
+          description: The challenge.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PasskeyChallenge"
+        default:
+          $ref: "#/components/responses/Problem"
+  /passkeys/{passkeyId}:
+    delete:
+      operationId: deletePasskey
+      summary: Remove one of the caller's passkeys.
+      x-access: member
+      parameters:
+        - name: passkeyId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "204":
+          description: Removed.
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/passkey/challenge:
+    post:
+      operationId: beginPasskeySignIn
+      summary: Issue the options for signing in. The passkey names its account, so no address is needed.
+      x-access: public
+      responses:
+        "200":
+          description: The challenge.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PasskeyChallenge"
+        default:
+          $ref: "#/components/responses/Problem"
+  /auth/passkey/verify:
+    post:
+      operationId: verifyPasskeySignIn
+      summary: Exchange a signed challenge for a session. The app receives a token, the portal a cookie.
+      x-access: public
+      x-max-body-bytes: 65536
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - challengeId
+                - credential
+                - client
+              properties:
+                challengeId:
+                  type: string
+                  format: uuid
+                credential:
+                  $ref: "#/components/schemas/PasskeyJson"
+                client:
+                  $ref: "#/components/schemas/ClientKind"
+      responses:
+        "200":
+          description: Signed in.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SignInResult"
+        default:
+          $ref: "#/components/responses/Problem"
+  /.well-known/apple-app-site-association:
+    get:
+      operationId: getAppleAppSiteAssociation
+      summary: The iOS apps that may use this host's passkeys.
+      x-access: public
+      responses:
+        "200":
+          description: The association file.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AppleAppSiteAssociation"
+        default:
+          $ref: "#/components/responses/Problem"
+  /.well-known/assetlinks.json:
+    get:
+      operationId: getAndroidAssetLinks
+      summary: The Android app that may use this host's passkeys.
+      x-access: public
+      responses:
+        "200":
+          description: The association file.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/AndroidAssetLink"
         default:
           $ref: "#/components/responses/Problem"
   /readings:
@@ -1652,6 +1977,13 @@ components:
       description: Defaults to `open`.
       schema:
         $ref: "#/components/schemas/AlertStatus"
+    CallId:
+      name: callId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
     CareListOffset:
       name: offset
       in: query
@@ -2114,6 +2446,131 @@ components:
           type: integer
           minimum: 90
           maximum: 150
+    CallMode:
+      type: string
+      enum:
+        - voice
+        - video
+    CallDirection:
+      type: string
+      enum:
+        - to_patient
+        - to_team
+    CallStatus:
+      type: string
+      enum:
+        - ringing
+        - active
+        - ended
+        - missed
+    CallMissReason:
+      type: string
+      enum:
+        - no_answer
+        - declined
+        - cancelled
+        - failed
+    Call:
+      type: object
+      required:
+        - id
+        - participantId
+        - participantCode
+        - participantName
+        - participantPhone
+        - direction
+        - mode
+        - status
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        participantId:
+          type: string
+          format: uuid
+        participantCode:
+          type: string
+        participantName:
+          type: string
+        participantPhone:
+          type: string
+        staffName:
+          type: string
+          description: Who called or answered.
+        direction:
+          $ref: "#/components/schemas/CallDirection"
+        mode:
+          $ref: "#/components/schemas/CallMode"
+        status:
+          $ref: "#/components/schemas/CallStatus"
+        missReason:
+          $ref: "#/components/schemas/CallMissReason"
+        createdAt:
+          type: string
+          format: date-time
+        ringDeliveredAt:
+          type: string
+          format: date-time
+        startedAt:
+          type: string
+          format: date-time
+          description: When the call was answered.
+        endedAt:
+          type: string
+          format: date-time
+        resolvedAt:
+          type: string
+          format: date-time
+        resolvedByName:
+          type: string
+          description: The staff member who returned or cleared a missed call.
+    CallTicket:
+      description: What one person needs to join a call's room.
+      type: object
+      required:
+        - call
+        - roomName
+        - roomUrl
+        - token
+      properties:
+        call:
+          $ref: "#/components/schemas/Call"
+        roomName:
+          type: string
+        roomUrl:
+          type: string
+        token:
+          type: string
+    CallOverview:
+      type: object
+      required:
+        - isAvailable
+        - openCalls
+      properties:
+        isAvailable:
+          type: boolean
+        openCalls:
+          description: The calls that are ringing for the caller, and her own open calls.
+          type: array
+          items:
+            $ref: "#/components/schemas/Call"
+        missedCall:
+          $ref: "#/components/schemas/Call"
+    CallPage:
+      type: object
+      required:
+        - calls
+      properties:
+        calls:
+          type: array
+          items:
+            $ref: "#/components/schemas/Call"
+        nextBefore:
+          type: string
+          format: uuid
+        unreturnedCall:
+          $ref: "#/components/schemas/Call"
     Catalogue:
       type: object
       required:
@@ -2801,6 +3258,80 @@ components:
         createdAt:
           type: string
           format: date-time
+    Passkey:
+      type: object
+      required:
+        - id
+        - name
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        lastUsedAt:
+          type: string
+          format: date-time
+    PasskeyJson:
+      description: Options or a credential in WebAuthn's JSON form, passed on unchanged.
+      x-go-type: json.RawMessage
+    PasskeyChallenge:
+      description: Valid once, for five minutes.
+      type: object
+      required:
+        - id
+        - options
+      properties:
+        id:
+          type: string
+          format: uuid
+        options:
+          $ref: "#/components/schemas/PasskeyJson"
+    AppleAppSiteAssociation:
+      type: object
+      required:
+        - webcredentials
+      properties:
+        webcredentials:
+          type: object
+          required:
+            - apps
+          properties:
+            apps:
+              type: array
+              items:
+                type: string
+    AndroidAssetLink:
+      type: object
+      required:
+        - relation
+        - target
+      properties:
+        relation:
+          type: array
+          items:
+            type: string
+        target:
+          $ref: "#/components/schemas/AndroidAppTarget"
+    AndroidAppTarget:
+      type: object
+      required:
+        - namespace
+        - package_name
+        - sha256_cert_fingerprints
+      properties:
+        namespace:
+          type: string
+        package_name:
+          type: string
+        sha256_cert_fingerprints:
+          type: array
+          items:
+            type: string
     ReadingSource:
       type: string
       enum:

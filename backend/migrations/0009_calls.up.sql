@@ -29,6 +29,15 @@ CREATE VIEW unreturned_call AS
 SELECT id, participant_id, created_at FROM call
 WHERE status = 'missed' AND resolved_at IS NULL AND direction = 'to_team';
 
+CREATE VIEW call_detail AS
+SELECT call.*, participant.participant_code, participant.name AS participant_name,
+       participant.phone AS participant_phone, participant.account_id AS patient_account_id,
+       staff.name AS staff_name, resolver.name AS resolved_by_name
+FROM call
+JOIN participant ON participant.id = call.participant_id
+LEFT JOIN account staff ON staff.id = call.staff_id
+LEFT JOIN account resolver ON resolver.id = call.resolved_by;
+
 CREATE TABLE passkey (
     id            uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     account_id    uuid NOT NULL REFERENCES account,

@@ -6,6 +6,7 @@ import (
 	"net/http"
 	"strconv"
 
+	"calendula/dev/fakedaily"
 	"calendula/dev/mailbox"
 	"calendula/internal/mail"
 )
@@ -13,27 +14,37 @@ import (
 // Services are the running stand-ins.
 type Services struct {
 	Mailbox *mailbox.Mailbox
+	Daily   *fakedaily.Server
 }
 
 // Start starts every stand-in. onMessage receives each e-mail.
 func Start(ctx context.Context, onMessage func(mail.Message)) (*Services, error) {
 	box, err := mailbox.Start(ctx, onMessage)
-	return &Services{Mailbox: box}, err
+	if err != nil {
+		return nil, err
+	}
+	return &Services{Mailbox: box, Daily: fakedaily.Start()}, nil
 }
 
 // GetSettings returns the environment variables that point the server at the stand-ins.
 func (s *Services) GetSettings() map[string]string {
 	return map[string]string{
-		"SMTP_HOST": "127.0.0.1",
-		"SMTP_PORT": strconv.Itoa(s.Mailbox.Port),
-		"SMTP_FROM": "Calendula <calendula@example.org>",
+		"SMTP_HOST":     "127.0.0.1",
+		"SMTP_PORT":     strconv.Itoa(s.Mailbox.Port),
+		"SMTP_FROM":     "Calendula <calendula@example.org>",
+		"DAILY_API_URL": s.Daily.URL,
+		"DAILY_API_KEY": fakedaily.APIKey,
 	}
 }
 
 // MountControls adds the routes with which end-to-end tests read and script the stand-ins.
 func (s *Services) MountControls(mux *http.ServeMux) {
 	mux.Handle("GET /messages", s.Mailbox)
+	s.Daily.MountControls(mux)
 }
 
 // Close stops every stand-in.
-func (s *Services) Close() error { return s.Mailbox.Close() }
+func (s *Services) Close() error {
+	s.Daily.Close()
+	return s.Mailbox.Close()
+}
