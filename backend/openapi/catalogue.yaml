@@ -15,8 +15,40 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Catalogue' }
+  /catalogue/versions:
+    post:
+      operationId: createCatalogueVersion
+      summary: Store a new version in which one symptom is replaced.
+      description: >-
+        Every question and option id of the symptom must be kept; `isRetired` removes one from the
+        form. A change that weakens an alert rule answers 422 `approval_required` without `approval`.
+      x-access: coordinator
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CatalogueChange' }
+      responses:
+        '201':
+          description: The latest version.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Catalogue' }
 components:
   schemas:
+    CatalogueChange:
+      type: object
+      required: [baseVersion, symptom]
+      properties:
+        baseVersion: { type: integer, minimum: 1, maximum: 1000000, description: The version that was edited. }
+        symptom: { $ref: '#/components/schemas/Symptom' }
+        approval: { $ref: '#/components/schemas/CatalogueApproval' }
+    CatalogueApproval:
+      type: object
+      required: [approverName, reason]
+      properties:
+        approverName: { type: string, minLength: 1, maxLength: 120 }
+        reason: { type: string, minLength: 1, maxLength: 1000 }
     Catalogue:
       type: object
       required: [version, symptoms]
@@ -41,7 +73,7 @@ components:
         ctcaeMaxGrade: { type: integer, minimum: 1, maximum: 4, description: Higher grades are outside CTCAE. }
         alertGrade: { type: integer, minimum: 1, maximum: 3, description: The lowest grade that alerts. }
         emergencyGrade: { type: integer, minimum: 1, maximum: 5, description: The lowest grade that is an emergency; 5 means none. }
-        questions: { type: array, maxItems: 8, items: { $ref: '#/components/schemas/Question' } }
+        questions: { type: array, maxItems: 16, items: { $ref: '#/components/schemas/Question' } }
     QuestionType:
       type: string
       enum: [single, multi, scale, text, number]
@@ -56,8 +88,9 @@ components:
         fromGrade: { $ref: '#/components/schemas/Grade' }
         isRequired: { type: boolean, description: The app asks for an answer. The server accepts an entry without one. }
         options: { type: array, maxItems: 12, items: { $ref: '#/components/schemas/QuestionOption' }, x-go-type-skip-optional-pointer: true }
-        min: { type: integer }
-        max: { type: integer }
+        isRetired: { type: boolean, description: No longer asked. Answers to it stay valid., x-go-type-skip-optional-pointer: true }
+        min: { type: integer, minimum: 0, maximum: 10 }
+        max: { type: integer, minimum: 0, maximum: 10 }
         minLabel: { type: string, maxLength: 40 }
         maxLabel: { type: string, maxLength: 40 }
     QuestionOption:
@@ -66,6 +99,7 @@ components:
       properties:
         id: { $ref: '#/components/schemas/Identifier' }
         label: { type: string, minLength: 1, maxLength: 120 }
+        isRetired: { type: boolean, description: No longer offered. Answers that name it stay valid., x-go-type-skip-optional-pointer: true }
         alert: { $ref: '#/components/schemas/OptionAlert' }
     OptionAlert:
       type: object

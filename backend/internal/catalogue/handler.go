@@ -24,3 +24,9 @@ func (h *Handler) GetCatalogue(ctx context.Context, request api.GetCatalogueRequ
 	catalogue, err := LoadLatest(ctx, h.deps.Queries, siteID)
 	return api.GetCatalogue200JSONResponse(catalogue), err
 }
+
+// CreateCatalogueVersion stores a coordinator's change to one symptom as a new version.
+func (h *Handler) CreateCatalogueVersion(ctx context.Context, request api.CreateCatalogueVersionRequestObject) (api.CreateCatalogueVersionResponseObject, error) {
+	catalogue, err := applyChange(ctx, h.deps, *request.Body)
+	return api.CreateCatalogueVersion201JSONResponse(catalogue), err
+}
