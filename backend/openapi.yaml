@@ -394,6 +394,29 @@ paths:
                 $ref: "#/components/schemas/Catalogue"
         default:
           $ref: "#/components/responses/Problem"
+  /catalogue/versions:
+    post:
+      operationId: createCatalogueVersion
+      summary: Store a new version in which one symptom is replaced.
+      description: Every question and option id of the symptom must be kept; `isRetired` removes one from
+        the form. A change that weakens an alert rule answers 422 `approval_required` without
+        `approval`.
+      x-access: coordinator
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CatalogueChange"
+      responses:
+        "201":
+          description: The latest version.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Catalogue"
+        default:
+          $ref: "#/components/responses/Problem"
   /enrol:
     post:
       operationId: enrol
@@ -679,6 +702,316 @@ paths:
               schema:
                 type: string
                 format: binary
+        default:
+          $ref: "#/components/responses/Problem"
+  /guidance:
+    get:
+      operationId: listGuidance
+      summary: The site's published guidance, in display order.
+      x-access: member
+      parameters:
+        - name: If-None-Match
+          in: header
+          schema:
+            type: string
+            maxLength: 200
+      responses:
+        "200":
+          description: The guidance.
+          headers:
+            ETag:
+              required: true
+              schema:
+                type: string
+            Cache-Control:
+              required: true
+              schema:
+                type: string
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/Guidance"
+        "304":
+          description: The caller's copy is current.
+          headers:
+            ETag:
+              required: true
+              schema:
+                type: string
+            Cache-Control:
+              required: true
+              schema:
+                type: string
+        default:
+          $ref: "#/components/responses/Problem"
+  /guidance/items:
+    get:
+      operationId: listGuidanceItems
+      summary: Every item of the site at its latest version, in display order.
+      x-access: coordinator
+      responses:
+        "200":
+          description: The items.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/GuidanceItem"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: createGuidanceItem
+      summary: Store a new item, as a draft unless `shouldPublish` is true.
+      x-access: coordinator
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - content
+                - shouldPublish
+              properties:
+                content:
+                  $ref: "#/components/schemas/GuidanceContent"
+                shouldPublish:
+                  type: boolean
+      responses:
+        "201":
+          description: The item.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GuidanceItem"
+        default:
+          $ref: "#/components/responses/Problem"
+  /guidance/items/{guidanceId}:
+    put:
+      operationId: updateGuidanceItem
+      summary: Store changed content as a new version. Patients get it only if `shouldPublish` is true.
+      x-access: coordinator
+      parameters:
+        - $ref: "#/components/parameters/GuidanceId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - baseVersion
+                - content
+                - shouldPublish
+              properties:
+                baseVersion:
+                  $ref: "#/components/schemas/GuidanceVersionNumber"
+                content:
+                  $ref: "#/components/schemas/GuidanceContent"
+                shouldPublish:
+                  type: boolean
+      responses:
+        "200":
+          description: The item.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GuidanceItem"
+        default:
+          $ref: "#/components/responses/Problem"
+  /guidance/items/{guidanceId}/retirement:
+    post:
+      operationId: retireGuidanceItem
+      summary: Stop giving an item to patients. Publishing it again restores it.
+      x-access: coordinator
+      parameters:
+        - $ref: "#/components/parameters/GuidanceId"
+      responses:
+        "204":
+          description: The item is retired.
+        default:
+          $ref: "#/components/responses/Problem"
+  /guidance/order:
+    put:
+      operationId: reorderGuidance
+      summary: Set the order of one symptom's items.
+      x-access: coordinator
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - guidanceIds
+              properties:
+                guidanceIds:
+                  type: array
+                  minItems: 1
+                  maxItems: 500
+                  uniqueItems: true
+                  items:
+                    type: string
+                    format: uuid
+      responses:
+        "204":
+          description: The order is stored.
+        default:
+          $ref: "#/components/responses/Problem"
+  /guidance/approvals:
+    post:
+      operationId: approveGuidance
+      summary: Record who approved the latest version of some items.
+      x-access: coordinator
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - approval
+                - items
+              properties:
+                approval:
+                  $ref: "#/components/schemas/GuidanceApproval"
+                items:
+                  type: array
+                  minItems: 1
+                  maxItems: 1000
+                  items:
+                    $ref: "#/components/schemas/GuidanceReference"
+      responses:
+        "204":
+          description: The approval is recorded.
+        default:
+          $ref: "#/components/responses/Problem"
+  /guidance/media:
+    post:
+      operationId: uploadGuidanceMedia
+      summary: Store a PNG or JPEG of at most 10 MB, or an MP4 of at most 200 MB.
+      x-access: coordinator
+      x-max-body-bytes: 209780736
+      parameters:
+        - name: kind
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/GuidanceMediaKind"
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - file
+              properties:
+                file:
+                  type: string
+                  format: binary
+      responses:
+        "201":
+          description: The file is stored.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GuidanceMedia"
+        default:
+          $ref: "#/components/responses/Problem"
+  /guidance/media/{mediaId}:
+    get:
+      operationId: getGuidanceMedia
+      summary: An image or a video of the caller's site, whole or by byte range.
+      x-access: member
+      parameters:
+        - name: mediaId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/GuidanceMediaId"
+        - name: Range
+          in: header
+          schema:
+            type: string
+            maxLength: 200
+      responses:
+        "200":
+          description: The file.
+          content:
+            "*/*":
+              schema:
+                type: string
+                format: binary
+        "206":
+          description: The requested range.
+          content:
+            "*/*":
+              schema:
+                type: string
+                format: binary
+        "416":
+          description: The range is outside the file.
+        default:
+          $ref: "#/components/responses/Problem"
+  /missions:
+    get:
+      operationId: listMissionCompletions
+      summary: The missions that the caller completed from yesterday on.
+      x-access: patient
+      responses:
+        "200":
+          description: The completions.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/MissionCompletion"
+        default:
+          $ref: "#/components/responses/Problem"
+    post:
+      operationId: completeMission
+      summary: Mark the mission `(date, guidanceId)` as done. The first completion is kept.
+      x-access: patient
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MissionWrite"
+      responses:
+        "200":
+          description: The completion is stored.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WriteReceipt"
+        default:
+          $ref: "#/components/responses/Problem"
+  /participants/{participantId}/missions:
+    get:
+      operationId: listParticipantMissions
+      summary: The missions of 14 recorded days, newest first.
+      x-access: staff
+      parameters:
+        - $ref: "#/components/parameters/ParticipantId"
+        - name: before
+          in: query
+          description: Exclusive.
+          schema:
+            type: string
+            format: date
+      responses:
+        "200":
+          description: A page of days.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MissionPage"
         default:
           $ref: "#/components/responses/Problem"
   /participants:
@@ -1984,6 +2317,13 @@ components:
       schema:
         type: string
         format: uuid
+    GuidanceId:
+      name: guidanceId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
     CareListOffset:
       name: offset
       in: query
@@ -2571,6 +2911,35 @@ components:
           format: uuid
         unreturnedCall:
           $ref: "#/components/schemas/Call"
+    CatalogueChange:
+      type: object
+      required:
+        - baseVersion
+        - symptom
+      properties:
+        baseVersion:
+          type: integer
+          minimum: 1
+          maximum: 1000000
+          description: The version that was edited.
+        symptom:
+          $ref: "#/components/schemas/Symptom"
+        approval:
+          $ref: "#/components/schemas/CatalogueApproval"
+    CatalogueApproval:
+      type: object
+      required:
+        - approverName
+        - reason
+      properties:
+        approverName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 1000
     Catalogue:
       type: object
       required:
@@ -2643,7 +3012,7 @@ components:
           description: The lowest grade that is an emergency; 5 means none.
         questions:
           type: array
-          maxItems: 8
+          maxItems: 16
           items:
             $ref: "#/components/schemas/Question"
     QuestionType:
@@ -2683,10 +3052,18 @@ components:
           items:
             $ref: "#/components/schemas/QuestionOption"
           x-go-type-skip-optional-pointer: true
+        isRetired:
+          type: boolean
+          description: No longer asked. Answers to it stay valid.
+          x-go-type-skip-optional-pointer: true
         min:
           type: integer
+          minimum: 0
+          maximum: 10
         max:
           type: integer
+          minimum: 0
+          maximum: 10
         minLabel:
           type: string
           maxLength: 40
@@ -2705,6 +3082,10 @@ components:
           type: string
           minLength: 1
           maxLength: 120
+        isRetired:
+          type: boolean
+          description: No longer offered. Answers that name it stay valid.
+          x-go-type-skip-optional-pointer: true
         alert:
           $ref: "#/components/schemas/OptionAlert"
     OptionAlert:
@@ -2993,6 +3374,289 @@ components:
         alertAcknowledgedAt:
           type: string
           format: date-time
+    GuidanceVersionNumber:
+      type: integer
+      minimum: 1
+      maximum: 1000000
+    GuidanceMediaId:
+      type: string
+      pattern: ^[0-9a-f]{32}$
+    GuidanceMediaKind:
+      type: string
+      enum:
+        - image
+        - video
+    GuidanceMedia:
+      type: object
+      required:
+        - id
+      properties:
+        id:
+          $ref: "#/components/schemas/GuidanceMediaId"
+        durationSeconds:
+          type: number
+          format: double
+          description: Set for a video.
+    GuidancePurpose:
+      type: string
+      enum:
+        - self_care
+        - get_help
+      description: A symptom that alerts gets only `get_help` items; any other gets only `self_care`.
+    GuidanceKind:
+      type: string
+      enum:
+        - cards
+        - video
+    GuidanceStatus:
+      type: string
+      enum:
+        - draft
+        - published
+        - retired
+    GuidanceCard:
+      type: object
+      required:
+        - title
+        - text
+      properties:
+        imageId:
+          $ref: "#/components/schemas/GuidanceMediaId"
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        text:
+          type: string
+          minLength: 1
+          maxLength: 500
+    GuidanceCaption:
+      type: object
+      required:
+        - startSeconds
+        - endSeconds
+        - text
+      properties:
+        startSeconds:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 86400
+        endSeconds:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 86400
+        text:
+          type: string
+          minLength: 1
+          maxLength: 200
+    GuidanceVideo:
+      type: object
+      required:
+        - videoId
+        - posterId
+        - durationSeconds
+        - captions
+      properties:
+        videoId:
+          $ref: "#/components/schemas/GuidanceMediaId"
+        posterId:
+          $ref: "#/components/schemas/GuidanceMediaId"
+        durationSeconds:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 86400
+        captions:
+          description: In order, without overlap. They are also the transcript.
+          type: array
+          minItems: 1
+          maxItems: 300
+          items:
+            $ref: "#/components/schemas/GuidanceCaption"
+    GuidanceContent:
+      description: A deck has `cards` and no `video`. A video has `video` and empty `cards`.
+      type: object
+      required:
+        - symptomId
+        - minGrade
+        - maxGrade
+        - purpose
+        - title
+        - kind
+        - cards
+      properties:
+        symptomId:
+          $ref: "#/components/schemas/Identifier"
+        minGrade:
+          type: integer
+          minimum: 1
+          maximum: 4
+        maxGrade:
+          type: integer
+          minimum: 1
+          maximum: 4
+        purpose:
+          $ref: "#/components/schemas/GuidancePurpose"
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        kind:
+          $ref: "#/components/schemas/GuidanceKind"
+        cards:
+          type: array
+          maxItems: 10
+          items:
+            $ref: "#/components/schemas/GuidanceCard"
+        video:
+          $ref: "#/components/schemas/GuidanceVideo"
+    Guidance:
+      description: One immutable version of an item.
+      type: object
+      required:
+        - id
+        - version
+        - content
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        content:
+          $ref: "#/components/schemas/GuidanceContent"
+    GuidanceReference:
+      type: object
+      required:
+        - id
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          $ref: "#/components/schemas/GuidanceVersionNumber"
+    GuidanceApproval:
+      type: object
+      required:
+        - approverName
+        - approvedOn
+      properties:
+        approverName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        approvedOn:
+          type: string
+          format: date
+    GuidanceItem:
+      description: An item at its latest version, which may be newer than the published one.
+      type: object
+      required:
+        - id
+        - version
+        - content
+        - status
+        - isModelWritten
+        - updatedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        content:
+          $ref: "#/components/schemas/GuidanceContent"
+        status:
+          $ref: "#/components/schemas/GuidanceStatus"
+        publishedVersion:
+          type: integer
+        isModelWritten:
+          type: boolean
+          description: The item came from the starter library.
+        approval:
+          $ref: "#/components/schemas/GuidanceApproval"
+        updatedAt:
+          type: string
+          format: date-time
+    MissionWrite:
+      allOf:
+        - $ref: "#/components/schemas/WriteEnvelope"
+        - type: object
+          required:
+            - date
+            - guidanceId
+            - guidanceVersion
+          properties:
+            date:
+              type: string
+              format: date
+              description: The local date of `recordedAt`, or the day before.
+            guidanceId:
+              type: string
+              format: uuid
+            guidanceVersion:
+              $ref: "#/components/schemas/GuidanceVersionNumber"
+    MissionCompletion:
+      type: object
+      required:
+        - date
+        - guidance
+        - doneAt
+      properties:
+        date:
+          type: string
+          format: date
+        guidance:
+          $ref: "#/components/schemas/Guidance"
+        doneAt:
+          type: string
+          format: date-time
+    Mission:
+      description: A completed mission has the version of its guidance that the patient saw.
+      type: object
+      required:
+        - guidance
+      properties:
+        guidance:
+          $ref: "#/components/schemas/Guidance"
+        grade:
+          type: integer
+          description: The recorded grade. Absent if the mission was completed and no longer applies.
+        doneAt:
+          type: string
+          format: date-time
+    MissionDay:
+      type: object
+      required:
+        - date
+        - missions
+      properties:
+        date:
+          type: string
+          format: date
+        missions:
+          type: array
+          items:
+            $ref: "#/components/schemas/Mission"
+    MissionPage:
+      type: object
+      required:
+        - days
+        - timeZone
+      properties:
+        days:
+          type: array
+          items:
+            $ref: "#/components/schemas/MissionDay"
+        timeZone:
+          $ref: "#/components/schemas/TimeZone"
+        nextBefore:
+          type: string
+          format: date
+          description: Set if there are earlier days.
     ParticipantIdentity:
       type: object
       required:
