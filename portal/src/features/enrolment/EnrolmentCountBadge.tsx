@@ -1,3 +1,6 @@
+import { CountBadge } from '../../ui';
+import { useEnrolmentCounts } from './queries';
+
 export function EnrolmentCountBadge() {
-  return null;
+  return <CountBadge count={useEnrolmentCounts().data?.waiting} />;
 }

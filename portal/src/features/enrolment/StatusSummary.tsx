@@ -1,0 +1,41 @@
+import { formatDate, type Schema } from '@calendula/common';
+import { Badge, Stack, Text } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+
+const COLORS_BY_STATUS: Record<Schema<'ParticipantStatus'>, string> = {
+  pending: 'yellow',
+  active: 'green',
+  suspended: 'red',
+  rejected: 'gray',
+  withdrawn: 'gray',
+  completed: 'blue',
+};
+
+/** A participant's status with its time and reason, or her open withdrawal request with its note. */
+export function StatusSummary({ enrolment }: { enrolment: Schema<'Enrolment'> }) {
+  const { t } = useTranslation('enrolment');
+  const { status, statusChangedAt, statusReason, withdrawalRequest } = enrolment;
+  const explanation = withdrawalRequest
+    ? withdrawalRequest.note && t('quotedNote', { note: withdrawalRequest.note })
+    : statusReason;
+  return (
+    <Stack gap={4} align="flex-start">
+      <Badge variant="light" color={COLORS_BY_STATUS[status]} miw="max-content">
+        {t(`statuses.${status}`)}
+      </Badge>
+      {withdrawalRequest && (
+        <Badge variant="light" color="yellow" miw="max-content">
+          {t('withdrawalRequested')}
+        </Badge>
+      )}
+      <Text size="xs" c="dimmed">
+        {formatDate(withdrawalRequest?.requestedAt ?? statusChangedAt, 'dateTime')}
+      </Text>
+      {explanation && (
+        <Text size="sm" style={{ overflowWrap: 'anywhere', whiteSpace: 'pre-line' }}>
+          {explanation}
+        </Text>
+      )}
+    </Stack>
+  );
+}
