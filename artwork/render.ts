@@ -19,7 +19,7 @@ const FADE_SECONDS = 0.6;
 
 /** A palette has 1-bit alpha, so edge pixels are first blended with the card's white. */
 const PALETTE_FILTER = [
-  'split=3[ground][color][mask]',
+  'format=rgba,split=3[ground][color][mask]',
   '[ground]lutrgb=r=255:g=255:b=255:a=255[white]',
   '[white][color]overlay=format=rgb[blended]',
   '[mask]alphaextract[alpha]',
