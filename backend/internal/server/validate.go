@@ -8,6 +8,7 @@ import (
 	"io"
 	"net/http"
 	"strings"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -19,9 +20,18 @@ import (
 	"calendula/internal/problem"
 )
 
-// formatValidators make a malformed UUID fail validation, which names its field.
+// formatValidators parse values as the decoder will, so that a malformed one is reported with its field.
 var formatValidators = []openapi3.SchemaValidationOption{
 	openapi3.WithStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate)),
+	openapi3.WithStringFormatValidator("date", newTimeValidator(time.DateOnly)),
+	openapi3.WithStringFormatValidator("date-time", newTimeValidator(time.RFC3339)),
+}
+
+func newTimeValidator(layout string) openapi3.StringFormatValidator {
+	return openapi3.NewCallbackValidator(func(value string) error {
+		_, err := time.Parse(layout, value)
+		return err
+	})
 }
 
 // validateRequest checks parameters and JSON bodies against the schema. Uploads are streamed, so

@@ -1,0 +1,166 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { ChecklistScreen } from '../../components/record/ChecklistScreen';
+import { MoodScreen } from '../../components/record/MoodScreen';
+import { RecordLayout } from '../../components/record/RecordLayout';
+import { SymptomScreen } from '../../components/record/SymptomScreen';
+import { echoId, type FakeRoutes } from '../support/fakeApi';
+import { buildEntry, buildItem } from '../support/fixtures';
+import { renderScreen } from '../support/renderScreen';
+
+const routes = {
+  'record/_layout': RecordLayout,
+  'record/index': ChecklistScreen,
+  'record/symptom/[symptomId]': SymptomScreen,
+  'record/mood': MoodScreen,
+  mission: () => null,
+};
+
+async function renderForm(api: FakeRoutes = {}, now?: Date) {
+  const rendered = await renderScreen(() => null, {
+    routes,
+    initialUrl: '/record',
+    now,
+    api: { 'POST /entries': echoId, ...api },
+  });
+  return () => rendered.api.listBodies('POST /entries');
+}
+
+async function pressControl(role: 'button' | 'checkbox' | 'radio', name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function openSymptom(name: string, grade: RegExp) {
+  await pressControl('checkbox', name);
+  await pressControl('button', /^Continue with/);
+  await pressControl('radio', grade);
+}
+
+it('asks for a required answer before moving on', async () => {
+  await renderForm();
+  await openSymptom('Nausea', /^Mild,/);
+
+  await pressControl('button', 'Next: your mood');
+
+  expect(screen.getByText('Please answer this question.')).toBeOnTheScreen();
+});
+
+it('saves a partial revision at an alerting page, though a question is unanswered', async () => {
+  const listSaves = await renderForm();
+  await openSymptom('Nausea', /^Severe,/);
+
+  await pressControl('button', 'Tell my care team');
+
+  expect(await screen.findByText('Contact your care team now')).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(listSaves()).toMatchObject([
+      { date: '2027-01-12', isPartial: true, items: [{ symptomId: 'nausea', grade: 3 }] },
+    ]),
+  );
+});
+
+it('reads a temperature with a decimal comma', async () => {
+  const listSaves = await renderForm();
+  await openSymptom('Aches and pains', /^Mild,/);
+
+  await pressControl('radio', '°C');
+  fireEvent.changeText(screen.getByLabelText(/What is your temperature/), '38,2');
+  await pressControl('button', 'Tell my care team');
+
+  await waitFor(() =>
+    expect(listSaves()).toMatchObject([{ items: [{ answers: [{ number: 38.2, unit: 'C' }] }] }]),
+  );
+});
+
+it('names the problem with an impossible temperature', async () => {
+  await renderForm();
+  await openSymptom('Aches and pains', /^Mild,/);
+
+  await pressControl('radio', '°C');
+  fireEvent.changeText(screen.getByLabelText(/What is your temperature/), '100.4');
+  await pressControl('button', 'Next: your mood');
+
+  expect(screen.getByText(/Enter a number from 30 to 45/)).toBeOnTheScreen();
+});
+
+it('dials the crisis line after a thought of self-harm', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderForm();
+  await openSymptom('Low mood', /^Mild,/);
+  await pressControl('radio', 'Yes, I have had thoughts');
+  await pressControl('button', 'Tell my care team');
+
+  await pressControl('button', 'Crisis line: 116 123');
+
+  expect(openUrl).toHaveBeenCalledWith('tel:116123');
+});
+
+it('keeps a saved grade unless lowering it is confirmed as a mistake', async () => {
+  await renderForm({ 'GET /entries': [buildEntry('2027-01-12', [buildItem('hair_loss', 2)])] });
+  await pressControl('button', 'Continue with 1 symptom');
+
+  await pressControl('radio', /^Mild,/);
+  await pressControl('button', 'No, keep it');
+  await act(() => jest.advanceTimersByTimeAsync(1_000));
+
+  expect(screen.getByRole('radio', { name: /^Moderate,/ })).toBeChecked();
+});
+
+it('asks before removing a saved symptom', async () => {
+  await renderForm({ 'GET /entries': [buildEntry('2027-01-12', [buildItem('hair_loss', 2)])] });
+  await screen.findByRole('checkbox', { name: 'Hair loss', checked: true });
+
+  await pressControl('checkbox', 'Hair loss');
+
+  expect(await screen.findByText('Was it entered by mistake?')).toBeOnTheScreen();
+});
+
+it('saves a draft under the new date only after she confirms it at midnight', async () => {
+  const listSaves = await renderForm({}, new Date(2027, 0, 12, 23, 59));
+  await openSymptom('Hair loss', /^Mild,/);
+
+  await act(() => jest.advanceTimersByTimeAsync(61_000));
+  await pressControl('button', 'Use it for today');
+  await pressControl('button', 'Continue with 1 symptom');
+  await pressControl('button', 'Next: your mood');
+  await pressControl('radio', 'Good');
+  await pressControl('button', "Save today's record");
+
+  await waitFor(() =>
+    expect(listSaves()).toMatchObject([
+      { date: '2027-01-13', items: [{ symptomId: 'hair_loss', grade: 1 }] },
+    ]),
+  );
+});
+
+describe('with full storage', () => {
+  const storeItem = jest.mocked(AsyncStorage.setItem);
+  const workingImplementation = storeItem.getMockImplementation();
+  const fillStorage = () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    storeItem.mockRejectedValue(new Error('database or disk is full'));
+  };
+  afterEach(() => storeItem.mockImplementation(workingImplementation));
+
+  it('says that the record was not saved', async () => {
+    await renderForm();
+    await pressControl('button', 'No symptoms today');
+    fillStorage();
+
+    await pressControl('radio', 'Good');
+    await pressControl('button', "Save today's record");
+
+    expect(await screen.findByText(/This was not saved/)).toBeOnTheScreen();
+  });
+
+  it('still shows the urgent sheet, and says that the team does not have the record', async () => {
+    await renderForm();
+    await openSymptom('Fever or chills', /^Mild,/);
+    fillStorage();
+
+    await pressControl('button', 'Tell my care team');
+
+    expect(await screen.findByText(/Your team does not have this record/)).toBeOnTheScreen();
+  });
+});
