@@ -25,7 +25,10 @@ export function RealtimeProvider({ children }: PropsWithChildren) {
       await session.updateAccount(token, account);
       return account;
     },
-    meta: { refetchOn: ['account:changed', 'site:changed'], isTransient: true },
+    meta: {
+      refetchOn: ['account:changed', 'site:changed', '/withdrawal-requests'],
+      isTransient: true,
+    },
   });
 
   useEffect(() => {

@@ -56,8 +56,12 @@ export function listSelectedSymptoms(draft: RecordDraft, symptoms: Symptom[]): S
   return symptoms.filter(({ id }) => id in draft.items);
 }
 
-export function listQuestions(symptom: Symptom, grade: number | undefined): Question[] {
-  return symptom.questions.filter(({ fromGrade }) => fromGrade <= (grade ?? 0));
+/** Returns the questions of an item's grade. A retired one stays only if it has an answer. */
+export function listQuestions(symptom: Symptom, { grade = 0, answers }: DraftItem): Question[] {
+  return symptom.questions.filter(
+    ({ id, fromGrade, isRetired }) =>
+      fromGrade <= grade && (!isRetired || answers.some(({ questionId }) => questionId === id)),
+  );
 }
 
 /** Replaces the answer to a question, or removes it if `answer` is undefined. */
@@ -103,7 +107,7 @@ export function findAnswerError(question: Question, item: DraftItem): AnswerErro
 /** Returns the item to save, with the valid answers to the questions that its grade asks. */
 export function buildItem(symptom: Symptom, item: DraftItem): Schema<'SymptomItem'> | undefined {
   if (item.grade === undefined) return undefined;
-  const answers = listQuestions(symptom, item.grade).flatMap((question) =>
+  const answers = listQuestions(symptom, item).flatMap((question) =>
     item.answers.filter(
       (answer) => answer.questionId === question.id && isValidAnswer(question, answer),
     ),

@@ -98,6 +98,7 @@ func registerJobs(deps *service.Dependencies) *service.JobRegistry {
 	auth.RegisterJobs(registry, deps)
 	call.RegisterJobs(registry, deps)
 	passkey.RegisterJobs(registry, deps)
+	site.RegisterJobs(registry, deps)
 	survey.RegisterJobs(registry, deps)
 	return registry
 }

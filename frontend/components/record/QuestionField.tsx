@@ -63,11 +63,14 @@ export function QuestionField(props: Props) {
   );
 }
 
-function Options({ question: { type, options = [] }, answer, onChange }: Props) {
+function Options({ question, answer, onChange }: Props) {
   const { t } = useTranslation('record');
   const styles = useStyles();
   const chosenIds = answer?.optionIds ?? [];
-  const isMulti = type === 'multi';
+  const options = (question.options ?? []).filter(
+    ({ id, isRetired }) => !isRetired || chosenIds.includes(id),
+  );
+  const isMulti = question.type === 'multi';
   const isInline =
     !isMulti &&
     options.length === 2 &&

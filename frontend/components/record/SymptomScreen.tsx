@@ -69,7 +69,7 @@ function SymptomPage({ symptom, next, position, count }: Props) {
   const item = draft.items[symptom.id] ?? EMPTY_ITEM;
   const setItem = (newItem: DraftItem) =>
     setDraft({ ...draft, items: { ...draft.items, [symptom.id]: newItem } });
-  const questions = listQuestions(symptom, item.grade);
+  const questions = listQuestions(symptom, item);
   // A fever typed before any grade is chosen must already warn.
   const gradedItem = buildItem(symptom, { ...item, grade: item.grade ?? 0 });
   const { causes } = useUrgency(gradedItem && [gradedItem]);
