@@ -1,3 +1,6 @@
+import { CountBadge } from '../../ui';
+import { useOpenAlertCount } from './queries';
+
 export function AlertCountBadge() {
-  return null;
+  return <CountBadge count={useOpenAlertCount()} />;
 }

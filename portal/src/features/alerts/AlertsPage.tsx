@@ -1,3 +1,48 @@
+import type { Schema } from '@calendula/common';
+import { SegmentedControl } from '@mantine/core';
+import { mdiBellCheckOutline } from '@mdi/js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, PageHeader, Panel, QueryView } from '../../ui';
+import { AlertList, ShowMoreButton } from './AlertList';
+import { NotificationPrompt } from './NotificationPrompt';
+import { useAlerts } from './queries';
+
+const STATUSES: Schema<'AlertStatus'>[] = ['open', 'acknowledged'];
+
 export function AlertsPage() {
-  return null;
+  const { t } = useTranslation('alerts');
+  const [status, setStatus] = useState<Schema<'AlertStatus'>>('open');
+  const query = useAlerts({ status });
+  return (
+    <>
+      <PageHeader title={t('title')} subtitle={t(`subtitle.${status}`)}>
+        <SegmentedControl
+          aria-label={t('statusFilter')}
+          bg="var(--color-surfaceMuted)"
+          value={status}
+          onChange={setStatus}
+          data={STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))}
+        />
+      </PageHeader>
+      <NotificationPrompt />
+      <QueryView query={query} skeletonHeights={[120, 120, 120]}>
+        {(alerts) => (
+          <>
+            <AlertList alerts={alerts} isInbox />
+            {alerts.length === 0 && (
+              <Panel>
+                <EmptyState
+                  icon={mdiBellCheckOutline}
+                  title={t(`empty.${status}.title`)}
+                  message={t(`empty.${status}.message`)}
+                />
+              </Panel>
+            )}
+          </>
+        )}
+      </QueryView>
+      <ShowMoreButton query={query} />
+    </>
+  );
 }

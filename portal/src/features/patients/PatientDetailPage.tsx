@@ -1,3 +1,84 @@
+import type { Schema } from '@calendula/common';
+import { Skeleton, Stack, Tabs } from '@mantine/core';
+import { lazy, Suspense, type ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Navigate, useNavigate, useParams } from 'react-router';
+import { QueryView } from '../../ui';
+import { OpenAlerts } from '../alerts/ParticipantAlerts';
+import { MissedCallNotice } from '../call/MissedCallNotice';
+import { PatientHeader } from './PatientHeader';
+import { useParticipant } from './queries';
+import { useRefetchAtMidnight } from './time';
+import { TimelineTab } from './TimelineTab';
+
+type Tab = ComponentType<{ participantId: string }>;
+
+function loadTab<Name extends string>(name: Name, importTab: () => Promise<Record<Name, Tab>>) {
+  return lazy<Tab>(async () => ({ default: (await importTab())[name] }));
+}
+
+const LAZY_TABS = [
+  { slug: 'vitals', Content: loadTab('VitalsTab', () => import('../vitals/VitalsTab')) },
+  { slug: 'missions', Content: loadTab('MissionsTab', () => import('../guidance/MissionsTab')) },
+  { slug: 'surveys', Content: loadTab('SurveysTab', () => import('../survey/SurveysTab')) },
+  { slug: 'reports', Content: loadTab('ReportsTab', () => import('../report/ReportsTab')) },
+  { slug: 'schedule', Content: loadTab('ScheduleTab', () => import('../schedule/ScheduleTab')) },
+  { slug: 'cycles', Content: loadTab('CyclesTab', () => import('../schedule/CyclesTab')) },
+  { slug: 'calls', Content: loadTab('CallsTab', () => import('../call/CallsTab')) },
+  { slug: 'manage', Content: loadTab('ManageTab', () => import('../site/ManageTab')) },
+] as const;
+
+const TAB_SLUGS = ['timeline' as const, ...LAZY_TABS.map(({ slug }) => slug)];
+
 export function PatientDetailPage() {
-  return null;
+  const { participantId = '', tab = 'timeline' } = useParams();
+  const query = useParticipant(participantId);
+  if (!TAB_SLUGS.some((slug) => slug === tab)) {
+    return <Navigate to={`/patients/${participantId}`} replace />;
+  }
+  return (
+    <QueryView query={query} skeletonHeights={[60, 44, 320]}>
+      {(participant) => <PatientRecord key={participant.id} participant={participant} tab={tab} />}
+    </QueryView>
+  );
+}
+
+function PatientRecord({ participant, tab }: { participant: Schema<'ParticipantDetail'>; tab: string }) {
+  const { t } = useTranslation('patients');
+  const navigate = useNavigate();
+  useRefetchAtMidnight(participant.timeZone);
+  return (
+    <>
+      <Stack data-print="hidden">
+        <PatientHeader participant={participant} />
+        <OpenAlerts participantId={participant.id} />
+        <MissedCallNotice participantId={participant.id} />
+      </Stack>
+      <Tabs
+        value={tab}
+        keepMounted={false}
+        onChange={(slug) => void navigate(`/patients/${participant.id}/${slug}`, { replace: true })}
+      >
+        <Tabs.List aria-label={t('tabs.label')} mb="md" data-print="hidden">
+          {TAB_SLUGS.map((slug) => (
+            <Tabs.Tab key={slug} value={slug} fz="md" px="sm">
+              {t(`tabs.${slug}`)}
+            </Tabs.Tab>
+          ))}
+        </Tabs.List>
+        <Tabs.Panel value="timeline">
+          <TimelineTab participant={participant} />
+        </Tabs.Panel>
+        {LAZY_TABS.map(({ slug, Content }) => (
+          <Tabs.Panel key={slug} value={slug}>
+            <Suspense fallback={<Skeleton height={240} radius="lg" />}>
+              <Stack>
+                <Content participantId={participant.id} />
+              </Stack>
+            </Suspense>
+          </Tabs.Panel>
+        ))}
+      </Tabs>
+    </>
+  );
 }

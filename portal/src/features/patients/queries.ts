@@ -1,0 +1,76 @@
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { api } from '../../services/api';
+
+export const PAGE_SIZE = 25;
+const TIMELINE_PAGE_SIZE = 7;
+
+const LIST_EVENTS = [
+  'entry:saved',
+  'alert:open',
+  'alert:acknowledged',
+  'participant:changed',
+  'schedule:changed',
+  'call:changed',
+];
+
+export interface PatientFilters {
+  search: string;
+  isUnreviewed: boolean;
+  hasTreatmentThisWeek: boolean;
+}
+
+export function usePatientList(filters: PatientFilters, pageIndex: number) {
+  const query = { ...filters, offset: pageIndex * PAGE_SIZE, limit: PAGE_SIZE };
+  return useQuery({
+    queryKey: ['patientList', query],
+    queryFn: () => api.get('/participants', { query }),
+    placeholderData: keepPreviousData,
+    meta: { refetchOn: LIST_EVENTS },
+  });
+}
+
+export function useCaseload() {
+  return useQuery({
+    queryKey: ['caseload'],
+    queryFn: () => api.get('/caseload'),
+    meta: { refetchOn: ['entry:saved', 'alert:acknowledged', 'participant:changed'] },
+  });
+}
+
+export function useParticipant(participantId: string) {
+  return useQuery({
+    queryKey: ['patient', participantId],
+    queryFn: () => api.get('/participants/{participantId}', { path: { participantId } }),
+    meta: { participantId, refetchOn: ['participant:changed', 'schedule:changed', 'entry:saved'] },
+  });
+}
+
+export function getTimelineKey(participantId: string) {
+  return ['timeline', participantId];
+}
+
+export function useTimeline(participantId: string) {
+  return useInfiniteQuery({
+    queryKey: getTimelineKey(participantId),
+    queryFn: ({ pageParam }) =>
+      api.get('/participants/{participantId}/timeline', {
+        path: { participantId },
+        query: { before: pageParam, limit: TIMELINE_PAGE_SIZE },
+      }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => (page.hasMore ? page.items.at(-1)?.date : undefined),
+    meta: {
+      participantId,
+      refetchOn: ['entry:saved', 'entry:annotated', 'photo:uploaded', 'schedule:changed'],
+    },
+  });
+}
+
+/** Returns one version of the site's catalogue. A version never changes. */
+export function useCatalogueVersion(version: number) {
+  return useQuery({
+    queryKey: ['catalogueVersion', version],
+    queryFn: () => api.get('/catalogue', { query: { version } }),
+    staleTime: Infinity,
+  });
+}

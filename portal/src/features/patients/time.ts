@@ -1,0 +1,56 @@
+import { formatDate, type DateFormat, type IsoDate } from '@calendula/common';
+import { useDidUpdate } from '@mantine/hooks';
+import { useQueryClient } from '@tanstack/react-query';
+import i18next from 'i18next';
+import { useEffect, useState } from 'react';
+
+const CLOCK_INTERVAL_MS = 15_000;
+
+/** Returns the current time, and renders again as it passes. */
+export function useNow(): Date {
+  const [now, setNow] = useState(() => new Date());
+  useEffect(() => {
+    const timer = setInterval(() => setNow(new Date()), CLOCK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return now;
+}
+
+/** Refetches the page's data when the date changes in `timeZone`, since "today" comes from the server. */
+export function useRefetchAtMidnight(timeZone: string) {
+  const queryClient = useQueryClient();
+  const today = getDateInZone(useNow(), timeZone);
+  useDidUpdate(() => void queryClient.invalidateQueries(), [today]);
+}
+
+/** Returns UTC for a zone that the server knows and this browser does not. */
+function resolveTimeZone(timeZone: string): string {
+  try {
+    return new Intl.DateTimeFormat(undefined, { timeZone }).resolvedOptions().timeZone;
+  } catch {
+    return 'UTC';
+  }
+}
+
+export function getDateInZone(instant: string | Date, timeZone: string): IsoDate {
+  // The Swedish locale writes dates as YYYY-MM-DD.
+  return new Date(instant).toLocaleDateString('sv', { timeZone: resolveTimeZone(timeZone) });
+}
+
+export function formatInZone(instant: string, format: DateFormat, timeZone: string): string {
+  return formatDate(instant, format, resolveTimeZone(timeZone));
+}
+
+export function countSeconds(from: string | Date, to: string | Date): number {
+  return (new Date(to).getTime() - new Date(from).getTime()) / 1000;
+}
+
+export function formatDuration(seconds: number): string {
+  const t = i18next.getFixedT(null, 'patients');
+  const minutes = Math.round(seconds / 60);
+  if (minutes < 1) return t('time.underMinute');
+  if (minutes < 60) return t('time.minutes', { count: minutes });
+  const hours = Math.round(minutes / 60);
+  if (hours < 48) return t('time.hours', { count: hours });
+  return t('time.days', { count: Math.round(hours / 24) });
+}
