@@ -16,9 +16,13 @@ async function installNotificationFake(page: Page, shown: string[]) {
 }
 
 test("a repeated alert shows yesterday's outcome in the inbox", async ({ stack, openPortal }) => {
-  const portal = await openPortal(await signInToDemo(stack, 'nurse@example.org'), { path: '/alerts' });
+  const portal = await openPortal(await signInToDemo(stack, 'nurse@example.org'), {
+    path: '/alerts',
+  });
 
-  await expect(portal.getByRole('article', { name: /Joan Whitfield/ })).toContainText('The day before: Advised by phone');
+  await expect(portal.getByRole('article', { name: /Joan Whitfield/ })).toContainText(
+    'The day before: Advised by phone',
+  );
   await checkScreen(portal, 'alerts-inbox');
 });
 
@@ -37,11 +41,16 @@ test('a clinician acknowledges an alert with its outcome', async ({ site, openPo
   await expect(portal.getByText('No open alerts')).toBeVisible();
   await checkScreen(portal, 'alerts-empty');
   await portal.getByText('Acknowledged', { exact: true }).click();
-  await expect(portal.getByRole('article')).toContainText(/Sent to emergency care.*Ambulance called.*Grace Adeyemi/);
+  await expect(portal.getByRole('article')).toContainText(
+    /Sent to emergency care.*Ambulance called.*Grace Adeyemi/,
+  );
   await checkScreen(portal, 'alerts-acknowledged');
 });
 
-test('a cause that arrives while the dialog is open is shown before it can be acknowledged', async ({ site, openPortal }) => {
+test('a cause that arrives while the dialog is open is shown before it can be acknowledged', async ({
+  site,
+  openPortal,
+}) => {
   const patient = await site.createPatient();
   await saveEntry(patient, [buildItem('nausea', 3)]);
   const portal = await openPortal(site.clinician, { path: `/patients/${patient.participantId}` });
@@ -61,7 +70,10 @@ test('a cause that arrives while the dialog is open is shown before it can be ac
   await expect(portal.getByRole('region', { name: 'Past alerts' })).toContainText('Sips of water.');
 });
 
-test('a new alert gives a browser notification without health details', async ({ site, openPortal }) => {
+test('a new alert gives a browser notification without health details', async ({
+  site,
+  openPortal,
+}) => {
   const shown: string[] = [];
   const portal = await openPortal(site.clinician, {
     path: '/alerts',
@@ -72,10 +84,15 @@ test('a new alert gives a browser notification without health details', async ({
 
   await saveEntry(await site.createPatient(), [buildItem('nausea', 3)]);
 
-  await expect.poll(() => shown).toEqual(['A participant needs attention. Open Calendula to see the alert.']);
+  await expect
+    .poll(() => shown)
+    .toEqual(['A participant needs attention. Open Calendula to see the alert.']);
 });
 
-test('without notifications, a message on another page leads to the inbox', async ({ site, openPortal }) => {
+test('without notifications, a message on another page leads to the inbox', async ({
+  site,
+  openPortal,
+}) => {
   const portal = await openPortal(site.clinician, { path: '/account' });
   await expect(portal.getByText('Live', { exact: true })).toBeVisible();
 

@@ -17,18 +17,27 @@ async function uploadPhoto(page: Page, patient: Person, photoId: string) {
 
 test('a nurse opens a flagged patient from the list', async ({ stack, openPortal }) => {
   const portal = await openPortal(await signInToDemo(stack, 'nurse@example.org'));
-  await expect(portal.getByRole('row', { name: /Beatrice Okoro/ })).toContainText('No record for 4 days');
-  await expect(portal.getByRole('row', { name: /Sofia Marchetti/ })).toContainText('Withdrawal requested');
+  await expect(portal.getByRole('row', { name: /Beatrice Okoro/ })).toContainText(
+    'No record for 4 days',
+  );
+  await expect(portal.getByRole('row', { name: /Sofia Marchetti/ })).toContainText(
+    'Withdrawal requested',
+  );
   await checkScreen(portal, 'patients-list');
 
   await portal.getByRole('link', { name: 'Anita Desai' }).click();
 
   await expect(portal.getByRole('region', { name: /^Today/ })).toContainText('38.2 °C');
-  await expect(portal.getByRole('region', { name: 'Past alerts' })).toContainText('Asked to come to the clinic');
+  await expect(portal.getByRole('region', { name: 'Past alerts' })).toContainText(
+    'Asked to come to the clinic',
+  );
   await checkScreen(portal, 'patients-detail');
 });
 
-test('an alerting entry moves its patient to the top of the open list', async ({ site, openPortal }) => {
+test('an alerting entry moves its patient to the top of the open list', async ({
+  site,
+  openPortal,
+}) => {
   await saveEntry(await site.createPatient(), [buildItem('fatigue', 2)]);
   const patient = await site.createPatient({ name: 'Joan Whitfield' });
   const portal = await openPortal(site.clinician);
@@ -72,7 +81,8 @@ test('a failed list never looks empty', async ({ site, openPortal }) => {
   let failRequests = () => {};
   const failure = new Promise<void>((resolve) => (failRequests = resolve));
   const portal = await openPortal(site.coordinator, {
-    prepare: (page) => page.route('**/participants?*', (route) => failure.then(() => route.abort())),
+    prepare: (page) =>
+      page.route('**/participants?*', (route) => failure.then(() => route.abort())),
   });
   await expect(portal.getByRole('progressbar')).toBeVisible();
   await checkScreen(portal, 'patients-loading');
@@ -87,7 +97,10 @@ test('a failed list never looks empty', async ({ site, openPortal }) => {
   await checkScreen(portal, 'patients-empty');
 });
 
-test('the open timeline shows a photo as uploading until it arrives', async ({ site, openPortal }) => {
+test('the open timeline shows a photo as uploading until it arrives', async ({
+  site,
+  openPortal,
+}) => {
   const patient = await site.createPatient();
   const photoId = randomUUID();
   const portal = await openPortal(site.clinician, { path: `/patients/${patient.participantId}` });
@@ -103,7 +116,11 @@ test('the open timeline shows a photo as uploading until it arrives', async ({ s
   await checkScreen(portal, 'patients-photo');
 });
 
-test('each revision keeps the wording and the marks that it was saved with', async ({ stack, site, openPortal }) => {
+test('each revision keeps the wording and the marks that it was saved with', async ({
+  stack,
+  site,
+  openPortal,
+}) => {
   const patient = await site.createPatient();
   const recordedAt = subDays(new Date(), 3);
   const first = {
@@ -121,7 +138,14 @@ test('each revision keeps the wording and the marks that it was saved with', asy
     [site.id],
   );
   await patient.api.post('/entries', {
-    body: { ...first, ...buildEnvelope(recordedAt), baseRevisionId: first.id, catalogueVersion: 2, isPartial: false, emotionTemp: 40 },
+    body: {
+      ...first,
+      ...buildEnvelope(recordedAt),
+      baseRevisionId: first.id,
+      catalogueVersion: 2,
+      isPartial: false,
+      emotionTemp: 40,
+    },
   });
   const portal = await openPortal(site.clinician, { path: `/patients/${patient.participantId}` });
 

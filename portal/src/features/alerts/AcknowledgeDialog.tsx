@@ -43,9 +43,13 @@ export function AcknowledgeDialog({ initialAlert, onClose }: Props) {
   const acknowledge = useMutation({
     mutationFn: async (values: { outcome: Outcome; note: string }) => {
       try {
-        await api.post('/alerts/{alertId}/acknowledgement', { path, body: { ...values, alertVersion: alert.version } });
+        await api.post('/alerts/{alertId}/acknowledgement', {
+          path,
+          body: { ...values, alertVersion: alert.version },
+        });
       } catch (error) {
-        if (error instanceof ApiError && error.status === 409) setAlert(await api.get('/alerts/{alertId}', { path }));
+        if (error instanceof ApiError && error.status === 409)
+          setAlert(await api.get('/alerts/{alertId}', { path }));
         throw error;
       }
     },
@@ -59,7 +63,9 @@ export function AcknowledgeDialog({ initialAlert, onClose }: Props) {
       size="lg"
       mutation={acknowledge}
       namespace="alerts"
-      onSubmit={form.onSubmit(({ outcome, note }) => outcome && acknowledge.mutate({ outcome, note }))}
+      onSubmit={form.onSubmit(({ outcome, note }) => {
+        if (outcome) acknowledge.mutate({ outcome, note });
+      })}
       onClose={onClose}
     >
       <Box bg="var(--color-dangerSoft)" bdrs="md" p="sm">
@@ -77,7 +83,9 @@ export function AcknowledgeDialog({ initialAlert, onClose }: Props) {
           ))}
         </SimpleGrid>
       </Radio.Group>
-      {form.values.outcome === 'not_reached' && <Alert color="yellow">{t('dialog.notReached')}</Alert>}
+      {form.values.outcome === 'not_reached' && (
+        <Alert color="yellow">{t('dialog.notReached')}</Alert>
+      )}
       <Textarea
         label={t('dialog.note')}
         description={t('dialog.noteHint')}

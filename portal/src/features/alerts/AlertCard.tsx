@@ -28,7 +28,10 @@ export function AlertCard({ alert, now, isInbox, onAcknowledge }: Props) {
   return (
     <Paper
       component="article"
-      aria-label={t('cardLabel', { urgency: t(`urgency.${alert.urgency}`), name: participant.name })}
+      aria-label={t('cardLabel', {
+        urgency: t(`urgency.${alert.urgency}`),
+        name: participant.name,
+      })}
       radius="lg"
       px={18}
       py="sm"
@@ -54,10 +57,19 @@ export function AlertCard({ alert, now, isInbox, onAcknowledge }: Props) {
           </Stack>
         </Group>
         {isInbox && (
-          <PhotoStrip photoIds={alert.photoIds} pendingPhotoIds={alert.pendingPhotoIds} subject={joinCauses(alert)} />
+          <PhotoStrip
+            photoIds={alert.photoIds}
+            pendingPhotoIds={alert.pendingPhotoIds}
+            subject={joinCauses(alert)}
+          />
         )}
         {isOpen && (
-          <Button size="md" ml="auto" leftSection={<Icon path={mdiCheck} />} onClick={onAcknowledge}>
+          <Button
+            size="md"
+            ml="auto"
+            leftSection={<Icon path={mdiCheck} />}
+            onClick={onAcknowledge}
+          >
             {t('acknowledge')}
           </Button>
         )}
@@ -66,20 +78,36 @@ export function AlertCard({ alert, now, isInbox, onAcknowledge }: Props) {
   );
 }
 
-function AlertContact({ participant, isLink }: { participant: Alert['participant']; isLink?: boolean }) {
+function AlertContact({
+  participant,
+  isLink,
+}: {
+  participant: Alert['participant'];
+  isLink?: boolean;
+}) {
   const { t } = useTranslation('patients');
   const label = `${participant.name} · ${participant.participantCode}`;
   return (
     <Group gap="0 12px" fz="sm">
       {isLink ? (
-        <Anchor component={Link} to={`/patients/${participant.id}`} inherit c="inherit" fw={600} underline="always" mih={24}>
+        <Anchor
+          component={Link}
+          to={`/patients/${participant.id}`}
+          inherit
+          c="inherit"
+          fw={600}
+          underline="always"
+          mih={24}
+        >
           {label}
         </Anchor>
       ) : (
         <span>{label}</span>
       )}
       <PhoneLink phone={participant.phone} />
-      {isLink && participant.status !== 'active' && <Flag tone="neutral">{t(`status.${participant.status}`)}</Flag>}
+      {isLink && participant.status !== 'active' && (
+        <Flag tone="neutral">{t(`status.${participant.status}`)}</Flag>
+      )}
     </Group>
   );
 }
@@ -101,7 +129,9 @@ function getIconPath(alert: Alert): string {
   if (alert.status === 'acknowledged') return mdiCheck;
   if (alert.urgency === 'emergency') return mdiAmbulance;
   if (alert.readingId) return mdiHeartPulse;
-  return alert.causes.some(({ key }) => key.endsWith('_temperature')) ? mdiThermometerAlert : mdiAlert;
+  return alert.causes.some(({ key }) => key.endsWith('_temperature'))
+    ? mdiThermometerAlert
+    : mdiAlert;
 }
 
 function describeProgress(t: TFunction<'alerts'>, alert: Alert, now: Date): string {
@@ -114,8 +144,14 @@ function describeProgress(t: TFunction<'alerts'>, alert: Alert, now: Date): stri
   if (escalationCount > 0) parts.push(t('escalated', { count: escalationCount }));
   if (escalatesAt) {
     const seconds = countSeconds(now, escalatesAt);
-    parts.push(seconds > 0 ? t('escalatesIn', { duration: formatDuration(seconds) }) : t('escalatesNow'));
+    parts.push(
+      seconds > 0 ? t('escalatesIn', { duration: formatDuration(seconds) }) : t('escalatesNow'),
+    );
   }
-  parts.push(alert.readingId ? t('fromReading') : t('fromEntry', { date: formatDate(alert.date, 'dayMonthShort') }));
+  parts.push(
+    alert.readingId
+      ? t('fromReading')
+      : t('fromEntry', { date: formatDate(alert.date, 'dayMonthShort') }),
+  );
   return parts.join(' · ');
 }

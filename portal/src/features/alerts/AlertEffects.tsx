@@ -22,7 +22,8 @@ export function AlertEffects() {
   const announceAlert = (title: string, { participantId }: EventIds) => {
     if (showBrowserNotification(title, { body: t('notification.body') }, openInbox)) return;
     const isAlertOnScreen =
-      ['/patients', '/alerts'].includes(pathname) || pathname.startsWith(`/patients/${participantId}`);
+      ['/patients', '/alerts'].includes(pathname) ||
+      pathname.startsWith(`/patients/${participantId}`);
     if (isAlertOnScreen) return;
     notifications.show({
       id: TOAST_ID,

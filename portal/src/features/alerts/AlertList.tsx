@@ -14,7 +14,13 @@ export function AlertList({ alerts, isInbox }: { alerts: Schema<'Alert'>[]; isIn
   return (
     <>
       {alerts.map((alert) => (
-        <AlertCard key={alert.id} alert={alert} now={now} isInbox={isInbox} onAcknowledge={() => setSelected(alert)} />
+        <AlertCard
+          key={alert.id}
+          alert={alert}
+          now={now}
+          isInbox={isInbox}
+          onAcknowledge={() => setSelected(alert)}
+        />
       ))}
       {selected && <AcknowledgeDialog initialAlert={selected} onClose={() => setSelected(null)} />}
     </>
@@ -25,7 +31,11 @@ export function ShowMoreButton({ query }: { query: ReturnType<typeof useAlerts> 
   const { t } = useTranslation();
   if (!query.hasNextPage) return null;
   return (
-    <Button variant="default" loading={query.isFetchingNextPage} onClick={() => void query.fetchNextPage()}>
+    <Button
+      variant="default"
+      loading={query.isFetchingNextPage}
+      onClick={() => void query.fetchNextPage()}
+    >
       {t('actions.showMore')}
     </Button>
   );

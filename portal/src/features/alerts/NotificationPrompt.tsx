@@ -19,7 +19,10 @@ export function NotificationPrompt() {
         {t(`notification.${permission}`)}
       </Text>
       {permission === 'default' && (
-        <Button variant="default" onClick={() => void Notification.requestPermission().then(setPermission)}>
+        <Button
+          variant="default"
+          onClick={() => void Notification.requestPermission().then(setPermission)}
+        >
           {t('notification.enable')}
         </Button>
       )}

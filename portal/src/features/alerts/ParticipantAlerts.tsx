@@ -39,7 +39,9 @@ export function PastAlerts({ participantId }: { participantId: string }) {
                   <Text size="xs" c="dimmed">
                     {t('openedAt', { time: formatDate(alert.openedAt, 'dateTime') })}
                   </Text>
-                  {alert.acknowledgement && <AlertOutcome acknowledgement={alert.acknowledgement} />}
+                  {alert.acknowledgement && (
+                    <AlertOutcome acknowledgement={alert.acknowledgement} />
+                  )}
                 </div>
               ))
             )

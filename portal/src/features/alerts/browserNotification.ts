@@ -5,7 +5,11 @@ export function getNotificationPermission(): PermissionState {
 }
 
 /** Shows a system notification that stays until it is dismissed, and returns whether it could. */
-export function showBrowserNotification(title: string, options: NotificationOptions, onClick: () => void): boolean {
+export function showBrowserNotification(
+  title: string,
+  options: NotificationOptions,
+  onClick: () => void,
+): boolean {
   if (getNotificationPermission() !== 'granted') return false;
   try {
     const notification = new Notification(title, { ...options, requireInteraction: true });

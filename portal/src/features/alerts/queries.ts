@@ -5,7 +5,13 @@ import { api } from '../../services/api';
 export const ALERTS_KEY = ['alerts'];
 
 const COUNT_EVENTS = ['alert:open', 'alert:acknowledged', 'participant:changed'];
-const LIST_EVENTS = [...COUNT_EVENTS, 'alert:escalated', 'entry:saved', 'photo:uploaded', 'site:changed'];
+const LIST_EVENTS = [
+  ...COUNT_EVENTS,
+  'alert:escalated',
+  'entry:saved',
+  'photo:uploaded',
+  'site:changed',
+];
 
 /** Returns undefined until the count has loaded. */
 export function useOpenAlertCount(): number | undefined {

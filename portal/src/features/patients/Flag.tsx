@@ -12,7 +12,17 @@ const TONES = {
 /** A badge whose text wraps. Mantine's truncates, which could hide an alert's cause. */
 export function Flag({ tone, children }: { tone: keyof typeof TONES; children: ReactNode }) {
   return (
-    <Box component="span" display="inline-block" px={10} py={3} bdrs="md" fz="xs" fw={700} lh={1.35} {...TONES[tone]}>
+    <Box
+      component="span"
+      display="inline-block"
+      px={10}
+      py={3}
+      bdrs="md"
+      fz="xs"
+      fw={700}
+      lh={1.35}
+      {...TONES[tone]}
+    >
       {children}
     </Box>
   );

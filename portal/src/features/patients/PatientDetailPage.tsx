@@ -43,7 +43,13 @@ export function PatientDetailPage() {
   );
 }
 
-function PatientRecord({ participant, tab }: { participant: Schema<'ParticipantDetail'>; tab: string }) {
+function PatientRecord({
+  participant,
+  tab,
+}: {
+  participant: Schema<'ParticipantDetail'>;
+  tab: string;
+}) {
   const { t } = useTranslation('patients');
   const navigate = useNavigate();
   useRefetchAtMidnight(participant.timeZone);

@@ -15,14 +15,19 @@ export function RowFlags({ row }: { row: Schema<'ParticipantRow'> }) {
       {cause && (
         <Flag tone={cause.urgency === 'emergency' ? 'emergency' : 'urgent'}>
           {appendCount(
-            t('flags.alert', { urgency: t(`alerts:urgency.${cause.urgency}`), cause: cause.summary }),
+            t('flags.alert', {
+              urgency: t(`alerts:urgency.${cause.urgency}`),
+              cause: cause.summary,
+            }),
             row.openAlertCauses.length,
           )}
         </Flag>
       )}
       {row.missedCallAt && <Flag tone="warning">{t('flags.missedCall')}</Flag>}
       {rise && (
-        <Flag tone="warning">{appendCount(t('flags.gradeRise', { ...rise }), row.gradeRises.length)}</Flag>
+        <Flag tone="warning">
+          {appendCount(t('flags.gradeRise', { ...rise }), row.gradeRises.length)}
+        </Flag>
       )}
       {row.daysWithoutRecord !== undefined && (
         <Flag tone="warning">{t('flags.noRecord', { count: row.daysWithoutRecord })}</Flag>
@@ -41,7 +46,9 @@ export function ParticipationFlags({ participant }: { participant: Schema<'Parti
     <>
       {withdrawalRequestedAt && <Flag tone="neutral">{t('flags.withdrawal')}</Flag>}
       {absentUntil && (
-        <Flag tone="neutral">{t('flags.absent', { date: formatDate(absentUntil, 'dayMonthShort') })}</Flag>
+        <Flag tone="neutral">
+          {t('flags.absent', { date: formatDate(absentUntil, 'dayMonthShort') })}
+        </Flag>
       )}
     </>
   );

@@ -23,7 +23,11 @@ export function PatientHeader({ participant }: { participant: Schema<'Participan
     </Group>
   );
   return (
-    <PageHeader title={name || participantCode} subtitle={subtitle} documentTitle={t('documentTitle')}>
+    <PageHeader
+      title={name || participantCode}
+      subtitle={subtitle}
+      documentTitle={t('documentTitle')}
+    >
       <CallButtons participantId={id} />
     </PageHeader>
   );

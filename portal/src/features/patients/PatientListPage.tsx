@@ -72,7 +72,9 @@ export function PatientListPage() {
       <QueryView query={list} skeletonHeights={[420]}>
         {({ items, hasMore }) => {
           if (items.length === 0) {
-            return <Panel>{isNarrowed ? <NoMatch onClear={clearFilters} /> : <NoPatients />}</Panel>;
+            return (
+              <Panel>{isNarrowed ? <NoMatch onClear={clearFilters} /> : <NoPatients />}</Panel>
+            );
           }
           return (
             <>
@@ -94,7 +96,11 @@ export function PatientListPage() {
 function NoMatch({ onClear }: { onClear: () => void }) {
   const { t } = useTranslation('patients');
   return (
-    <EmptyState icon={mdiAccountSearchOutline} title={t('noMatch.title')} message={t('noMatch.message')}>
+    <EmptyState
+      icon={mdiAccountSearchOutline}
+      title={t('noMatch.title')}
+      message={t('noMatch.message')}
+    >
       <Button variant="default" onClick={onClear}>
         {t('filters.clear')}
       </Button>

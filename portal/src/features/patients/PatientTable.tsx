@@ -88,9 +88,7 @@ function RecentGrades({ row: { recentGrades, today } }: { row: Row }) {
       {recentGrades.map((grade, index) => {
         const date = shiftDate(today, index + 1 - recentGrades.length);
         const day = date === today ? t('time.today') : formatDate(date, 'weekdayDayMonth');
-        return (
-          <GradeCell key={date} grade={grade} context={day} size={date === today ? 32 : 24} />
-        );
+        return <GradeCell key={date} grade={grade} context={day} size={date === today ? 32 : 24} />;
       })}
     </Group>
   );

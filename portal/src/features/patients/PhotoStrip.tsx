@@ -21,9 +21,17 @@ export function PhotoStrip({ photoIds, pendingPhotoIds, subject }: Props) {
     <Group gap="xs" mt={4}>
       {photoIds.map((photoId, index) =>
         pendingPhotoIds.includes(photoId) ? (
-          <PhotoPlaceholder key={photoId} icon={mdiCloudUploadOutline} label={t('photo.uploading')} />
+          <PhotoPlaceholder
+            key={photoId}
+            icon={mdiCloudUploadOutline}
+            label={t('photo.uploading')}
+          />
         ) : (
-          <Photo key={photoId} photoId={photoId} title={t('photo.title', { number: index + 1, subject })} />
+          <Photo
+            key={photoId}
+            photoId={photoId}
+            title={t('photo.title', { number: index + 1, subject })}
+          />
         ),
       )}
     </Group>

@@ -11,7 +11,13 @@ import { formatDuration, formatInZone } from './time';
 type Revision = Schema<'TimelineRevision'>;
 
 /** One revision's marks and symptoms, in the wording of the catalogue version that the patient saw. */
-export function RevisionContent({ revision, pendingPhotoIds }: { revision: Revision; pendingPhotoIds: string[] }) {
+export function RevisionContent({
+  revision,
+  pendingPhotoIds,
+}: {
+  revision: Revision;
+  pendingPhotoIds: string[];
+}) {
   const { t } = useTranslation('patients');
   const catalogue = useCatalogueVersion(revision.catalogueVersion);
   return (

@@ -21,9 +21,15 @@ export function TimelineDay({ participant, entry, pendingPhotoIds }: Props) {
   const [showsRevisions, revisionList] = useDisclosure();
   const [isAnnotating, annotationDialog] = useDisclosure();
   const [current, ...earlier] = entry.revisions;
+  if (!current) throw new Error(`Entry ${entry.id} has no revision`);
   const relativeDays = [t('time.today'), t('time.yesterday')];
-  const day = relativeDays[countDays(entry.date, participant.today)] ?? formatDate(entry.date, 'weekdayDayMonth');
-  const title = t('timeline.dayTitle', { day, time: formatInZone(current.recordedAt, 'time', current.timeZone) });
+  const day =
+    relativeDays[countDays(entry.date, participant.today)] ??
+    formatDate(entry.date, 'weekdayDayMonth');
+  const title = t('timeline.dayTitle', {
+    day,
+    time: formatInZone(current.recordedAt, 'time', current.timeZone),
+  });
   const summary = (
     <Group gap="xs">
       <Text size="xs" c="dimmed">
@@ -48,7 +54,9 @@ export function TimelineDay({ participant, entry, pendingPhotoIds }: Props) {
               size="compact-xs"
               h={28}
               aria-expanded={showsRevisions}
-              rightSection={<Icon path={showsRevisions ? mdiChevronUp : mdiChevronDown} size={16} />}
+              rightSection={
+                <Icon path={showsRevisions ? mdiChevronUp : mdiChevronDown} size={16} />
+              }
               onClick={revisionList.toggle}
             >
               {t('timeline.earlierRevisions', { count: earlier.length })}
@@ -67,17 +75,31 @@ export function TimelineDay({ participant, entry, pendingPhotoIds }: Props) {
         </Group>
         {showsRevisions &&
           earlier.map((revision) => (
-            <EarlierRevision key={revision.id} revision={revision} pendingPhotoIds={pendingPhotoIds} />
+            <EarlierRevision
+              key={revision.id}
+              revision={revision}
+              pendingPhotoIds={pendingPhotoIds}
+            />
           ))}
       </Stack>
       {isAnnotating && (
-        <AnnotationDialog participantId={participant.id} entry={entry} onClose={annotationDialog.close} />
+        <AnnotationDialog
+          participantId={participant.id}
+          entry={entry}
+          onClose={annotationDialog.close}
+        />
       )}
     </Panel>
   );
 }
 
-function EarlierRevision({ revision, pendingPhotoIds }: { revision: Schema<'TimelineRevision'>; pendingPhotoIds: string[] }) {
+function EarlierRevision({
+  revision,
+  pendingPhotoIds,
+}: {
+  revision: Schema<'TimelineRevision'>;
+  pendingPhotoIds: string[];
+}) {
   const { t } = useTranslation('patients');
   const time = formatInZone(revision.recordedAt, 'time', revision.timeZone);
   return (

@@ -47,34 +47,52 @@ export function TimelineTab({ participant }: { participant: Participant }) {
   );
 }
 
-function TimelineDays({ participant, pages }: { participant: Participant; pages: Schema<'TimelinePage'>[] }) {
+function TimelineDays({
+  participant,
+  pages,
+}: {
+  participant: Participant;
+  pages: Schema<'TimelinePage'>[];
+}) {
   const { t } = useTranslation('patients');
   const { site } = useStaff();
   const entries = pages.flatMap((page) => page.items);
   const pendingPhotoIds = pages.flatMap((page) => page.pendingPhotoIds);
-  const { diaryUpdatedAt } = pages[0];
+  const diaryUpdatedAt = pages[0]?.diaryUpdatedAt;
   if (entries.length === 0) {
     return (
       <Panel>
-        <EmptyState icon={mdiNotebookOutline} title={t('timeline.empty.title')} message={t('timeline.empty.message')} />
+        <EmptyState
+          icon={mdiNotebookOutline}
+          title={t('timeline.empty.title')}
+          message={t('timeline.empty.message')}
+        />
       </Panel>
     );
   }
   return (
     <>
-      {diaryUpdatedAt && <ReviewBar participantId={participant.id} reviewedThrough={diaryUpdatedAt} />}
+      {diaryUpdatedAt && (
+        <ReviewBar participantId={participant.id} reviewedThrough={diaryUpdatedAt} />
+      )}
       {participant.timeZone !== site.timeZone && (
         <Text size="xs" c="dimmed">
           {t('timeline.otherZone', { timeZone: participant.timeZone })}
         </Text>
       )}
       {entries.map((entry, index) => {
-        const laterDate = index > 0 ? entries[index - 1].date : participant.today;
+        const laterDate = entries[index - 1]?.date ?? participant.today;
         const gapDayCount = countDays(entry.date, laterDate) - 1;
         return (
           <Fragment key={entry.id}>
-            {gapDayCount > 0 && <Divider variant="dashed" label={t('timeline.gap', { count: gapDayCount })} />}
-            <TimelineDay participant={participant} entry={entry} pendingPhotoIds={pendingPhotoIds} />
+            {gapDayCount > 0 && (
+              <Divider variant="dashed" label={t('timeline.gap', { count: gapDayCount })} />
+            )}
+            <TimelineDay
+              participant={participant}
+              entry={entry}
+              pendingPhotoIds={pendingPhotoIds}
+            />
           </Fragment>
         );
       })}
@@ -82,17 +100,34 @@ function TimelineDays({ participant, pages }: { participant: Participant; pages:
   );
 }
 
-function ReviewBar({ participantId, reviewedThrough }: { participantId: string; reviewedThrough: string }) {
+function ReviewBar({
+  participantId,
+  reviewedThrough,
+}: {
+  participantId: string;
+  reviewedThrough: string;
+}) {
   const { t } = useTranslation('patients');
   const queryClient = useQueryClient();
   const review = useMutation({
     mutationFn: () =>
-      api.put('/participants/{participantId}/review', { path: { participantId }, body: { reviewedThrough } }),
+      api.put('/participants/{participantId}/review', {
+        path: { participantId },
+        body: { reviewedThrough },
+      }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: getTimelineKey(participantId) }),
   });
   return (
     <>
-      <Group justify="space-between" gap="xs" bg="var(--color-surfaceMuted)" bdrs="lg" pl={18} pr={8} py={8}>
+      <Group
+        justify="space-between"
+        gap="xs"
+        bg="var(--color-surfaceMuted)"
+        bdrs="lg"
+        pl={18}
+        pr={8}
+        py={8}
+      >
         <Text size="sm" fw={600}>
           {t('timeline.unreviewed')}
         </Text>

@@ -15,7 +15,9 @@ export function describeAnswer(answer: Schema<'Answer'>, question?: Schema<'Ques
   }
   if (number !== undefined) {
     const value = formatNumber(number);
-    return question?.max === undefined ? value : t('timeline.scaleAnswer', { value, max: question.max });
+    return question?.max === undefined
+      ? value
+      : t('timeline.scaleAnswer', { value, max: question.max });
   }
   if (optionIds.length === 0) return t('timeline.noneSelected');
   return optionIds
