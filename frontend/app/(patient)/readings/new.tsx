@@ -1,0 +1,1 @@
+export { ManualReadingScreen as default } from '../../../components/condition/ManualReadingScreen';

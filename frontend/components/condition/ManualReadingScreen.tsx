@@ -1,0 +1,116 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, type TextInput } from 'react-native';
+import { useSaveReading } from '../../services/condition/useSaveReading';
+import {
+  parseReadingForm,
+  type ParsedReadingForm,
+  type ReadingTexts,
+} from '../../utils/readingForm';
+import { READING_FIELDS, VALID_RANGES, type ReadingField } from '../../utils/readingRules';
+import {
+  Button,
+  ConfirmSheet,
+  Heading,
+  navigateBack,
+  Notice,
+  Screen,
+  StackHeader,
+  TextField,
+} from '../ui';
+
+const MAX_DIGIT_COUNT = 3;
+
+export function ManualReadingScreen() {
+  const { t } = useTranslation(['condition', 'common']);
+  const navigation = useNavigation();
+  const saveReading = useSaveReading();
+  const inputs = useRef<Partial<Record<ReadingField, TextInput | null>>>({});
+  const [texts, setTexts] = useState<ReadingTexts>({ systolic: '', diastolic: '', pulse: '' });
+  const [errors, setErrors] = useState<ParsedReadingForm['errors']>({});
+  const [status, setStatus] = useState<'editing' | 'saving' | 'saved' | 'storageFailed'>('editing');
+  const [leaveAction, setLeaveAction] = useState<NavigationAction>();
+
+  const hasUnsavedText = status !== 'saved' && Object.values(texts).some((text) => text !== '');
+  usePreventRemove(hasUnsavedText, ({ data }) => setLeaveAction(data.action));
+  useEffect(() => {
+    if (status === 'saved') navigateBack();
+  }, [status]);
+
+  const submitForm = async () => {
+    const form = parseReadingForm(texts);
+    setErrors(form.errors);
+    // The keyboard would cover a field's error, and the urgent advice.
+    Keyboard.dismiss();
+    if (!form.values) return;
+    setStatus('saving');
+    const outcome = await saveReading(form.values, { source: 'manual' });
+    setStatus(outcome === 'invalid' ? 'editing' : outcome);
+    if (outcome === 'saved')
+      notificationAsync(NotificationFeedbackType.Success).catch(console.warn);
+  };
+
+  const getErrorText = (field: ReadingField) =>
+    errors[field] &&
+    t(`manual.errors.${errors[field]}`, {
+      name: t(`manual.names.${field}`),
+      ...VALID_RANGES[field],
+    });
+
+  return (
+    <Screen
+      header={<StackHeader title={t('manual.title')} />}
+      footer={
+        <>
+          {status === 'storageFailed' && (
+            <Notice tone="danger" message={t('common:errors.storage')} />
+          )}
+          <Button
+            label={t('manual.save')}
+            isBusy={status === 'saving' || status === 'saved'}
+            onPress={() => void submitForm()}
+          />
+        </>
+      }
+    >
+      <Heading variant="title">{t('manual.heading')}</Heading>
+      {READING_FIELDS.map((field, index) => {
+        const nextField = READING_FIELDS[index + 1];
+        return (
+          <TextField
+            key={field}
+            ref={(input) => void (inputs.current[field] = input)}
+            label={t(`manual.labels.${field}`)}
+            hint={t(`manual.hints.${field}`)}
+            error={getErrorText(field)}
+            value={texts[field]}
+            onChangeText={(text) => {
+              setTexts((previous) => ({ ...previous, [field]: text }));
+              setErrors((previous) => ({ ...previous, [field]: undefined }));
+            }}
+            isLarge
+            inputMode="numeric"
+            maxLength={MAX_DIGIT_COUNT}
+            returnKeyType={nextField ? 'next' : 'done'}
+            submitBehavior="submit"
+            onSubmitEditing={() =>
+              nextField ? inputs.current[nextField]?.focus() : Keyboard.dismiss()
+            }
+          />
+        );
+      })}
+      <ConfirmSheet
+        isVisible={!!leaveAction}
+        title={t('manual.discardTitle')}
+        message={t('manual.discardMessage')}
+        confirmLabel={t('manual.discard')}
+        cancelLabel={t('manual.keepEditing')}
+        isDestructive
+        onConfirm={() => leaveAction && navigation.dispatch(leaveAction)}
+        onClose={() => setLeaveAction(undefined)}
+      />
+    </Screen>
+  );
+}

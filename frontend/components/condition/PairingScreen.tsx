@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useAdapters } from '../../context/AdaptersContext';
+import { getMonitorCode } from '../../services/condition/monitorProtocol';
+import { useMonitorPairing } from '../../services/condition/useMonitorPairing';
+import { Button, Heading, ListRow, Notice, Screen, StackHeader, Text } from '../ui';
+import { InstructionList } from './InstructionList';
+import { MonitorActivity } from './MonitorActivity';
+import { MonitorPicture } from './MonitorPicture';
+import { MonitorProblemScreen } from './MonitorProblemScreen';
+
+const STEP_KEYS = ['place', 'hold', 'find'] as const;
+
+export function PairingScreen() {
+  const { t } = useTranslation(['condition', 'common']);
+  const { needsLocation } = useAdapters().gattCentral;
+  const { state, findMonitors, pairDevice, cancelScan } = useMonitorPairing();
+  const header = <StackHeader title={t('pairing.title')} />;
+  const startScan = () => void findMonitors();
+
+  switch (state.phase) {
+    case 'idle':
+      return (
+        <Screen
+          header={header}
+          footer={
+            <>
+              <Button label={t('pairing.find')} icon="bluetooth" onPress={startScan} />
+              <Button
+                label={t('enterByHand')}
+                variant="plain"
+                onPress={() => router.replace('/readings/new')}
+              />
+            </>
+          }
+        >
+          <MonitorPicture display="Pr" emphasis="press" />
+          <Heading isCentered>{t('pairing.heading')}</Heading>
+          <InstructionList items={STEP_KEYS.map((key) => t(`pairing.steps.${key}`))} />
+          <Notice
+            icon={needsLocation ? 'map-marker-outline' : 'bluetooth'}
+            message={t(needsLocation ? 'pairing.locationPrompt' : 'pairing.bluetoothPrompt')}
+          />
+        </Screen>
+      );
+    case 'scanning':
+    case 'scanned':
+      if (state.devices.length === 0) {
+        return (
+          <Screen
+            header={header}
+            footer={
+              <Button label={t('common:actions.cancel')} variant="secondary" onPress={cancelScan} />
+            }
+          >
+            <MonitorActivity
+              display="Pr"
+              title={t('pairing.scanningTitle')}
+              message={t('pairing.scanningMessage')}
+            />
+          </Screen>
+        );
+      }
+      return (
+        <Screen
+          header={header}
+          footer={
+            <Button label={t('pairing.searchAgain')} variant="secondary" onPress={cancelScan} />
+          }
+        >
+          <MonitorPicture display="Pr" emphasis="radio" />
+          <Heading isCentered aria-live="polite">
+            {t('pairing.foundTitle')}
+          </Heading>
+          {state.devices.map((device) => (
+            <ListRow
+              key={device.id}
+              title={t('monitor.model')}
+              subtitle={t('pairing.deviceCode', { code: getMonitorCode(device.name) })}
+              icon="bluetooth"
+              tone="highlight"
+              onPress={() => void pairDevice(device)}
+            />
+          ))}
+          <Text variant="caption" color="textSecondary" isCentered>
+            {t('pairing.foundMessage')}
+          </Text>
+        </Screen>
+      );
+    case 'pairing':
+      return (
+        <Screen header={header}>
+          <MonitorActivity
+            display="Pr"
+            title={t('pairing.pairingTitle')}
+            message={t('pairing.pairingMessage')}
+          />
+        </Screen>
+      );
+    case 'failed':
+      return (
+        <MonitorProblemScreen
+          header={header}
+          problem={state.problem}
+          task="pairing"
+          onRetry={startScan}
+        />
+      );
+  }
+}
