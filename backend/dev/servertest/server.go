@@ -3,6 +3,7 @@ package servertest
 
 import (
 	"context"
+	"log/slog"
 	"maps"
 	"net"
 	"net/http"
@@ -44,6 +45,7 @@ type Server struct {
 // Start runs a server until the test ends. settings override its environment variables.
 func Start(t testing.TB, settings ...map[string]string) *Server {
 	t.Helper()
+	slog.SetLogLoggerLevel(slog.LevelWarn)
 	services, err := standins.Start(t.Context(), func(mail.Message) {})
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, services.Close()) })

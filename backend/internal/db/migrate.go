@@ -8,6 +8,7 @@ import (
 
 	"github.com/golang-migrate/migrate/v4"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
+	"github.com/golang-migrate/migrate/v4/source"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jackc/pgx/v5/stdlib"
@@ -34,6 +35,26 @@ func Migrate(ctx context.Context, databaseURL string) error {
 	return nil
 }
 
+// CheckMigrated returns an error unless the database has exactly this binary's migrations.
+func CheckMigrated(ctx context.Context, pool *pgxpool.Pool) error {
+	files, err := calendula.Migrations.ReadDir("migrations")
+	if err != nil {
+		return err
+	}
+	latest, err := source.Parse(files[len(files)-1].Name())
+	if err != nil {
+		return err
+	}
+	var version uint
+	if err := pool.QueryRow(ctx, "SELECT version FROM schema_migrations WHERE NOT dirty").Scan(&version); err != nil {
+		return fmt.Errorf("the database is not migrated; run calendula migrate: %w", err)
+	}
+	if version != latest.Version {
+		return fmt.Errorf("the database is at migration %d and this binary needs %d; run the newer binary's migrate", version, latest.Version)
+	}
+	return nil
+}
+
 func migrateRiver(ctx context.Context, pool *pgxpool.Pool) error {
 	migrator, err := rivermigrate.New(riverpgxv5.New(pool), &rivermigrate.Config{Logger: slog.New(slog.DiscardHandler)})
 	if err != nil {
@@ -44,7 +65,7 @@ func migrateRiver(ctx context.Context, pool *pgxpool.Pool) error {
 }
 
 func migrateSchema(pool *pgxpool.Pool) error {
-	source, err := iofs.New(calendula.Migrations, "migrations")
+	files, err := iofs.New(calendula.Migrations, "migrations")
 	if err != nil {
 		return err
 	}
@@ -53,7 +74,7 @@ func migrateSchema(pool *pgxpool.Pool) error {
 		return err
 	}
 	defer driver.Close()
-	migrator, err := migrate.NewWithInstance("iofs", source, "pgx5", driver)
+	migrator, err := migrate.NewWithInstance("iofs", files, "pgx5", driver)
 	if err != nil {
 		return err
 	}

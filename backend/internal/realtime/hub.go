@@ -53,6 +53,9 @@ func (h *Hub) Handler() http.Handler { return h.sockets.ServeHandler(nil) }
 // IsListening reports whether this instance currently receives events.
 func (h *Hub) IsListening() bool { return h.isListening.Load() }
 
+// CountSockets returns the number of open connections.
+func (h *Hub) CountSockets() int { return h.sockets.Sockets().Sockets().Len() }
+
 // Listen relays notifications to sockets until ctx ends, and then closes every socket.
 func (h *Hub) Listen(ctx context.Context) {
 	listener := pgxlisten.Listener{

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"net/http"
 	"strings"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/routers"
@@ -29,6 +30,12 @@ type operation struct {
 	route        *routers.Route
 	level        access.Level
 	maxBodyBytes int64
+}
+
+// getBodyTimeout allows a minute, plus the time that the largest body takes at 100 kB a second.
+func (o operation) getBodyTimeout() time.Duration {
+	const minBytesPerSecond = 100_000
+	return time.Minute + time.Duration(o.maxBodyBytes/minBytesPerSecond)*time.Second
 }
 
 // guard enforces openapi.yaml before a handler runs: access first, then body size, then schemas.
@@ -76,6 +83,10 @@ func (g *guard) wrap(next http.Handler) http.Handler {
 			return
 		}
 		r = r.WithContext(ctx)
+		if r.ContentLength != 0 {
+			// It fails only for a ResponseWriter with no connection.
+			_ = http.NewResponseController(w).SetReadDeadline(time.Now().Add(op.getBodyTimeout()))
+		}
 		r.Body = http.MaxBytesReader(w, r.Body, op.maxBodyBytes)
 		if err := validateRequest(r, op.route); err != nil {
 			problem.Write(w, r, err)

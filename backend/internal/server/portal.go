@@ -16,6 +16,7 @@ func mountPortal(router chi.Router, directory string) {
 	router.Handle("/", redirect)
 	router.Handle("/portal", redirect)
 	router.Get("/portal/*", func(w http.ResponseWriter, r *http.Request) {
+		w.Header().Set("Content-Security-Policy", portalContentPolicy)
 		name := chi.URLParam(r, "*")
 		// Vite puts a content hash in the name of every file under assets/.
 		if strings.HasPrefix(name, "assets/") {

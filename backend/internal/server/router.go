@@ -15,7 +15,7 @@ import (
 	"calendula/internal/service"
 )
 
-func newRouter(deps *service.Dependencies, hub *realtime.Hub) (http.Handler, error) {
+func newRouter(deps *service.Dependencies, hub *realtime.Hub, metrics *metrics) (http.Handler, error) {
 	guard, err := newGuard(deps)
 	if err != nil {
 		return nil, err
@@ -25,7 +25,8 @@ func newRouter(deps *service.Dependencies, hub *realtime.Hub) (http.Handler, err
 		return nil, err
 	}
 	router := chi.NewRouter()
-	router.Use(middleware.Recoverer, resolveClientIP(deps.Config), allowOrigins(deps.Config), protectOrigin)
+	router.Use(observeRequests(metrics), recoverPanics, setSecurityHeaders(deps.Config))
+	router.Use(resolveClientIP(deps.Config), allowOrigins(deps.Config), protectOrigin)
 	router.NotFound(func(w http.ResponseWriter, r *http.Request) { problem.Write(w, r, problem.NotFound("route")) })
 	router.Get("/healthz", func(w http.ResponseWriter, _ *http.Request) { w.WriteHeader(http.StatusOK) })
 	router.Get("/readyz", func(w http.ResponseWriter, r *http.Request) {

@@ -13,11 +13,8 @@ import (
 
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
-	"gocloud.dev/blob"
-	_ "gocloud.dev/blob/fileblob" // Registers file:// for BLOB_URL.
 
 	"calendula/internal/config"
-	"calendula/internal/db"
 	"calendula/internal/mail"
 	"calendula/internal/realtime"
 	"calendula/internal/service"
@@ -32,29 +29,27 @@ const (
 type Server struct {
 	Deps    *service.Dependencies
 	hub     *realtime.Hub
+	metrics *metrics
 	handler http.Handler
 }
 
 // New connects to the database, which must be migrated, and to the blob store. Call Close afterwards.
 func New(ctx context.Context, cfg config.Config, sender *mail.Sender, now func() time.Time) (*Server, error) {
-	blobs, err := blob.OpenBucket(ctx, cfg.BlobURL)
+	deps, err := service.Open(ctx, cfg, now)
 	if err != nil {
-		return nil, fmt.Errorf("open BLOB_URL: %w", err)
+		return nil, err
 	}
-	pool, err := db.Connect(ctx, cfg.DatabaseURL, cfg.DatabasePoolSize)
-	if err != nil {
-		return nil, errors.Join(err, blobs.Close())
-	}
-	deps := &service.Dependencies{Config: cfg, Pool: pool, Queries: db.New(pool), Blobs: blobs, Mail: sender, Now: now}
+	deps.Mail = sender
 	server := &Server{Deps: deps, hub: realtime.NewHub(deps)}
+	server.metrics = newMetrics(deps, server.hub)
 	registry := registerJobs(deps)
-	deps.Jobs, err = river.NewClient(riverpgxv5.New(pool), &river.Config{
+	deps.Jobs, err = river.NewClient(riverpgxv5.New(deps.Pool), &river.Config{
 		Queues:       map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxConcurrentJobs}},
 		Workers:      registry.Workers,
 		PeriodicJobs: registry.Periodic,
 	})
 	if err == nil {
-		server.handler, err = newRouter(deps, server.hub)
+		server.handler, err = newRouter(deps, server.hub, server.metrics)
 	}
 	if err != nil {
 		return nil, errors.Join(err, server.Close())
@@ -64,6 +59,13 @@ func New(ctx context.Context, cfg config.Config, sender *mail.Sender, now func()
 
 // Serve runs the API, the sockets and the jobs until ctx ends, then lets work in progress finish.
 func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
+	if address := s.Deps.Config.MetricsAddress; address != "" {
+		metricsServer, err := s.metrics.startServer(ctx, address)
+		if err != nil {
+			return err
+		}
+		defer metricsServer.Close()
+	}
 	uncancelled := context.WithoutCancel(ctx)
 	if err := s.Deps.Jobs.Start(uncancelled); err != nil {
 		return fmt.Errorf("start jobs: %w", err)
@@ -91,7 +93,4 @@ func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
 }
 
 // Close releases the database pool and the blob store.
-func (s *Server) Close() error {
-	s.Deps.Pool.Close()
-	return s.Deps.Blobs.Close()
-}
+func (s *Server) Close() error { return s.Deps.Close() }

@@ -3,12 +3,15 @@ package service
 
 import (
 	"context"
+	"errors"
+	"fmt"
 	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/riverqueue/river"
 	"gocloud.dev/blob"
+	_ "gocloud.dev/blob/fileblob" // Registers file:// for BLOB_URL.
 
 	"calendula/internal/config"
 	"calendula/internal/db"
@@ -24,6 +27,30 @@ type Dependencies struct {
 	Mail    *mail.Sender
 	Jobs    *river.Client[pgx.Tx]
 	Now     func() time.Time
+}
+
+// Open connects to the blob store and to the database, which must be migrated. It leaves Mail and
+// Jobs nil. Call Close afterwards.
+func Open(ctx context.Context, cfg config.Config, now func() time.Time) (*Dependencies, error) {
+	blobs, err := blob.OpenBucket(ctx, cfg.BlobURL)
+	if err != nil {
+		return nil, fmt.Errorf("open BLOB_URL: %w", err)
+	}
+	pool, err := db.Connect(ctx, cfg.DatabaseURL, cfg.DatabasePoolSize)
+	if err != nil {
+		return nil, errors.Join(err, blobs.Close())
+	}
+	deps := &Dependencies{Config: cfg, Pool: pool, Queries: db.New(pool), Blobs: blobs, Now: now}
+	if err := db.CheckMigrated(ctx, pool); err != nil {
+		return nil, errors.Join(err, deps.Close())
+	}
+	return deps, nil
+}
+
+// Close releases the database pool and the blob store.
+func (d *Dependencies) Close() error {
+	d.Pool.Close()
+	return d.Blobs.Close()
 }
 
 // Tx is one database transaction, with the time at which it began.

@@ -21,6 +21,12 @@ export function GradeBadge({ grade, size = 40 }: { grade: number; size?: number 
   );
 }
 
-const useStyles = createStyles(({ radius }) => ({
-  badge: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+const useStyles = createStyles(({ colors, radius }) => ({
+  badge: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.surface,
+  },
 }));

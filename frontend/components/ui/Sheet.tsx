@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -38,13 +39,15 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const animationMs = useReducedMotion() ? 1 : ANIMATION_MS;
+  // A native modal stays above any screen that opens later, such as an incoming call.
+  const isFocused = useIsFocused();
   return (
     <Modal
-      isVisible={isVisible}
+      isVisible={isVisible && isFocused}
       aria-label={title}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={onHidden}
+      onModalHide={() => isFocused && onHidden?.()}
       animationInTiming={animationMs}
       animationOutTiming={animationMs}
       backdropColor={colors.backdrop}

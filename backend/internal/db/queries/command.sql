@@ -1,0 +1,2 @@
+-- name: ListAllSiteIDs :many
+SELECT id FROM site ORDER BY id;
