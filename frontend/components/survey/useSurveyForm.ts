@@ -1,4 +1,5 @@
 import type { Schema } from '@calendula/common';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { SurveyContent } from '../../services/survey/draft';
 import { useEnqueueSurvey } from '../../services/survey/writes';
@@ -36,10 +37,13 @@ export function useSurveyForm({ survey, content, saveAnswers }: SurveyFormProps)
   const submitAnswers = () => {
     hasUnqueuedAnswers.current = false;
     setIsSubmitting(true);
-    enqueueSurvey(content, { isSubmitted: true }).catch(() => {
-      setHasStorageFailed(true);
-      setIsSubmitting(false);
-    });
+    enqueueSurvey(content, { isSubmitted: true }).then(
+      () => notificationAsync(NotificationFeedbackType.Success).catch(console.warn),
+      () => {
+        setHasStorageFailed(true);
+        setIsSubmitting(false);
+      },
+    );
   };
 
   return { answerQuestion, submitAnswers, isSubmitting, hasStorageFailed };
