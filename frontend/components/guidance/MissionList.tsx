@@ -1,0 +1,65 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createStyles } from '../../hooks/useTheme';
+import { countDone, type Mission } from '../../utils/missions';
+import { Card, Heading, IconCircle, ProgressBar, Text } from '../ui';
+import { MissionRow } from './MissionRow';
+
+const PURPOSES = ['get_help', 'self_care'] as const;
+
+/** `isAlerting` hides the progress card: "at your own pace" must not stand beside "call now". */
+export function MissionList(props: { missions: Mission[]; isAlerting: boolean }) {
+  const { missions, isAlerting } = props;
+  const { t } = useTranslation('guidance');
+  const styles = useStyles();
+  return (
+    <>
+      {!isAlerting && <ProgressCard missions={missions} />}
+      {PURPOSES.map((purpose) => {
+        const rows = missions.filter(({ guidance }) => guidance.content.purpose === purpose);
+        if (rows.length === 0) return null;
+        return (
+          <Fragment key={purpose}>
+            <Heading style={styles.section}>{t(`sections.${purpose}`)}</Heading>
+            {rows.map((mission) => (
+              <MissionRow key={mission.guidance.id} mission={mission} />
+            ))}
+          </Fragment>
+        );
+      })}
+    </>
+  );
+}
+
+function ProgressCard({ missions }: { missions: Mission[] }) {
+  const { t } = useTranslation('guidance');
+  const styles = useStyles();
+  const [count, doneCount] = [missions.length, countDone(missions)];
+  const isComplete = doneCount === count;
+  return (
+    <Card style={styles.progress}>
+      <View style={styles.summary}>
+        <IconCircle
+          name={isComplete ? 'check' : 'hand-heart-outline'}
+          tone={isComplete ? 'success' : 'highlight'}
+          size={52}
+        />
+        <View style={styles.summaryTexts}>
+          <Text variant="heading">{t('progress.count', { doneCount, count })}</Text>
+          <Text variant="caption" color="textSecondary">
+            {t(isComplete ? 'progress.allDone' : 'progress.hint')}
+          </Text>
+        </View>
+      </View>
+      <ProgressBar label={t('progress.label')} value={doneCount} max={count} />
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ radius, spacing }) => ({
+  section: { marginTop: spacing.sm },
+  progress: { gap: spacing.lg, borderRadius: radius.tile },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  summaryTexts: { flex: 1, gap: 2 },
+}));
