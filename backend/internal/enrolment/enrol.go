@@ -5,7 +5,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"strings"
 
 	"github.com/jackc/pgx/v5"
 
@@ -18,6 +17,7 @@ import (
 	"calendula/internal/problem"
 	"calendula/internal/ratelimit"
 	"calendula/internal/realtime"
+	"calendula/internal/roster"
 	"calendula/internal/service"
 )
 
@@ -36,9 +36,6 @@ type Handler struct{ deps *service.Dependencies }
 // NewHandler returns a Handler.
 func NewHandler(deps *service.Dependencies) *Handler { return &Handler{deps: deps} }
 
-// NormalizeCode trims and upper-cases a participant code.
-func NormalizeCode(code string) string { return strings.ToUpper(strings.TrimSpace(code)) }
-
 // Enrol claims a roster row for the caller. Repeating a pending application changes nothing.
 func (h *Handler) Enrol(ctx context.Context, request api.EnrolRequestObject) (api.EnrolResponseObject, error) {
 	principal := access.GetPrincipal(ctx)
@@ -52,7 +49,7 @@ func (h *Handler) Enrol(ctx context.Context, request api.EnrolRequestObject) (ap
 }
 
 func (h *Handler) submitApplication(ctx context.Context, principal access.Principal, body api.EnrolJSONRequestBody) error {
-	code := NormalizeCode(body.ParticipantCode)
+	code := roster.NormalizeCode(body.ParticipantCode)
 	if err := ratelimit.CountClientAttempt(ctx, h.deps, "enrol"); err != nil {
 		return err
 	}

@@ -73,7 +73,7 @@ func (h *Handler) EndParticipantSessions(ctx context.Context, request api.EndPar
 		return nil, err
 	}
 	return api.EndParticipantSessions204Response{}, RunParticipantTx(ctx, h.deps, request.ParticipantID, func(tx service.Tx, participant db.Participant) error {
-		if err := endSessions(ctx, tx, participant.AccountID); err != nil {
+		if err := revokeCredentials(ctx, tx, participant.AccountID); err != nil {
 			return err
 		}
 		return audit.Record(ctx, tx, audit.Event{Action: "participant.end_sessions", ParticipantID: participant.ID, Reason: reason})
@@ -98,7 +98,7 @@ func moveAccount(ctx context.Context, tx service.Tx, participant db.Participant,
 	if err != nil {
 		return fmt.Errorf("update e-mail address: %w", err)
 	}
-	if err := endSessions(ctx, tx, account.ID); err != nil {
+	if err := revokeCredentials(ctx, tx, account.ID); err != nil {
 		return err
 	}
 	return audit.Record(ctx, tx, audit.Event{
@@ -117,7 +117,7 @@ func releaseAddress(ctx context.Context, tx service.Tx, siteID uuid.UUID, email 
 	if len(accountIDs) == 0 {
 		return nil
 	}
-	if err := endSessions(ctx, tx, accountIDs[0]); err != nil {
+	if err := revokeCredentials(ctx, tx, accountIDs[0]); err != nil {
 		return err
 	}
 	return audit.Record(ctx, tx, audit.Event{
@@ -125,7 +125,11 @@ func releaseAddress(ctx context.Context, tx service.Tx, siteID uuid.UUID, email 
 	})
 }
 
-func endSessions(ctx context.Context, tx service.Tx, accountID uuid.UUID) error {
+// revokeCredentials ends an account's sessions and removes its passkeys, which a lost phone holds too.
+func revokeCredentials(ctx context.Context, tx service.Tx, accountID uuid.UUID) error {
+	if err := tx.RevokeAccountPasskeys(ctx, accountID); err != nil {
+		return fmt.Errorf("delete passkeys of account %s: %w", accountID, err)
+	}
 	if err := tx.DeleteAccountSessions(ctx, accountID); err != nil {
 		return fmt.Errorf("delete sessions of account %s: %w", accountID, err)
 	}

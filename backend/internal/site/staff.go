@@ -73,7 +73,7 @@ func (h *Handler) DeactivateSiteStaff(ctx context.Context, request api.Deactivat
 		if err := tx.SetAccountDeactivatedAt(ctx, db.SetAccountDeactivatedAtParams{ID: member.ID, DeactivatedAt: &tx.Now}); err != nil {
 			return fmt.Errorf("deactivate account: %w", err)
 		}
-		if err := endSessions(ctx, tx, member.ID); err != nil {
+		if err := revokeCredentials(ctx, tx, member.ID); err != nil {
 			return err
 		}
 		return audit.Record(ctx, tx, buildActivationEvent("staff.deactivate", member, reason))

@@ -134,3 +134,6 @@ DELETE FROM absence WHERE id = @id;
 
 -- name: ListSiteStaffAccounts :many
 SELECT * FROM account WHERE site_id = @site_id::uuid ORDER BY name, id;
+
+-- name: RevokeAccountPasskeys :exec
+DELETE FROM passkey WHERE account_id = @account_id;
