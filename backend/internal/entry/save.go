@@ -5,26 +5,28 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"calendula/internal/access"
-	"calendula/internal/alert"
 	"calendula/internal/api"
-	"calendula/internal/audit"
 	"calendula/internal/catalogue"
 	"calendula/internal/db"
-	"calendula/internal/localtime"
 	"calendula/internal/problem"
 	"calendula/internal/realtime"
 	"calendula/internal/service"
 	"calendula/internal/urgency"
 )
 
-// maxFreshDelay is the longest that a write may have been queued and still report the phone's zone.
-const maxFreshDelay = 5 * time.Minute
+const (
+	// maxFreshDelay is the longest that a write may have been queued and still report the phone's zone.
+	maxFreshDelay = 5 * time.Minute
+	// maxSaveAttempts bounds the retries after concurrent saves. Past it, the phone retries the 500.
+	maxSaveAttempts = 20
+)
 
 // Save stores write as a revision of the calling participant's entry, with its alert and audit row.
 // Repeating a write's id returns the first receipt and stores nothing.
@@ -43,129 +45,84 @@ func Save(ctx context.Context, deps *service.Dependencies, write api.EntryWrite)
 			return api.EntryReceipt{}, err
 		}
 	}
-	var receipt api.EntryReceipt
-	err = deps.RunTx(ctx, func(tx service.Tx) error {
-		receipt, err = saveRevision(ctx, tx, principal, symptoms, write)
-		return err
+	for attempt := 1; ; attempt++ {
+		receipt, err := attemptSave(ctx, deps, principal, write)
+		if !isConcurrentSave(err) || attempt == maxSaveAttempts {
+			return receipt, err
+		}
+	}
+}
+
+// isConcurrentSave reports whether another save took this one's revision number or id after it read.
+func isConcurrentSave(err error) bool {
+	return db.IsConstraintViolation(err, "entry_revision_entry_id_number_key") || db.IsConstraintViolation(err, "entry_revision_pkey")
+}
+
+// attemptSave reads the entry once, works out its new revisions, and writes them atomically.
+func attemptSave(ctx context.Context, deps *service.Dependencies, principal access.Principal, write api.EntryWrite) (api.EntryReceipt, error) {
+	state, err := deps.Queries.GetSaveState(ctx, db.GetSaveStateParams{
+		SiteID: principal.SiteID, ParticipantID: principal.ParticipantID, Date: write.Date.Time, RevisionID: write.ID,
 	})
-	if db.IsConstraintViolation(err, "entry_revision_pkey") {
-		return api.EntryReceipt{}, problem.Invalid("id", "id_in_use", "id %s belongs to another participant's revision", write.ID)
-	}
-	return receipt, err
-}
-
-func saveRevision(ctx context.Context, tx service.Tx, principal access.Principal, symptoms api.Catalogue, write api.EntryWrite) (api.EntryReceipt, error) {
-	site, err := tx.LockDiary(ctx, principal.ParticipantID)
 	if err != nil {
-		return api.EntryReceipt{}, fmt.Errorf("lock diary: %w", err)
+		return api.EntryReceipt{}, fmt.Errorf("read entry: %w", err)
 	}
-	first, err := tx.GetEntryReceipt(ctx, db.GetEntryReceiptParams{RevisionID: write.ID, ParticipantID: principal.ParticipantID})
-	if err == nil {
-		return api.EntryReceipt{ID: write.ID, EntryID: first.EntryID, Urgency: api.Urgency(first.Urgency)}, nil
+	if state.IsRepeat {
+		return getFirstReceipt(ctx, deps.Queries, principal.ParticipantID, write.ID)
 	}
-	if !errors.Is(err, pgx.ErrNoRows) {
-		return api.EntryReceipt{}, fmt.Errorf("read revision %s: %w", write.ID, err)
-	}
-	current, err := findEntry(ctx, tx, principal.ParticipantID, write.Date.Time)
+	revisions, err := planRevisions(ctx, deps.Queries, principal, state, write)
 	if err != nil {
 		return api.EntryReceipt{}, err
 	}
-	writer := revisionWriter{
-		tx: tx, participantID: principal.ParticipantID, entryID: uuid.Must(uuid.NewV7()),
-		limits: urgency.TemperatureLimits{HighCelsius: site.HighTemperatureCelsius, LowCelsius: site.LowTemperatureCelsius},
+	// Raising an alert reads rows and inserts a job, so it needs an interactive transaction.
+	run := deps.RunBatch
+	if slices.ContainsFunc(revisions, func(r revision) bool { return len(r.causes) > 0 }) {
+		run = deps.RunTx
 	}
-	if current != nil {
-		writer.entryID = current.ID
-	}
-	level, err := writer.store(ctx, symptoms, write, current, false)
-	if err != nil {
-		return api.EntryReceipt{}, err
-	}
-	if current != nil && (write.BaseRevisionID == nil || *write.BaseRevisionID != current.RevisionID) {
-		merge := buildMerge(*current, write)
-		mergeSymptoms, err := catalogue.Load(ctx, tx.Queries, principal.SiteID, merge.CatalogueVersion)
-		if err != nil {
-			return api.EntryReceipt{}, err
+	submitted := revisions[0]
+	err = run(ctx, func(tx service.Tx) error {
+		if err := tx.LockDiary(ctx, principal.ParticipantID); err != nil {
+			return fmt.Errorf("lock diary: %w", err)
 		}
-		if _, err := writer.store(ctx, mergeSymptoms, merge, current, true); err != nil {
-			return api.EntryReceipt{}, err
+		for _, r := range revisions {
+			if err := r.store(ctx, tx, principal.ParticipantID); err != nil {
+				return err
+			}
 		}
-	}
-	err = realtime.PublishToCareTeam(ctx, tx.Queries, "entry:saved", principal.ParticipantID, realtime.IDs{"entryId": writer.entryID})
-	return api.EntryReceipt{ID: write.ID, EntryID: writer.entryID, Urgency: level}, err
+		return realtime.PublishToCareTeam(ctx, tx.Queries, "entry:saved", principal.ParticipantID, realtime.IDs{"entryId": submitted.entryID})
+	})
+	return api.EntryReceipt{ID: write.ID, EntryID: submitted.entryID, Urgency: urgency.GetHighest(submitted.causes)}, err
 }
 
-// findEntry returns nil if the participant has no entry on date.
-func findEntry(ctx context.Context, tx service.Tx, participantID uuid.UUID, date time.Time) (*api.Entry, error) {
-	row, err := tx.GetEntryByDate(ctx, db.GetEntryByDateParams{ParticipantID: participantID, Date: date})
+func getFirstReceipt(ctx context.Context, queries *db.Queries, participantID, revisionID uuid.UUID) (api.EntryReceipt, error) {
+	first, err := queries.GetEntryReceipt(ctx, db.GetEntryReceiptParams{RevisionID: revisionID, ParticipantID: participantID})
 	if errors.Is(err, pgx.ErrNoRows) {
-		return nil, nil
+		return api.EntryReceipt{}, problem.Invalid("id", "id_in_use", "id %s belongs to another participant's revision", revisionID)
 	}
-	if err != nil {
-		return nil, fmt.Errorf("read entry: %w", err)
-	}
-	entry, err := BuildEntry(row)
-	return &entry, err
+	return api.EntryReceipt{ID: revisionID, EntryID: first.EntryID, Urgency: api.Urgency(first.Urgency)}, err
 }
 
-// revisionWriter appends revisions to one entry.
-type revisionWriter struct {
-	tx            service.Tx
-	participantID uuid.UUID
-	entryID       uuid.UUID
-	limits        urgency.TemperatureLimits
-}
-
-// auditedContent is the part of a revision that the audit trail shows.
-type auditedContent struct {
-	Date        string            `json:"date"`
-	RevisionID  uuid.UUID         `json:"revisionId"`
-	EmotionTemp *int              `json:"emotionTemp,omitempty"`
-	Items       []api.SymptomItem `json:"items"`
-}
-
-// store appends write with its audit row and alert, and returns its urgency. previous may be nil.
-func (w revisionWriter) store(ctx context.Context, symptoms api.Catalogue, write api.EntryWrite, previous *api.Entry, isMerge bool) (api.Urgency, error) {
-	items, err := json.Marshal(write.Items)
-	if err != nil {
-		return "", fmt.Errorf("encode items: %w", err)
+// planRevisions returns write as a revision, followed by a merge if its base is not the current one.
+func planRevisions(ctx context.Context, queries *db.Queries, principal access.Principal, state db.GetSaveStateRow, write api.EntryWrite) ([]revision, error) {
+	revisions := []revision{{write: write, entryID: uuid.Must(uuid.NewV7()), number: 1}}
+	if state.EntryID != nil {
+		current := api.Entry{Date: write.Date, RevisionID: *state.RevisionID, CatalogueVersion: *state.CatalogueVersion, EmotionTemp: state.EmotionTemp}
+		if err := json.Unmarshal(state.Items, &current.Items); err != nil {
+			return nil, fmt.Errorf("decode items of entry %s: %w", state.EntryID, err)
+		}
+		revisions[0] = revision{write: write, entryID: *state.EntryID, number: *state.RevisionCount + 1, previous: &current}
+		if write.BaseRevisionID == nil || *write.BaseRevisionID != current.RevisionID {
+			revisions = append(revisions, revision{
+				write: buildMerge(current, write), entryID: *state.EntryID, number: *state.RevisionCount + 2, previous: &current, isMerge: true,
+			})
+		}
 	}
-	causes := urgency.FindCauses(symptoms, w.limits, write.Items)
-	level, maxGrade := urgency.GetHighest(causes), getMaxGrade(write.Items)
-	_, utcOffsetSeconds := write.RecordedAt.Zone()
-	err = w.tx.StoreRevision(ctx, db.StoreRevisionParams{
-		EntryID: w.entryID, ParticipantID: w.participantID, Date: write.Date.Time,
-		RevisionID: write.ID, BaseRevisionID: write.BaseRevisionID, IsMerge: isMerge, IsPartial: write.IsPartial,
-		CatalogueVersion: write.CatalogueVersion, Items: items, EmotionTemp: write.EmotionTemp,
-		MaxGrade: maxGrade, Urgency: string(level),
-		RecordedAt: write.RecordedAt, UtcOffsetMinutes: utcOffsetSeconds / 60, TimeZone: write.TimeZone,
-		ReceivedAt:       w.tx.Now,
-		IsLate:           localtime.GetDate(w.tx.Now.In(write.RecordedAt.Location())).After(write.Date.Time),
-		ClockSkewSeconds: write.SentAt.Unix() - w.tx.Now.Unix(),
-	})
-	if err != nil {
-		return "", fmt.Errorf("store revision %s: %w", write.ID, err)
+	limits := urgency.TemperatureLimits{HighCelsius: state.HighTemperatureCelsius, LowCelsius: state.LowTemperatureCelsius}
+	for index, r := range revisions {
+		symptoms, err := catalogue.Load(ctx, queries, principal.SiteID, r.write.CatalogueVersion)
+		if err != nil {
+			return nil, err
+		}
+		revisions[index].causes = urgency.FindCauses(symptoms, limits, r.write.Items)
 	}
-	event := audit.Event{
-		Action: "entry.save", ParticipantID: w.participantID, ResourceID: w.entryID.String(),
-		After: auditedContent{write.Date.String(), write.ID, write.EmotionTemp, write.Items},
-	}
-	if previous != nil {
-		event.Before = auditedContent{previous.Date.String(), previous.RevisionID, previous.EmotionTemp, previous.Items}
-	}
-	if isMerge {
-		event.Action = "entry.merge"
-	}
-	if err := audit.Record(ctx, w.tx, event); err != nil {
-		return "", err
-	}
-	return level, alert.Raise(ctx, w.tx, alert.Source{ParticipantID: w.participantID, EntryID: &w.entryID, MaxGrade: maxGrade}, causes)
-}
-
-func getMaxGrade(items []api.SymptomItem) int {
-	maxGrade := 0
-	for _, item := range items {
-		maxGrade = max(maxGrade, item.Grade)
-	}
-	return maxGrade
+	return revisions, nil
 }

@@ -7,6 +7,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { createStyles } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { NextEventCard } from '../calendar/NextEventCard';
+import { ReminderOffer } from '../calendar/ReminderOffer';
 import { MissedCallNotice } from '../call/MissedCallNotice';
 import { ConditionTile } from '../condition/ConditionTile';
 import { MissionTile } from '../guidance/MissionTile';
@@ -64,6 +65,7 @@ export function TodayScreen() {
         </TileRow>
         <NextEventCard />
         <PatternNote />
+        <ReminderOffer />
         <PasskeyOffer />
       </Screen>
       <DeviceBanner />

@@ -1,20 +1,25 @@
--- name: LockDiary :one
--- Serialises one participant's saves, and reads her site's temperature limits.
-SELECT site.high_temperature_celsius, site.low_temperature_celsius
-FROM participant JOIN site ON site.id = participant.site_id
-WHERE participant.id = @participant_id
-FOR NO KEY UPDATE OF participant;
+-- name: LockDiary :exec
+-- Orders a save against a change of the participant's cycles.
+SELECT FROM participant WHERE id = @participant_id FOR NO KEY UPDATE;
+
+-- name: GetSaveState :one
+-- Everything that a save reads: the site's limits, whether the revision exists, and the date's entry.
+SELECT site.high_temperature_celsius, site.low_temperature_celsius,
+       EXISTS (SELECT FROM entry_revision WHERE entry_revision.id = @revision_id) AS is_repeat,
+       entry.id AS entry_id, entry.revision_id, entry.revision_count, entry.catalogue_version,
+       entry.items, entry.emotion_temp
+FROM site
+LEFT JOIN entry ON entry.participant_id = @participant_id AND entry.date = @date
+WHERE site.id = @site_id;
 
 -- name: GetEntryReceipt :one
 SELECT revision.entry_id, revision.urgency
 FROM entry_revision revision JOIN entry ON entry.id = revision.entry_id
 WHERE revision.id = @revision_id AND entry.participant_id = @participant_id;
 
--- name: GetEntryByDate :one
-SELECT * FROM entry WHERE participant_id = @participant_id AND date = @date;
-
 -- name: StoreRevision :exec
--- Appends a revision and makes it the entry's current one.
+-- Appends a revision and makes it the entry's current one. If another save has taken
+-- revision_number, the statement fails on entry_revision's unique constraint.
 WITH saved AS (
     INSERT INTO entry (
         id, participant_id, date, cycle_id, revision_id, revision_count, catalogue_version,
@@ -24,10 +29,10 @@ WITH saved AS (
         (SELECT cycle.id FROM cycle
          WHERE cycle.participant_id = @participant_id AND cycle.start_date <= @date
          ORDER BY cycle.start_date DESC LIMIT 1),
-        @revision_id, 1, @catalogue_version, @items, @emotion_temp, @max_grade, @urgency, @recorded_at, @received_at
+        @revision_id, @revision_number, @catalogue_version, @items, @emotion_temp, @max_grade, @urgency, @recorded_at, @received_at
     )
     ON CONFLICT (participant_id, date) DO UPDATE SET
-        revision_id = excluded.revision_id, revision_count = entry.revision_count + 1,
+        revision_id = excluded.revision_id, revision_count = excluded.revision_count,
         catalogue_version = excluded.catalogue_version, items = excluded.items,
         emotion_temp = coalesce(excluded.emotion_temp, entry.emotion_temp),
         max_grade = excluded.max_grade, urgency = excluded.urgency,
