@@ -1,6 +1,7 @@
 import type { CalendarPorts } from '../../services/calendar/ports';
+import { DateTimeDialog } from './DateTimeDialog';
 import { createNotifier } from './notifier';
 
 export function createCalendarAdapters(): CalendarPorts {
-  return { notifier: createNotifier() };
+  return { notifier: createNotifier(), DateTimeDialog };
 }

@@ -1,4 +1,5 @@
 import type { CalendarPorts } from '../../services/calendar/ports';
+import { DateTimeDialog } from './DateTimeDialog';
 import { createNotifierStandIn, type NotifierScript, type NotifierStandIn } from './notifier';
 
 declare global {
@@ -9,5 +10,5 @@ declare global {
 export function createCalendarStandIns(): CalendarPorts {
   const notifier = createNotifierStandIn(globalThis.calendulaCalendar);
   globalThis.calendulaCalendar = { ...globalThis.calendulaCalendar, notifier };
-  return { notifier };
+  return { notifier, DateTimeDialog };
 }

@@ -1,3 +1,4 @@
+import type { ComponentType } from 'react';
 import type { PermissionState } from '../permissions';
 
 /** On Android, each channel has its own switch in the system's settings. */
@@ -37,6 +38,18 @@ export interface Notifier {
   onOpen: (listener: (route: string) => void) => () => void;
 }
 
+export interface DateTimeDialogProps {
+  isVisible: boolean;
+  /** The part of `value` that the dialog changes. */
+  mode: 'date' | 'time';
+  title: string;
+  value: Date;
+  onConfirm: (value: Date) => void;
+  onCancel: () => void;
+}
+
 export interface CalendarPorts {
   notifier: Notifier;
+  /** The system's date and time pickers. */
+  DateTimeDialog: ComponentType<DateTimeDialogProps>;
 }
