@@ -38,7 +38,13 @@ export function createZoneClock(timeZone: string) {
     const getPart = (type: Intl.DateTimeFormatPartTypes) =>
       Number(parts.find((part) => part.type === type)?.value);
     const monthIndex = getPart('month') - 1;
-    return Date.UTC(getPart('year'), monthIndex, getPart('day'), getPart('hour'), getPart('minute'));
+    return Date.UTC(
+      getPart('year'),
+      monthIndex,
+      getPart('day'),
+      getPart('hour'),
+      getPart('minute'),
+    );
   };
 
   return {

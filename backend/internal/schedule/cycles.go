@@ -124,8 +124,8 @@ func (e editor) updateCycle(ctx context.Context, previous, cycle db.Cycle, event
 }
 
 func (e editor) deleteCycle(ctx context.Context, cycle db.Cycle, reason string) error {
-	if getLastDate(cycle).Before(e.getToday()) {
-		return problem.Conflict("cycle_ended", "cycle %d has ended, so it cannot be cancelled", cycle.Number)
+	if err := e.checkCancellable(ctx, cycle); err != nil {
+		return err
 	}
 	for _, event := range e.listOccurrences(cycle) {
 		if event.StartAt.Before(e.tx.Now) {
@@ -139,6 +139,21 @@ func (e editor) deleteCycle(ctx context.Context, cycle db.Cycle, reason string) 
 		return fmt.Errorf("delete cycle %s: %w", cycle.ID, err)
 	}
 	return e.recordAudit(ctx, cycle.ID, audit.Event{Action: "cycle.cancel", Before: buildCycle(cycle), Reason: reason})
+}
+
+// checkCancellable returns a 409 problem if the trial already holds a report or a survey of cycle.
+func (e editor) checkCancellable(ctx context.Context, cycle db.Cycle) error {
+	if getLastDate(cycle).Before(e.getToday()) {
+		return problem.Conflict("cycle_ended", "cycle %d has ended, so it cannot be cancelled", cycle.Number)
+	}
+	hasSurvey, err := e.tx.HasCycleSubmittedSurvey(ctx, cycle.ID)
+	if err != nil {
+		return fmt.Errorf("read survey of cycle %s: %w", cycle.ID, err)
+	}
+	if hasSurvey {
+		return problem.Conflict("cycle_has_survey", "cycle %d has a submitted survey, so it cannot be cancelled", cycle.Number)
+	}
+	return nil
 }
 
 func (h *Handler) loadCycles(ctx context.Context, participantID uuid.UUID) ([]api.Cycle, error) {

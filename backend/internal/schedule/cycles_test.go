@@ -200,3 +200,20 @@ func TestCancelCyclesRefusesOneThatHasEnded(t *testing.T) {
 
 	s.Coordinator.Post(s.getCyclePath(cycles[0])+"/cancellation", object{}).RequireProblem(http.StatusConflict, "cycle_ended")
 }
+
+func TestCancelCyclesRefusesOneWithASubmittedSurvey(t *testing.T) {
+	s := startScenario(t)
+	cycles := s.planCycles("AC", "2027-01-11", 14, 2)
+	s.Exec("UPDATE survey SET status = 'submitted', score = 50 WHERE cycle_id = $1", cycles[0].ID)
+
+	s.Coordinator.Post(s.getCyclePath(cycles[0])+"/cancellation", object{}).RequireProblem(http.StatusConflict, "cycle_has_survey")
+}
+
+func TestPostponeCycleMovesItsUnansweredSurvey(t *testing.T) {
+	s := startScenario(t)
+	cycles := s.planCycles("AC", "2027-01-11", 14, 1)
+
+	s.Coordinator.Post(s.getCyclePath(cycles[0])+"/postponement", object{"startDate": "2027-01-18"}).RequireSuccess()
+
+	assert.Equal(t, 1, s.CountRows("survey WHERE cycle_id = $1 AND due_date = '2027-01-18'", cycles[0].ID))
+}

@@ -40,7 +40,11 @@ export function EventDetails({ event }: { event: CalendarEvent }) {
         {!!event.note && <Fact icon="text" text={event.note} />}
       </Card>
       {event.isWaiting && (
-        <Notice tone="accent" title={`${t('common:waitingToSync')}.`} message={t('event.waiting')} />
+        <Notice
+          tone="accent"
+          title={`${t('common:waitingToSync')}.`}
+          message={t('event.waiting')}
+        />
       )}
       <Notice
         icon={isPersonal ? 'lock-outline' : undefined}

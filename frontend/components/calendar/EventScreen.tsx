@@ -21,13 +21,14 @@ export function EventScreen() {
   const { eventId } = useLocalSearchParams<{ eventId: string }>();
   const { events, query } = useEvents();
   const { deleteEvent } = usePersonalEventWrites();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [sheetState, setSheetState] = useState<'closed' | 'open' | 'deleted'>('closed');
+  // The event is kept while the sheet is up, so that it stays on screen after its deletion.
+  const [keptEvent, setKeptEvent] = useState<CalendarEvent>();
   const deletion = useMutation({
-    mutationFn: (event: CalendarEvent) => deleteEvent(event),
-    onSuccess: () => setIsConfirming(false),
+    mutationFn: deleteEvent,
+    onSuccess: () => setSheetState('deleted'),
   });
-  // A deleted event stays on screen until the sheet has closed.
-  const event = deletion.variables ?? events.find(({ id }) => id === eventId);
+  const event = sheetState === 'closed' ? events.find(({ id }) => id === eventId) : keptEvent;
 
   if (!event) {
     return (
@@ -39,13 +40,21 @@ export function EventScreen() {
               title={t('event.missing.title')}
               message={t('event.missing.message')}
             >
-              <Button label={t('event.missing.action')} onPress={() => router.dismissTo('/calendar')} />
+              <Button
+                label={t('event.missing.action')}
+                onPress={() => router.dismissTo('/calendar')}
+              />
             </EmptyState>
           )}
         </QueryView>
       </Screen>
     );
   }
+  const openSheet = () => {
+    deletion.reset();
+    setKeptEvent(event);
+    setSheetState('open');
+  };
   const footer = event.type === 'personal' && (
     <>
       <Button
@@ -53,22 +62,22 @@ export function EventScreen() {
         icon="pencil-outline"
         onPress={() => router.push(`/event/${event.id}/edit`)}
       />
-      <Button label={t('event.delete')} variant="plain" onPress={() => setIsConfirming(true)} />
+      <Button label={t('event.delete')} variant="plain" onPress={openSheet} />
     </>
   );
   return (
     <Screen header={<StackHeader title={t(`event.types.${event.type}`)} />} footer={footer}>
       <EventDetails event={event} />
       <ConfirmSheet
-        isVisible={isConfirming}
+        isVisible={sheetState === 'open'}
         title={t('event.deletion.title')}
         message={t('event.deletion.message', { title: event.title })}
         confirmLabel={t('event.deletion.confirm')}
         cancelLabel={t('event.deletion.cancel')}
         isDestructive
         isBusy={deletion.isPending}
-        onClose={() => setIsConfirming(false)}
-        onHidden={() => (deletion.isSuccess ? navigateBack() : deletion.reset())}
+        onClose={() => sheetState === 'open' && setSheetState('closed')}
+        onHidden={() => sheetState === 'deleted' && navigateBack()}
         onConfirm={() => deletion.mutate(event)}
       >
         {deletion.isError && <Notice tone="danger" message={t('common:errors.storage')} />}

@@ -86,7 +86,12 @@ export function MonthGrid({ days, selectedDate, onSelect }: Props) {
 }
 
 const useStyles = createStyles(({ radius, spacing }) => ({
-  card: { gap: spacing.xs, padding: spacing.xs, paddingBottom: spacing.sm, borderRadius: radius.tile },
+  card: {
+    gap: spacing.xs,
+    padding: spacing.xs,
+    paddingBottom: spacing.sm,
+    borderRadius: radius.tile,
+  },
   narrow: { marginHorizontal: spacing.xs - spacing.xl, paddingHorizontal: 0 },
   header: { flexDirection: 'row', alignItems: 'center' },
   weekdays: { flexDirection: 'row' },

@@ -29,7 +29,11 @@ export function PickerField({ mode, label, value, isInvalid, onChange }: Props) 
         }}
         style={[styles.field, styles[mode], isInvalid && styles.invalid]}
       >
-        <Icon name={mode === 'date' ? 'calendar-outline' : 'clock-outline'} color="primary" size={22} />
+        <Icon
+          name={mode === 'date' ? 'calendar-outline' : 'clock-outline'}
+          color="primary"
+          size={22}
+        />
         <Text style={styles.text}>{text}</Text>
       </Touchable>
       <DateTimeDialog

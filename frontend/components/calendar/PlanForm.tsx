@@ -59,7 +59,11 @@ export function PlanForm({ title, eventId, initialDraft }: Props) {
   const footer = (
     <>
       {save.isError && <Notice tone="danger" message={t('common:errors.storage')} />}
-      <Button label={t('form.save')} isBusy={save.isPending || save.isSuccess} onPress={submitForm} />
+      <Button
+        label={t('form.save')}
+        isBusy={save.isPending || save.isSuccess}
+        onPress={submitForm}
+      />
     </>
   );
   return (

@@ -8,7 +8,9 @@ export function usePeriodLabel(event: CalendarEvent): string {
   const isSingleDay = listEventDates(event).length === 1;
   const formatInstant = (instant: string) => {
     const time = formatDate(instant, 'time');
-    return isSingleDay ? time : t('dateAndTime', { date: formatDate(instant, 'dayMonthShort'), time });
+    return isSingleDay
+      ? time
+      : t('dateAndTime', { date: formatDate(instant, 'dayMonthShort'), time });
   };
   return t('period', { start: formatInstant(event.start), end: formatInstant(event.end) });
 }

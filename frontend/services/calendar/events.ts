@@ -29,7 +29,10 @@ export function useRecordedDates() {
     meta: { refetchOn: ['/entries'] },
   });
   const { entries } = useDiary();
-  return useMemo(() => new Set([...(storedDates ?? []), ...entries.keys()]), [storedDates, entries]);
+  return useMemo(
+    () => new Set([...(storedDates ?? []), ...entries.keys()]),
+    [storedDates, entries],
+  );
 }
 
 type Content = Schema<'PersonalEventContent'>;

@@ -33,3 +33,6 @@ FROM (
     FROM entry own WHERE own.participant_id = @participant_id
 ) tagged
 WHERE entry.id = tagged.id AND entry.cycle_id IS DISTINCT FROM tagged.cycle_id;
+
+-- name: HasCycleSubmittedSurvey :one
+SELECT EXISTS (SELECT FROM survey WHERE cycle_id = @cycle_id AND status = 'submitted');

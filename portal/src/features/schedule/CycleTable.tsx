@@ -1,0 +1,133 @@
+import { countDays, getCycleDay, type Schema } from '@calendula/common';
+import { Badge, Button, Group, Table, Text, VisuallyHidden } from '@mantine/core';
+import { mdiCalendarRemoveOutline, mdiPencilOutline } from '@mdi/js';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDay, getLastDate, useSiteToday } from './dates';
+import { RowAction } from './RowAction';
+
+type Cycle = Schema<'Cycle'>;
+
+export interface CycleAction {
+  name: 'edit' | 'postpone' | 'cancel';
+  cycle: Cycle;
+}
+
+interface Props {
+  cycles: Cycle[];
+  /** Without it, the table is read-only. */
+  onAction?: (action: CycleAction) => void;
+}
+
+const COLUMNS = ['cycle', 'regimen', 'firstDay', 'lastDay', 'length', 'status'] as const;
+
+export function CycleTable({ cycles, onAction }: Props) {
+  const { t } = useTranslation('schedule');
+  return (
+    <>
+      <Table verticalSpacing="sm">
+        <Table.Thead>
+          <Table.Tr>
+            {COLUMNS.map((column) => (
+              <Table.Th key={column}>{t(`columns.${column}`)}</Table.Th>
+            ))}
+            {onAction && (
+              <Table.Th>
+                <VisuallyHidden>{t('columns.actions')}</VisuallyHidden>
+              </Table.Th>
+            )}
+          </Table.Tr>
+        </Table.Thead>
+        <Table.Tbody>
+          {cycles.map((cycle, index) => {
+            const previous = cycles[index - 1];
+            const gapDayCount = previous
+              ? countDays(getLastDate(previous), cycle.startDate) - 1
+              : 0;
+            return (
+              <Fragment key={cycle.id}>
+                {gapDayCount > 0 && (
+                  <Table.Tr bg="var(--color-background)">
+                    <Table.Td
+                      colSpan={COLUMNS.length + (onAction ? 1 : 0)}
+                      py={6}
+                      c="dimmed"
+                      fz="xs"
+                    >
+                      {t('cycles.gap', { count: gapDayCount })}
+                    </Table.Td>
+                  </Table.Tr>
+                )}
+                <CycleRow cycle={cycle} onAction={onAction} />
+              </Fragment>
+            );
+          })}
+        </Table.Tbody>
+      </Table>
+      {!onAction && (
+        <Text size="xs" c="dimmed" mt="sm">
+          {t('cycles.readOnly')}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function CycleRow({ cycle, onAction }: { cycle: Cycle } & Pick<Props, 'onAction'>) {
+  const { t } = useTranslation('schedule');
+  const today = useSiteToday();
+  const day = getCycleDay([cycle], today)?.day;
+  const hasEnded = getLastDate(cycle) < today;
+  const number = { cycle: cycle.number };
+  return (
+    <Table.Tr>
+      <Table.Td fw={700} style={{ whiteSpace: 'nowrap' }}>
+        {t('cycles.name', number)}
+      </Table.Td>
+      <Table.Td style={{ overflowWrap: 'anywhere' }}>{cycle.regimen}</Table.Td>
+      <Table.Td>{formatDay(cycle.startDate)}</Table.Td>
+      <Table.Td>{formatDay(getLastDate(cycle))}</Table.Td>
+      <Table.Td>{t('cycles.dayCount', { count: cycle.lengthDays })}</Table.Td>
+      <Table.Td>
+        <Badge
+          variant="light"
+          miw="max-content"
+          color={day ? 'yellow' : hasEnded ? 'green' : 'gray'}
+        >
+          {day
+            ? t('cycles.current', { day, length: cycle.lengthDays })
+            : t(hasEnded ? 'cycles.ended' : 'cycles.planned')}
+        </Badge>
+      </Table.Td>
+      {onAction && (
+        <Table.Td py={0}>
+          <Group gap={4} justify="flex-end" wrap="nowrap">
+            {!hasEnded && (
+              <>
+                <Button
+                  size="xs"
+                  variant="light"
+                  aria-label={t('postpone.title', number)}
+                  onClick={() => onAction({ name: 'postpone', cycle })}
+                >
+                  {t('postpone.action')}
+                </Button>
+                <RowAction
+                  label={t('cancel.action', number)}
+                  icon={mdiCalendarRemoveOutline}
+                  isDestructive
+                  onClick={() => onAction({ name: 'cancel', cycle })}
+                />
+              </>
+            )}
+            <RowAction
+              label={t('cycleForm.editTitle', number)}
+              icon={mdiPencilOutline}
+              onClick={() => onAction({ name: 'edit', cycle })}
+            />
+          </Group>
+        </Table.Td>
+      )}
+    </Table.Tr>
+  );
+}

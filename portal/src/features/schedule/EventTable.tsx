@@ -1,0 +1,108 @@
+import { formatDate, type Schema } from '@calendula/common';
+import { Badge, Group, Table, Text, VisuallyHidden } from '@mantine/core';
+import { mdiDeleteOutline, mdiFlask, mdiHospitalBuilding, mdiPencilOutline } from '@mdi/js';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStaff } from '../../services/account';
+import { Icon } from '../../ui';
+import { formatDay, formatRange } from './dates';
+import { DeleteEventModal, EditEventModal } from './EventModals';
+import { RowAction } from './RowAction';
+
+/** The same icons and colours as in the participant's calendar. */
+const TYPE_STYLES = {
+  visit: { color: 'yellow', icon: mdiHospitalBuilding },
+  trial: { color: 'blue', icon: mdiFlask },
+};
+
+export interface EventRow {
+  event: Schema<'ScheduledEvent'>;
+  participantName?: string;
+  /** The first cell: the date or the participant, whichever the table's heading does not give. */
+  lead: ReactNode;
+}
+
+type Dialog = EventRow & { name: 'edit' | 'delete' };
+
+/** Lists trial and visit events, and opens the dialogs that edit and delete them. */
+export function EventTable({ leadTitle, rows }: { leadTitle: string; rows: EventRow[] }) {
+  const { t } = useTranslation('schedule');
+  const [dialog, setDialog] = useState<Dialog>();
+  const closeDialog = () => setDialog(undefined);
+  return (
+    <>
+      <Table layout="fixed">
+        <Table.Thead>
+          <Table.Tr>
+            <Table.Th w="24%">{leadTitle}</Table.Th>
+            <Table.Th w="17%">{t('columns.time')}</Table.Th>
+            <Table.Th>{t('columns.event')}</Table.Th>
+            <Table.Th w={96}>{t('columns.type')}</Table.Th>
+            <Table.Th w={92}>
+              <VisuallyHidden>{t('columns.actions')}</VisuallyHidden>
+            </Table.Th>
+          </Table.Tr>
+        </Table.Thead>
+        <Table.Tbody>
+          {rows.map((row) => (
+            <Row key={row.event.id} {...row} onAction={(name) => setDialog({ ...row, name })} />
+          ))}
+        </Table.Tbody>
+      </Table>
+      {dialog?.name === 'edit' && <EditEventModal {...dialog} onClose={closeDialog} />}
+      {dialog?.name === 'delete' && <DeleteEventModal {...dialog} onClose={closeDialog} />}
+    </>
+  );
+}
+
+function Row({ event, lead, onAction }: EventRow & { onAction: (name: Dialog['name']) => void }) {
+  const { t } = useTranslation('schedule');
+  const { timeZone } = useStaff().site;
+  const { type, title, note } = event.details;
+  const description = { title, date: formatDay(event.date) };
+  const caption = [event.isRepeating && t('events.repeats'), note].filter(Boolean).join(' · ');
+  return (
+    <Table.Tr style={{ overflowWrap: 'anywhere' }}>
+      <Table.Td>{lead}</Table.Td>
+      <Table.Td>
+        {formatRange(
+          formatDate(event.start, 'time', timeZone),
+          formatDate(event.end, 'time', timeZone),
+        )}
+      </Table.Td>
+      <Table.Td>
+        <Text size="sm" fw={700}>
+          {title}
+        </Text>
+        <Text size="xs" c="dimmed" lineClamp={2}>
+          {caption}
+        </Text>
+      </Table.Td>
+      <Table.Td>
+        <Badge
+          variant="light"
+          miw="max-content"
+          color={TYPE_STYLES[type].color}
+          leftSection={<Icon path={TYPE_STYLES[type].icon} size={14} />}
+        >
+          {t(`typeBadges.${type}`)}
+        </Badge>
+      </Table.Td>
+      <Table.Td>
+        <Group gap={4} justify="flex-end" wrap="nowrap">
+          <RowAction
+            label={t('events.edit', description)}
+            icon={mdiPencilOutline}
+            onClick={() => onAction('edit')}
+          />
+          <RowAction
+            label={t('events.delete', description)}
+            icon={mdiDeleteOutline}
+            isDestructive
+            onClick={() => onAction('delete')}
+          />
+        </Group>
+      </Table.Td>
+    </Table.Tr>
+  );
+}
