@@ -28,7 +28,7 @@ func newRootCommand() *cobra.Command {
 		CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true},
 	}
 	root.AddCommand(
-		newServeCommand(), newMigrateCommand(), newSetUpCommand(), newAddSiteCommand(), newLoadContentCommand(),
+		newServeCommand(), newMigrateCommand(), newSetUpCommand(), newAddSiteCommand(), newLoadContentCommand(), newCheckRosterCommand(),
 	)
 	return root
 }
