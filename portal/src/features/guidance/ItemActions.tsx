@@ -1,0 +1,124 @@
+import type { Schema } from '@calendula/common';
+import { ActionIcon, Alert, Menu, Text } from '@mantine/core';
+import { notifications } from '@mantine/notifications';
+import { mdiCellphone, mdiDotsVertical } from '@mdi/js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+import { api } from '../../services/api';
+import { useErrorMessage } from '../../services/errors';
+import { FormModal, Icon } from '../../ui';
+import { ApprovalModal } from './ApprovalModal';
+import { PreviewModal } from './PhonePreview';
+import { useLibraryMutation } from './queries';
+
+interface Props {
+  item: Schema<'GuidanceItem'>;
+  symptomName: string;
+  leavesGapIfRetired: boolean;
+}
+
+export function ItemActions({ item, symptomName, leavesGapIfRetired }: Props) {
+  const { t } = useTranslation(['guidance', 'common']);
+  const getErrorMessage = useErrorMessage('guidance');
+  const [dialog, setDialog] = useState<'preview' | 'retirement'>();
+  // The version on screen when the dialog opens is the one that is approved.
+  const [itemToApprove, setItemToApprove] = useState<Schema<'GuidanceItem'>>();
+  const { id, version, content } = item;
+  const publishing = useLibraryMutation(
+    () =>
+      api.put('/guidance/items/{guidanceId}', {
+        path: { guidanceId: id },
+        body: { baseVersion: version, content, shouldPublish: true },
+      }),
+    () => t('item.published'),
+  );
+  const publishItem = () =>
+    publishing.mutate(undefined, {
+      onError: (error) =>
+        notifications.show({
+          color: 'red',
+          message: getErrorMessage(error),
+          withCloseButton: false,
+        }),
+    });
+  const closeDialog = () => setDialog(undefined);
+  return (
+    <>
+      <ActionIcon
+        aria-label={t('item.previewNamed', { title: content.title })}
+        title={t('item.preview')}
+        variant="subtle"
+        size="lg"
+        onClick={() => setDialog('preview')}
+      >
+        <Icon path={mdiCellphone} />
+      </ActionIcon>
+      <Menu position="bottom-end" shadow="md">
+        <Menu.Target>
+          <ActionIcon
+            aria-label={t('item.more', { title: content.title })}
+            variant="subtle"
+            size="lg"
+            loading={publishing.isPending}
+          >
+            <Icon path={mdiDotsVertical} />
+          </ActionIcon>
+        </Menu.Target>
+        <Menu.Dropdown>
+          <Menu.Item component={Link} to={`/content/items/${id}`}>
+            {t('common:actions.edit')}
+          </Menu.Item>
+          {item.publishedVersion !== version && (
+            <Menu.Item onClick={publishItem}>{t('item.publish')}</Menu.Item>
+          )}
+          <Menu.Item onClick={() => setItemToApprove(item)}>{t('review.action')}</Menu.Item>
+          {item.status !== 'retired' && (
+            <Menu.Item c="var(--color-danger)" onClick={() => setDialog('retirement')}>
+              {t('item.retire')}
+            </Menu.Item>
+          )}
+        </Menu.Dropdown>
+      </Menu>
+      {dialog === 'preview' && (
+        <PreviewModal content={content} symptomName={symptomName} onClose={closeDialog} />
+      )}
+      {dialog === 'retirement' && (
+        <RetirementModal item={item} leavesGap={leavesGapIfRetired} onClose={closeDialog} />
+      )}
+      {itemToApprove && (
+        <ApprovalModal items={[itemToApprove]} onClose={() => setItemToApprove(undefined)} />
+      )}
+    </>
+  );
+}
+
+function RetirementModal({
+  item,
+  leavesGap,
+  onClose,
+}: {
+  item: Schema<'GuidanceItem'>;
+  leavesGap: boolean;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation('guidance');
+  const retiring = useLibraryMutation(
+    () => api.post('/guidance/items/{guidanceId}/retirement', { path: { guidanceId: item.id } }),
+    () => t('item.retired'),
+  );
+  return (
+    <FormModal
+      title={t('item.retireTitle', { title: item.content.title })}
+      submitLabel={t('item.retire')}
+      isDestructive
+      mutation={retiring}
+      namespace="guidance"
+      onSubmit={() => retiring.mutate(undefined, { onSuccess: onClose })}
+      onClose={onClose}
+    >
+      <Text size="sm">{t('item.retireText')}</Text>
+      {leavesGap && <Alert color="yellow">{t('item.retireGap')}</Alert>}
+    </FormModal>
+  );
+}

@@ -1,0 +1,32 @@
+import { Button, Group, Modal, Text } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import { useBeforeUnload, useBlocker } from 'react-router';
+
+/** The navigation state with which an editor leaves after saving. */
+export const SAVED_STATE = 'saved';
+
+/** Asks before a navigation or a reload discards unsaved changes. */
+export function LeaveGuard({ isDirty }: { isDirty: boolean }) {
+  const { t } = useTranslation('guidance');
+  const blocker = useBlocker(
+    ({ nextLocation, historyAction }) =>
+      isDirty && (nextLocation.state !== SAVED_STATE || String(historyAction) === 'POP'),
+  );
+  useBeforeUnload((event) => {
+    if (isDirty) event.preventDefault();
+  });
+  if (blocker.state !== 'blocked') return null;
+  return (
+    <Modal opened title={t('leave.title')} withCloseButton={false} onClose={blocker.reset}>
+      <Text>{t('leave.message')}</Text>
+      <Group justify="flex-end" mt="lg">
+        <Button variant="default" onClick={blocker.reset}>
+          {t('leave.stay')}
+        </Button>
+        <Button color="red" onClick={blocker.proceed}>
+          {t('leave.discard')}
+        </Button>
+      </Group>
+    </Modal>
+  );
+}
