@@ -128,6 +128,77 @@ paths:
                 $ref: "#/components/schemas/AlertPage"
         default:
           $ref: "#/components/responses/Problem"
+  /audit/events:
+    get:
+      operationId: listAuditEvents
+      summary: One page of the site's audit trail, newest first. Dates are in the site's time zone.
+      x-access: coordinator
+      parameters:
+        - $ref: "#/components/parameters/ScopeParticipantCode"
+        - $ref: "#/components/parameters/ScopeFrom"
+        - $ref: "#/components/parameters/ScopeTo"
+        - $ref: "#/components/parameters/AuditActions"
+        - $ref: "#/components/parameters/AuditStaffId"
+        - name: before
+          in: query
+          description: The previous page's `nextBefore`.
+          schema:
+            type: integer
+            format: int64
+            minimum: 1
+            maximum: 9007199254740991
+      responses:
+        "200":
+          description: The page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AuditPage"
+        default:
+          $ref: "#/components/responses/Problem"
+  /audit/filters:
+    get:
+      operationId: getAuditFilters
+      summary: The actions and staff by which the site's audit trail can be filtered.
+      x-access: coordinator
+      responses:
+        "200":
+          description: The values.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AuditFilters"
+        default:
+          $ref: "#/components/responses/Problem"
+  /audit/participants:
+    get:
+      operationId: searchAuditParticipants
+      summary: The first 20 of the site's participants, of any status, whose code or name contains `search`.
+      x-access: coordinator
+      parameters:
+        - name: search
+          in: query
+          schema:
+            type: string
+            maxLength: 120
+          x-go-type-skip-optional-pointer: true
+        - name: isApproved
+          in: query
+          description: True leaves out applicants who were never approved.
+          schema:
+            type: boolean
+          x-go-type-skip-optional-pointer: true
+      responses:
+        "200":
+          description: The matches, by code.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/AuditParticipant"
+        default:
+          $ref: "#/components/responses/Problem"
   /auth/code:
     post:
       operationId: requestSignInCode
@@ -699,6 +770,87 @@ paths:
           description: The image.
           content:
             image/jpeg:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Problem"
+  /exports:
+    get:
+      operationId: listExports
+      summary: The site's 10 latest finished or interrupted exports.
+      x-access: coordinator
+      responses:
+        "200":
+          description: The exports, newest first.
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: "#/components/schemas/ExportRecord"
+        default:
+          $ref: "#/components/responses/Problem"
+  /exports/counts:
+    get:
+      operationId: countExportRecords
+      summary: What an export with these parameters would hold.
+      x-access: coordinator
+      parameters:
+        - $ref: "#/components/parameters/ScopeParticipantCode"
+        - $ref: "#/components/parameters/ScopeFrom"
+        - $ref: "#/components/parameters/ScopeTo"
+      responses:
+        "200":
+          description: The counts.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ExportCounts"
+        default:
+          $ref: "#/components/responses/Problem"
+  /exports/trial-data:
+    get:
+      operationId: exportTrialData
+      summary: Stream the records of the site's approved participants. Dates are the participants' own.
+      description: Answers 429 `export_busy` while the instance runs two other exports. A later failure
+        aborts the connection.
+      x-access: coordinator
+      parameters:
+        - name: format
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/ExportFormat"
+        - $ref: "#/components/parameters/ScopeParticipantCode"
+        - $ref: "#/components/parameters/ScopeFrom"
+        - $ref: "#/components/parameters/ScopeTo"
+      responses:
+        "200":
+          description: The archive.
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Problem"
+  /exports/audit-trail:
+    get:
+      operationId: exportAuditTrail
+      summary: Stream the events that `listAuditEvents` lists, as CSV. It fails as `exportTrialData` does.
+      x-access: coordinator
+      parameters:
+        - $ref: "#/components/parameters/ScopeParticipantCode"
+        - $ref: "#/components/parameters/ScopeFrom"
+        - $ref: "#/components/parameters/ScopeTo"
+        - $ref: "#/components/parameters/AuditActions"
+        - $ref: "#/components/parameters/AuditStaffId"
+      responses:
+        "200":
+          description: The archive.
+          content:
+            application/zip:
               schema:
                 type: string
                 format: binary
@@ -2434,6 +2586,44 @@ components:
       description: Defaults to `open`.
       schema:
         $ref: "#/components/schemas/AlertStatus"
+    ScopeParticipantCode:
+      name: participantCode
+      in: query
+      description: Defaults to the whole site.
+      schema:
+        type: string
+        minLength: 1
+        maxLength: 64
+    ScopeFrom:
+      name: from
+      in: query
+      description: Inclusive.
+      schema:
+        type: string
+        format: date
+    ScopeTo:
+      name: to
+      in: query
+      description: Inclusive.
+      schema:
+        type: string
+        format: date
+    AuditActions:
+      name: action
+      in: query
+      schema:
+        type: array
+        maxItems: 100
+        items:
+          type: string
+          maxLength: 80
+    AuditStaffId:
+      name: staffId
+      in: query
+      description: The staff member who acted.
+      schema:
+        type: string
+        format: uuid
     CallId:
       name: callId
       in: path
@@ -2739,6 +2929,93 @@ components:
           format: date
         acknowledgement:
           $ref: "#/components/schemas/AlertAcknowledgement"
+    AuditActor:
+      type: object
+      required:
+        - id
+        - role
+        - name
+      properties:
+        id:
+          type: string
+          format: uuid
+        role:
+          $ref: "#/components/schemas/Role"
+        name:
+          type: string
+          description: A staff member's name, or a participant's code.
+    AuditEvent:
+      type: object
+      required:
+        - id
+        - occurredAt
+        - action
+        - resourceId
+        - reason
+      properties:
+        id:
+          type: integer
+          format: int64
+        occurredAt:
+          type: string
+          format: date-time
+        action:
+          type: string
+          description: "`resource.verb`, such as `entry.save`."
+        actor:
+          $ref: "#/components/schemas/AuditActor"
+        participantCode:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        resourceId:
+          type: string
+        before:
+          description: Any JSON value.
+          x-go-type: json.RawMessage
+          x-go-type-skip-optional-pointer: true
+        after:
+          description: Any JSON value.
+          x-go-type: json.RawMessage
+          x-go-type-skip-optional-pointer: true
+        reason:
+          type: string
+    AuditPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/AuditEvent"
+        nextBefore:
+          type: integer
+          format: int64
+          description: Absent on the last page.
+    AuditFilters:
+      type: object
+      required:
+        - actions
+        - staff
+      properties:
+        actions:
+          type: array
+          items:
+            type: string
+        staff:
+          type: array
+          items:
+            $ref: "#/components/schemas/AuditActor"
+    AuditParticipant:
+      type: object
+      required:
+        - participantCode
+        - name
+      properties:
+        participantCode:
+          type: string
+        name:
+          type: string
     ClientKind:
       type: string
       enum:
@@ -3511,6 +3788,85 @@ components:
         alertAcknowledgedAt:
           type: string
           format: date-time
+    ExportFormat:
+      type: string
+      enum:
+        - csv
+        - sdtm
+        - fhir
+    ExportCounts:
+      type: object
+      required:
+        - participantCount
+        - entryCount
+        - readingCount
+        - surveyCount
+      properties:
+        participantCount:
+          type: integer
+        entryCount:
+          type: integer
+        readingCount:
+          type: integer
+        surveyCount:
+          type: integer
+          description: Submitted surveys.
+    ExportDetails:
+      description: The `after` value of an export's audit events.
+      type: object
+      required:
+        - content
+      properties:
+        content:
+          type: string
+          enum:
+            - csv
+            - sdtm
+            - fhir
+            - audit
+        participantCode:
+          type: string
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+        actions:
+          type: array
+          items:
+            type: string
+        staffId:
+          type: string
+          format: uuid
+        byteCount:
+          type: integer
+          format: int64
+          description: Set once the archive is complete.
+        sha256:
+          type: string
+          description: Set once the archive is complete.
+    ExportRecord:
+      type: object
+      required:
+        - id
+        - endedAt
+        - staffName
+        - isComplete
+        - details
+      properties:
+        id:
+          type: integer
+          format: int64
+        endedAt:
+          type: string
+          format: date-time
+        staffName:
+          type: string
+        isComplete:
+          type: boolean
+        details:
+          $ref: "#/components/schemas/ExportDetails"
     GuidanceVersionNumber:
       type: integer
       minimum: 1

@@ -3,6 +3,7 @@ package mailbox
 
 import (
 	"context"
+	"crypto/tls"
 	"encoding/json"
 	"fmt"
 	"io"
@@ -34,18 +35,24 @@ type Mailbox struct {
 
 // Start listens on a free loopback port, and calls onMessage for each message.
 func Start(ctx context.Context, onMessage func(mail.Message)) (*Mailbox, error) {
+	return startServer(ctx, nil, onMessage)
+}
+
+// startServer offers STARTTLS unless tlsConfig is nil.
+func startServer(ctx context.Context, tlsConfig *tls.Config, onMessage func(mail.Message)) (*Mailbox, error) {
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", "127.0.0.1:0")
 	if err != nil {
 		return nil, fmt.Errorf("listen for SMTP: %w", err)
 	}
 	box := &Mailbox{Port: listener.Addr().(*net.TCPAddr).Port, onMessage: onMessage}
 	box.server = smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &session{box: box}, nil }))
+	box.server.TLSConfig = tlsConfig
 	// Serve returns when Close is called.
 	go func() { _ = box.server.Serve(listener) }()
 	return box, nil
 }
 
-// NewSender returns the production sender without TLS, which this server does not offer.
+// NewSender returns the production sender without TLS, which a server from Start does not offer.
 func NewSender(cfg config.SMTP) (*mail.Sender, error) {
 	return mail.NewSender(cfg, gomail.WithTLSPolicy(gomail.NoTLS))
 }
