@@ -1,4 +1,5 @@
 export * from './apiClient';
+export * from './call';
 export * from './cycleDay';
 export * from './dates';
 export * from './realtime';

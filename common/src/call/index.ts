@@ -1,0 +1,5 @@
+export * from './client';
+export * from './controller';
+export * from './dailyClient';
+export * from './session';
+export * from './state';
