@@ -101,3 +101,16 @@ test('without notifications, a message on another page leads to the inbox', asyn
 
   await expect(portal.getByRole('article')).toContainText('Nausea grade 3');
 });
+
+test('an inbox that fails to load never looks empty', async ({ site, openPortal }) => {
+  const portal = await openPortal(site.clinician, {
+    path: '/alerts',
+    prepare: async (page) => {
+      await page.addInitScript("globalThis.Notification = { permission: 'denied' }");
+      await page.route('**/alerts?*', (route) => route.abort());
+    },
+  });
+
+  await expect(portal.getByText('This could not be loaded')).toBeVisible();
+  await checkScreen(portal, 'alerts-error');
+});

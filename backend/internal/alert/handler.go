@@ -25,7 +25,11 @@ func NewHandler(deps *service.Dependencies) *Handler { return &Handler{deps: dep
 // ListAlerts returns a page of the caller's inbox.
 func (h *Handler) ListAlerts(ctx context.Context, request api.ListAlertsRequestObject) (api.ListAlertsResponseObject, error) {
 	pageSize := getOrDefault(request.Params.Limit, defaultPageSize)
-	params := db.ListOpenAlertIDsParams{AccountID: access.GetPrincipal(ctx).AccountID, RowOffset: request.Params.Offset, RowLimit: pageSize + 1}
+	principal := access.GetPrincipal(ctx)
+	params := db.ListOpenAlertIDsParams{
+		AccountID: principal.AccountID, SiteID: principal.SiteID, IsCoordinator: principal.Role == api.RoleCoordinator,
+		RowOffset: request.Params.Offset, RowLimit: pageSize + 1,
+	}
 	var ids []uuid.UUID
 	var err error
 	if getOrDefault(request.Params.Status, api.AlertStatusOpen) == api.AlertStatusOpen {
@@ -56,7 +60,10 @@ func (h *Handler) ListParticipantAlerts(ctx context.Context, request api.ListPar
 
 // CountOpenAlerts returns the number of open alerts in the caller's inbox.
 func (h *Handler) CountOpenAlerts(ctx context.Context, _ api.CountOpenAlertsRequestObject) (api.CountOpenAlertsResponseObject, error) {
-	openCount, err := h.deps.Queries.CountOpenAlerts(ctx, access.GetPrincipal(ctx).AccountID)
+	principal := access.GetPrincipal(ctx)
+	openCount, err := h.deps.Queries.CountOpenAlerts(ctx, db.CountOpenAlertsParams{
+		AccountID: principal.AccountID, SiteID: principal.SiteID, IsCoordinator: principal.Role == api.RoleCoordinator,
+	})
 	if err != nil {
 		return nil, fmt.Errorf("count open alerts: %w", err)
 	}

@@ -40,15 +40,21 @@ func TestInboxKeepsAlertOfWithdrawnParticipant(t *testing.T) {
 	assert.Len(t, listOpenAlerts(s.Clinician), 1)
 }
 
-func TestClinicianOutsideCareTeamGetsNoAlert(t *testing.T) {
+func TestOtherStaffGetNoAlert(t *testing.T) {
 	t.Parallel()
-	s, _ := startWithAlert(t)
-	open, outsider := getOnlyOpenAlert(t, s), s.CreateStaff(s.SiteID, api.RoleClinician)
+	s, patient := startWithAlert(t)
+	acknowledgeAlert(s.Clinician, getOnlyOpenAlert(t, s)).RequireSuccess()
+	saveItems(s, patient, fixture.BuildItem("nausea", 4))
+	open := getOnlyOpenAlert(t, s)
 
-	assert.Empty(t, listOpenAlerts(outsider))
-	assert.JSONEq(t, `{"openCount": 0}`, string(outsider.Get("/alerts/count").Body))
-	outsider.Get("/alerts/"+open.ID.String()).RequireProblem(http.StatusNotFound, "not_found")
-	acknowledgeAlert(outsider, open).RequireProblem(http.StatusNotFound, "not_found")
+	for _, outsider := range []*servertest.Client{s.CreateStaff(s.SiteID, api.RoleClinician), s.CreateStaff(s.CreateSite(), api.RoleCoordinator)} {
+		assert.Empty(t, listOpenAlerts(outsider))
+		assert.Empty(t, servertest.Decode[api.AlertPage](outsider.Get("/alerts?status=acknowledged")).Items)
+		assert.JSONEq(t, `{"openCount": 0}`, string(outsider.Get("/alerts/count").Body))
+		assert.Zero(t, servertest.Decode[api.Caseload](outsider.Get("/caseload")))
+		outsider.Get("/alerts/"+open.ID.String()).RequireProblem(http.StatusNotFound, "not_found")
+		acknowledgeAlert(outsider, open).RequireProblem(http.StatusNotFound, "not_found")
+	}
 }
 
 func TestAlertMarksPhotoAsPendingUntilUploaded(t *testing.T) {
@@ -139,4 +145,13 @@ func TestAlertWithAnotherCauseIsNoRepeat(t *testing.T) {
 func TestAlertTwoDaysLaterIsNoRepeat(t *testing.T) {
 	t.Parallel()
 	assert.Nil(t, raiseLaterAlert(t, 2, "nausea").RepeatOf)
+}
+
+func TestAlertListsTemperatureBeforeOtherUrgentCauses(t *testing.T) {
+	t.Parallel()
+	s := servertest.Start(t)
+
+	saveItems(s, s.CreatePatient(), fixture.BuildItem("fever", 1, fixture.BuildTemperature(38.2)))
+
+	assert.Equal(t, []string{"Temperature 38.2 °C", "Fever or chills grade 1"}, listSummaries(getOnlyOpenAlert(t, s)))
 }

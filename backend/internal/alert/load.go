@@ -5,13 +5,13 @@ import (
 	"encoding/json"
 	"fmt"
 	"slices"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/runtime/types"
 
 	"calendula/internal/api"
 	"calendula/internal/db"
-	"calendula/internal/urgency"
 )
 
 // loadAlerts returns the alerts with those ids, in the same order. It checks no access.
@@ -51,17 +51,18 @@ func ListPendingPhotoIDs(ctx context.Context, queries *db.Queries, participantID
 	return pendingIDs, nil
 }
 
-// SortCauses moves emergencies first, and otherwise keeps the order.
+// SortCauses moves emergencies first and temperatures next, since the patient list shows one cause.
 func SortCauses(causes []api.AlertCause) {
-	slices.SortStableFunc(causes, func(a, b api.AlertCause) int {
+	getRank := func(cause api.AlertCause) int {
 		switch {
-		case urgency.IsHigher(a.Urgency, b.Urgency):
-			return -1
-		case urgency.IsHigher(b.Urgency, a.Urgency):
+		case cause.Urgency == api.UrgencyEmergency:
+			return 0
+		case strings.HasSuffix(cause.Key, "_temperature"):
 			return 1
 		}
-		return 0
-	})
+		return 2
+	}
+	slices.SortStableFunc(causes, func(a, b api.AlertCause) int { return getRank(a) - getRank(b) })
 }
 
 func loadRepeats(ctx context.Context, queries *db.Queries, ids []uuid.UUID) (map[uuid.UUID]*api.AlertRepeat, error) {

@@ -33,8 +33,9 @@ func (h *Handler) ListParticipants(ctx context.Context, request api.ListParticip
 func (h *Handler) listIDs(ctx context.Context, filter api.ListParticipantsParams, rowLimit int, now time.Time) ([]uuid.UUID, error) {
 	principal := access.GetPrincipal(ctx)
 	params := db.ListParticipantIDsByUrgencyParams{
-		SiteID: principal.SiteID, AccountID: principal.AccountID, Now: now, FlaggedDayCount: flaggedDayCount,
-		IsUnreviewed: filter.IsUnreviewed, RowOffset: filter.Offset, RowLimit: rowLimit, TierLimit: filter.Offset + rowLimit,
+		SiteID: principal.SiteID, AccountID: principal.AccountID, IsCoordinator: principal.Role == api.RoleCoordinator,
+		Now: now, FlaggedDayCount: flaggedDayCount, IsUnreviewed: filter.IsUnreviewed,
+		RowOffset: filter.Offset, RowLimit: rowLimit, TierLimit: filter.Offset + rowLimit,
 	}
 	if filter.Search != nil {
 		params.Search = freetext.Clean(*filter.Search)
@@ -55,12 +56,17 @@ func (h *Handler) listIDs(ctx context.Context, filter api.ListParticipantsParams
 
 // GetCaseload returns the figures above the patient list.
 func (h *Handler) GetCaseload(ctx context.Context, _ api.GetCaseloadRequestObject) (api.GetCaseloadResponseObject, error) {
-	accountID := access.GetPrincipal(ctx).AccountID
-	counts, err := h.deps.Queries.CountCaseload(ctx, db.CountCaseloadParams{AccountID: accountID, Now: h.deps.Now(), FlaggedDayCount: flaggedDayCount})
+	principal := access.GetPrincipal(ctx)
+	isCoordinator := principal.Role == api.RoleCoordinator
+	counts, err := h.deps.Queries.CountCaseload(ctx, db.CountCaseloadParams{
+		AccountID: principal.AccountID, SiteID: principal.SiteID, IsCoordinator: isCoordinator, Now: h.deps.Now(), FlaggedDayCount: flaggedDayCount,
+	})
 	if err != nil {
 		return nil, fmt.Errorf("count participants: %w", err)
 	}
-	durations, err := h.deps.Queries.ListCaseloadAcknowledgeSeconds(ctx, accountID)
+	durations, err := h.deps.Queries.ListCaseloadAcknowledgeSeconds(ctx, db.ListCaseloadAcknowledgeSecondsParams{
+		AccountID: principal.AccountID, SiteID: principal.SiteID, IsCoordinator: isCoordinator,
+	})
 	if err != nil {
 		return nil, fmt.Errorf("list acknowledgement times: %w", err)
 	}

@@ -25,7 +25,7 @@ func generateSite(s *servertest.Server, participantCount int) {
 	s.Exec("INSERT INTO care_team_member SELECT id, $1 FROM participant WHERE participant_code::integer <= 50", s.Clinician.AccountID)
 	s.Exec(`
 		INSERT INTO cycle (participant_id, number, start_date, length_days, regimen)
-		SELECT id, n, $1::date - 140 + n * 21 - participant_code::integer % 21, 21, 'AC' FROM participant, generate_series(1, 6) n`, s.Now())
+		SELECT id, n, $1::date - 120 + n * 21 - participant_code::integer % 21, 21, 'AC' FROM participant, generate_series(1, 6) n`, s.Now())
 	s.Exec("ANALYZE participant")
 	s.Exec(`
 		INSERT INTO entry (id, participant_id, date, revision_id, revision_count, catalogue_version, items, max_grade, urgency, recorded_at, received_at)

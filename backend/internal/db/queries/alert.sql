@@ -44,18 +44,32 @@ SET status = 'acknowledged', acknowledged_by = @account_id::uuid, acknowledged_a
 WHERE id = @id;
 
 -- name: CountOpenAlerts :one
-SELECT count(*)::integer FROM alert JOIN staff_participant USING (participant_id)
-WHERE staff_participant.account_id = @account_id AND alert.status = 'open';
+-- The inbox tests a coordinator's access by site, because a join with staff_participant would read
+-- all of the site's participants.
+SELECT count(*)::integer FROM alert
+WHERE alert.status = 'open'
+  AND CASE WHEN @is_coordinator::boolean
+      THEN (SELECT site_id FROM participant WHERE participant.id = alert.participant_id) = @site_id::uuid
+      ELSE alert.participant_id = ANY(ARRAY(SELECT participant_id FROM staff_participant WHERE account_id = @account_id::uuid))
+  END;
 
 -- name: ListOpenAlertIDs :many
-SELECT alert.id FROM alert JOIN staff_participant USING (participant_id)
-WHERE staff_participant.account_id = @account_id AND alert.status = 'open'
+SELECT alert.id FROM alert
+WHERE alert.status = 'open'
+  AND CASE WHEN @is_coordinator::boolean
+      THEN (SELECT site_id FROM participant WHERE participant.id = alert.participant_id) = @site_id::uuid
+      ELSE alert.participant_id = ANY(ARRAY(SELECT participant_id FROM staff_participant WHERE account_id = @account_id::uuid))
+  END
 ORDER BY alert.urgency, alert.opened_at, alert.id
 LIMIT @row_limit::integer OFFSET @row_offset::integer;
 
 -- name: ListAcknowledgedAlertIDs :many
-SELECT alert.id FROM alert JOIN staff_participant USING (participant_id)
-WHERE staff_participant.account_id = @account_id AND alert.status = 'acknowledged'
+SELECT alert.id FROM alert
+WHERE alert.status = 'acknowledged'
+  AND CASE WHEN @is_coordinator::boolean
+      THEN (SELECT site_id FROM participant WHERE participant.id = alert.participant_id) = @site_id::uuid
+      ELSE alert.participant_id = ANY(ARRAY(SELECT participant_id FROM staff_participant WHERE account_id = @account_id::uuid))
+  END
 ORDER BY alert.acknowledged_at DESC, alert.id DESC
 LIMIT @row_limit::integer OFFSET @row_offset::integer;
 

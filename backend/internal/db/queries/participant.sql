@@ -1,18 +1,20 @@
 -- name: ListParticipantIDsByUrgency :many
 -- Each tier reads at most one page's depth from its own index, so the cost does not grow with the
--- site. A participant who is in several tiers keeps the first.
+-- site. A participant who is in several tiers keeps the first. A coordinator's access is tested by
+-- site, because a join with staff_participant would read all of the site's participants.
 WITH listed AS NOT MATERIALIZED (
     SELECT participant.* FROM participant
     WHERE participant.site_id = @site_id
-      AND (SELECT true FROM staff_participant access
-           WHERE access.account_id = @account_id::uuid AND access.participant_id = participant.id)
+      AND (@is_coordinator::boolean OR participant.id = ANY(ARRAY(
+          SELECT participant_id FROM staff_participant WHERE account_id = @account_id::uuid
+      )))
       AND (@search::text = '' OR strpos(lower(participant_code || ' ' || name), lower(@search::text)) > 0)
       AND (NOT @is_unreviewed::boolean OR diary_updated_at > coalesce((
           SELECT reviewed_through FROM diary_review review
           WHERE review.account_id = @account_id::uuid AND review.participant_id = participant.id
       ), '-infinity'))
-      AND (sqlc.narg(treatment_week_start)::date IS NULL OR EXISTS (
-          SELECT FROM cycle
+      AND (sqlc.narg(treatment_week_start)::date IS NULL OR 0 < (
+          SELECT count(*) FROM cycle
           WHERE cycle.participant_id = participant.id
             AND start_date BETWEEN sqlc.narg(treatment_week_start)::date AND sqlc.narg(treatment_week_start)::date + 6
       ))
@@ -104,13 +106,20 @@ SELECT count(*)::integer AS active_count,
            WHERE recorded_until <= sqlc.arg(now)::timestamptz - interval '23 hours'
              AND count_days_without_record(id, @now::timestamptz) >= @flagged_day_count::integer
        ))::integer AS without_record_count
-FROM participant JOIN staff_participant access ON access.participant_id = participant.id
-WHERE access.account_id = @account_id AND status = 'active';
+FROM participant
+WHERE participant.site_id = @site_id AND status = 'active'
+  AND (@is_coordinator::boolean OR participant.id = ANY(ARRAY(
+      SELECT participant_id FROM staff_participant WHERE account_id = @account_id::uuid
+  )));
 
 -- name: ListCaseloadAcknowledgeSeconds :many
 SELECT extract(epoch FROM alert.acknowledged_at - alert.opened_at)::integer
-FROM alert JOIN staff_participant USING (participant_id)
-WHERE staff_participant.account_id = @account_id AND alert.status = 'acknowledged'
+FROM alert
+WHERE alert.status = 'acknowledged'
+  AND CASE WHEN @is_coordinator::boolean
+      THEN (SELECT site_id FROM participant WHERE participant.id = alert.participant_id) = @site_id::uuid
+      ELSE alert.participant_id = ANY(ARRAY(SELECT participant_id FROM staff_participant WHERE account_id = @account_id::uuid))
+  END
 ORDER BY alert.acknowledged_at DESC LIMIT 50;
 
 -- name: ListTimelineEntries :many

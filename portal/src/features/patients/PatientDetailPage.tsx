@@ -62,7 +62,8 @@ function PatientRecord({
       </Stack>
       <Tabs
         value={tab}
-        keepMounted={false}
+        color="var(--color-accent)"
+ keepMounted={false}
         onChange={(slug) => void navigate(`/patients/${participant.id}/${slug}`, { replace: true })}
       >
         <Tabs.List aria-label={t('tabs.label')} mb="md" data-print="hidden">

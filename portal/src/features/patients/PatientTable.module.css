@@ -4,20 +4,7 @@
 }
 
 .row {
-  position: relative;
-}
-
-/* The name's link covers its row. */
-.link::after {
-  content: '';
-  position: absolute;
-  inset: 0;
-}
-
-/* Keeps the tooltips of the grades above that link. */
-.grades {
-  position: relative;
-  width: fit-content;
+  cursor: pointer;
 }
 
 .compact {

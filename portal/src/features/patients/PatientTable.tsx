@@ -1,8 +1,9 @@
 import { countDays, formatDate, shiftDate, type Schema } from '@calendula/common';
 import { Anchor, Group, Table, Text } from '@mantine/core';
 import type { TFunction } from 'i18next';
+import type { MouseEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link } from 'react-router';
+import { Link, useNavigate } from 'react-router';
 import { GradeCell, Panel } from '../../ui';
 import { CycleDayText } from './CycleDayText';
 import { RowFlags } from './PatientFlags';
@@ -39,13 +40,18 @@ export function PatientTable({ rows }: { rows: Row[] }) {
 
 function PatientRow({ row, now }: { row: Row; now: Date }) {
   const { t } = useTranslation('patients');
+  const navigate = useNavigate();
+  const path = `/patients/${row.id}`;
+  // The link serves the keyboard and new tabs; the rest of the row is a larger target for a pointer.
+  const openPatient = ({ target }: MouseEvent) => {
+    if (!(target instanceof HTMLAnchorElement)) void navigate(path);
+  };
   return (
-    <Table.Tr className={classes.row}>
+    <Table.Tr className={classes.row} onClick={openPatient}>
       <Table.Td>
         <Anchor
           component={Link}
-          to={`/patients/${row.id}`}
-          className={classes.link}
+          to={path}
           c="inherit"
           size="sm"
           fw={700}
@@ -84,7 +90,7 @@ function PatientRow({ row, now }: { row: Row; now: Date }) {
 function RecentGrades({ row: { recentGrades, today } }: { row: Row }) {
   const { t } = useTranslation('patients');
   return (
-    <Group gap={3} wrap="nowrap" className={classes.grades}>
+    <Group gap={3} wrap="nowrap">
       {recentGrades.map((grade, index) => {
         const date = shiftDate(today, index + 1 - recentGrades.length);
         const day = date === today ? t('time.today') : formatDate(date, 'weekdayDayMonth');

@@ -86,7 +86,7 @@ function TimelineDays({
         return (
           <Fragment key={entry.id}>
             {gapDayCount > 0 && (
-              <Divider variant="dashed" label={t('timeline.gap', { count: gapDayCount })} />
+              <Divider variant="dashed" color="var(--color-inputBorder)" label={t('timeline.gap', { count: gapDayCount })} />
             )}
             <TimelineDay
               participant={participant}
