@@ -112,7 +112,10 @@ test('the open timeline shows a photo as uploading until it arrives', async ({
   await uploadPhoto(portal, patient, photoId);
   await portal.getByRole('button', { name: /^Photo 1/ }).click();
 
-  await expect(portal.getByRole('dialog').getByAltText('Photo 1: Rash')).toHaveJSProperty('naturalWidth', 1280);
+  await expect(portal.getByRole('dialog').getByAltText('Photo 1: Rash')).toHaveJSProperty(
+    'naturalWidth',
+    1280,
+  );
   await checkScreen(portal, 'patients-photo');
 });
 

@@ -13,11 +13,15 @@ const question: Schema<'Question'> = {
 };
 
 it('shows a Fahrenheit temperature in Celsius as well', () => {
-  expect(describeAnswer({ questionId: 'temperature', number: 100.4, unit: 'F' })).toBe('38.0 °C (entered as 100.4 °F)');
+  expect(describeAnswer({ questionId: 'temperature', number: 100.4, unit: 'F' })).toBe(
+    '38.0 °C (entered as 100.4 °F)',
+  );
 });
 
 it('shows zero on a scale as an answer', () => {
-  expect(describeAnswer({ questionId: 'pain', number: 0 }, { ...question, type: 'scale', max: 10 })).toBe('0 of 10');
+  expect(
+    describeAnswer({ questionId: 'pain', number: 0 }, { ...question, type: 'scale', max: 10 }),
+  ).toBe('0 of 10');
 });
 
 it('words an answer with no option selected', () => {
@@ -25,5 +29,7 @@ it('words an answer with no option selected', () => {
 });
 
 it('keeps an option that the catalogue version lacks', () => {
-  expect(describeAnswer({ questionId: 'signs', optionIds: ['shivering', 'confused'] }, question)).toBe('Shivering; confused');
+  expect(
+    describeAnswer({ questionId: 'signs', optionIds: ['shivering', 'confused'] }, question),
+  ).toBe('Shivering; confused');
 });

@@ -63,7 +63,7 @@ function PatientRecord({
       <Tabs
         value={tab}
         color="var(--color-accent)"
- keepMounted={false}
+        keepMounted={false}
         onChange={(slug) => void navigate(`/patients/${participant.id}/${slug}`, { replace: true })}
       >
         <Tabs.List aria-label={t('tabs.label')} mb="md" data-print="hidden">

@@ -86,7 +86,11 @@ function TimelineDays({
         return (
           <Fragment key={entry.id}>
             {gapDayCount > 0 && (
-              <Divider variant="dashed" color="var(--color-inputBorder)" label={t('timeline.gap', { count: gapDayCount })} />
+              <Divider
+                variant="dashed"
+                color="var(--color-inputBorder)"
+                label={t('timeline.gap', { count: gapDayCount })}
+              />
             )}
             <TimelineDay
               participant={participant}
