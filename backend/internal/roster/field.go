@@ -7,6 +7,8 @@ import (
 	"unicode"
 	"unicode/utf8"
 
+	"golang.org/x/text/unicode/norm"
+
 	"calendula/internal/api"
 	"calendula/internal/site"
 )
@@ -21,17 +23,23 @@ const (
 var codePattern = regexp.MustCompile(`^[\pL\pN][\pL\pN _./-]{0,63}$`)
 
 // NormalizeCode trims and upper-cases a participant code. Leading zeros stay.
-func NormalizeCode(code string) string { return strings.ToUpper(normalizeText(code)) }
+func NormalizeCode(code string) string {
+	return norm.NFC.String(strings.ToUpper(strings.TrimSpace(removeInvisible(code))))
+}
 
-// normalizeText collapses white space, and drops the invisible characters that pasted text carries.
+// normalizeText trims text and collapses its white space.
 func normalizeText(text string) string {
-	visible := strings.Map(func(character rune) rune {
+	return norm.NFC.String(strings.Join(strings.Fields(removeInvisible(text)), " "))
+}
+
+// removeInvisible drops the control and zero-width characters that pasted text carries.
+func removeInvisible(text string) string {
+	return strings.Map(func(character rune) rune {
 		if unicode.In(character, unicode.Cc, unicode.Cf) && !unicode.IsSpace(character) {
 			return -1
 		}
 		return character
 	}, text)
-	return strings.Join(strings.Fields(visible), " ")
 }
 
 // Each check takes a normalised value, and returns the cause of its fault, or "" if it is valid.

@@ -168,6 +168,8 @@ func TestParseNamesFault(t *testing.T) {
 		{header + ",1961-03-14", "2 missing_code"},
 		{header + "=1+1,1961-03-14", "2 invalid_code"},
 		{header + "1.23E+15,1961-03-14", "2 invalid_code"},
+		{header + "\"A\nB\",1961-03-14", "2 invalid_code"},
+		{header + "\u00cb,1961-03-14\ne\u0308,1974-11-23", "3 duplicate_code"},
 		{header + "A", "2 missing_date"},
 		{header + "A,22354", "2 invalid_date"},
 		{header + "A,1961-03-13T23:00:00Z", "2 invalid_date"},

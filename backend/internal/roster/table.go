@@ -63,8 +63,11 @@ func (t *table) addRow(rowNumber int, cells []string) Faults {
 		return newFileFault(api.RosterFaultCauseTooManyRows)
 	}
 	t.records = append(t.records, record{
-		rowNumber: rowNumber, code: NormalizeCode(t.getCell(cells, codeColumn)), birthDate: t.getCell(cells, birthDateColumn),
-		name: t.getCell(cells, nameColumn), phone: t.getCell(cells, phoneColumn),
+		rowNumber: rowNumber,
+		code:      NormalizeCode(t.getCell(cells, codeColumn)),
+		birthDate: normalizeText(t.getCell(cells, birthDateColumn)),
+		name:      normalizeText(t.getCell(cells, nameColumn)),
+		phone:     normalizeText(t.getCell(cells, phoneColumn)),
 	})
 	return nil
 }
@@ -106,7 +109,7 @@ func (t *table) getCell(cells []string, column column) string {
 	if !isPresent || index >= len(cells) {
 		return ""
 	}
-	return normalizeText(cells[index])
+	return cells[index]
 }
 
 func normalizeHeading(cell string) string {

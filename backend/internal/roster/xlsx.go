@@ -27,7 +27,7 @@ type workbookReader struct {
 
 // readXLSX returns the records of the only visible sheet that has a roster.
 func readXLSX(content []byte) (records []record, faults Faults) {
-	// excelize panics on some damaged workbooks.
+	// A panic inside excelize on a damaged workbook must not end check-roster without a message.
 	defer func() {
 		if recover() != nil {
 			records, faults = nil, newFileFault(api.RosterFaultCauseUnreadableWorkbook)
@@ -79,6 +79,7 @@ func (r *workbookReader) findRoster() ([]record, error) {
 	case len(sheetNames) > 1:
 		return nil, Faults{newFault(0, api.RosterFaultCauseSeveralSheets, strings.Join(sheetNames, ", "))}
 	case !hasHeader && r.file.SheetCount == 0:
+		// Another zipped format, such as ODS.
 		return nil, newFileFault(api.RosterFaultCauseUnreadableWorkbook)
 	case !hasHeader:
 		return nil, newFileFault(api.RosterFaultCauseMissingHeader)

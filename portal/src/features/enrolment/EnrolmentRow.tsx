@@ -20,7 +20,7 @@ export function EnrolmentRow({ enrolment, onDecide }: Props) {
     : enrolment.actions;
   return (
     <Table.Tr>
-      <Table.Td miw={170}>
+      <Table.Td miw={140}>
         {approvedAt ? (
           <Anchor component={Link} to={`/patients/${participantId}/manage`} c="inherit" fw={700}>
             {participantCode}
@@ -33,7 +33,7 @@ export function EnrolmentRow({ enrolment, onDecide }: Props) {
           {t('born', { date: formatDate(birthDate, 'date') })}
         </Text>
       </Table.Td>
-      <Table.Td miw={170} style={{ overflowWrap: 'anywhere' }}>
+      <Table.Td miw={130} style={{ overflowWrap: 'anywhere' }}>
         <Text size="sm">{email}</Text>
         <Text size="sm" c="dimmed">
           {phone}
@@ -46,7 +46,6 @@ export function EnrolmentRow({ enrolment, onDecide }: Props) {
         <Group gap="xs" justify="flex-end">
           <DecisionButtons
             actions={actions}
-            size="xs"
             onSelect={(action) => onDecide({ enrolment, action })}
           />
         </Group>

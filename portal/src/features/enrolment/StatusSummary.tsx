@@ -11,6 +11,15 @@ const COLORS_BY_STATUS: Record<Schema<'ParticipantStatus'>, string> = {
   completed: 'blue',
 };
 
+export function StatusBadge({ status }: { status: Schema<'ParticipantStatus'> }) {
+  const { t } = useTranslation('enrolment');
+  return (
+    <Badge variant="light" color={COLORS_BY_STATUS[status]} miw="max-content">
+      {t(`statuses.${status}`)}
+    </Badge>
+  );
+}
+
 /** A participant's status with its time and reason, or her open withdrawal request with its note. */
 export function StatusSummary({ enrolment }: { enrolment: Schema<'Enrolment'> }) {
   const { t } = useTranslation('enrolment');
@@ -20,9 +29,7 @@ export function StatusSummary({ enrolment }: { enrolment: Schema<'Enrolment'> })
     : statusReason;
   return (
     <Stack gap={4} align="flex-start">
-      <Badge variant="light" color={COLORS_BY_STATUS[status]} miw="max-content">
-        {t(`statuses.${status}`)}
-      </Badge>
+      <StatusBadge status={status} />
       {withdrawalRequest && (
         <Badge variant="light" color="yellow" miw="max-content">
           {t('withdrawalRequested')}

@@ -8,7 +8,7 @@ export function DataTable({ columns, children }: { columns: string[]; children: 
   const { t } = useTranslation('site');
   return (
     <Panel p={0} pos="relative" style={{ overflowX: 'auto' }}>
-      <Table verticalSpacing="sm" horizontalSpacing="md">
+      <Table verticalSpacing="sm" horizontalSpacing="sm">
         <Table.Thead>
           <Table.Tr>
             {columns.map((column) => (

@@ -6,7 +6,7 @@ import type { FlatNamespace } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../services/errors';
 
-interface Options<Values extends object, Result> {
+export interface SaveFormOptions<Values extends object, Result> {
   namespace: FlatNamespace;
   initialValues: Values;
   validate?: UseFormInput<Values>['validate'];
@@ -19,7 +19,7 @@ interface Options<Values extends object, Result> {
 
 /** Joins a form to its request. A problem that names one of its fields is shown beside that field. */
 export function useSaveForm<Values extends Record<string, unknown>, Result>(
-  options: Options<Values, Result>,
+  options: SaveFormOptions<Values, Result>,
 ) {
   const { namespace, initialValues, validate, save, event, successMessage, onClose } = options;
   const queryClient = useQueryClient();
