@@ -1,4 +1,4 @@
-/** Builds what the end-to-end tests run. Arguments choose among: server, production, portal, app. */
+/** Builds what the end-to-end tests run. Arguments choose among: server, production, mailbox, portal, app. */
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 import { BUILD, ROOT_DIRECTORY } from './support/paths';
@@ -15,6 +15,7 @@ const builders = {
   server: () => runCommand('backend', 'go', 'build', '-o', BUILD.devServer, './dev'),
   production: () =>
     runCommand('backend', 'go', 'build', '-o', BUILD.productionServer, './cmd/calendula'),
+  mailbox: () => runCommand('backend', 'go', 'build', '-o', BUILD.mailbox, './dev/mailbox/cmd/mailbox'),
   portal: () =>
     runCommand(
       'portal/dev',

@@ -8,6 +8,7 @@ export const BUILD = {
   directory: buildDirectory,
   devServer: path.join(buildDirectory, 'dev-server'),
   productionServer: path.join(buildDirectory, 'calendula'),
+  mailbox: path.join(buildDirectory, 'mailbox'),
   // Expo exports only into its own project.
   app: path.join(ROOT_DIRECTORY, 'frontend/dev/dist'),
   portal: path.join(buildDirectory, 'portal'),
