@@ -42,7 +42,7 @@ func (s *site) savePressures(ctx context.Context, patient patient, random *rand.
 	baseline := 112 + random.IntN(20)
 	serial := "518100" + patient.Code[len(patient.Code)-4:]
 	for date := firstDate; !date.After(lastDate); date = date.AddDate(0, 0, 1) {
-		if date.Before(lastDate) && random.IntN(7) == 0 {
+		if localtime.CountDays(date, lastDate) >= 7 && random.IntN(7) == 0 {
 			continue
 		}
 		measuredAt := s.getInstant(date, 8, random.IntN(60))

@@ -9,7 +9,7 @@ import { Button, ListRow, Screen, TabHeader } from '../ui';
 import { ConditionSettings } from './ConditionSettings';
 import { LatestReading } from './LatestReading';
 import { StepsCard } from './StepsCard';
-import { TrendsCard } from './TrendsCard';
+import { WeekTrends } from './WeekTrends';
 
 export function ConditionScreen() {
   const { t } = useTranslation('condition');
@@ -39,7 +39,6 @@ export function ConditionScreen() {
         onPress={() => router.push('/readings/new')}
       />
       <StepsCard />
-      <TrendsCard />
       <ListRow
         title={t('history.title')}
         subtitle={t('history.subtitle')}
@@ -47,6 +46,7 @@ export function ConditionScreen() {
         onPress={() => router.push('/readings/history')}
       />
       <ConditionSettings />
+      <WeekTrends />
     </Screen>
   );
 }

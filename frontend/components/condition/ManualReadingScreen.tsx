@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type TextInput } from 'react-native';
+import { Keyboard, type ScrollView, type TextInput } from 'react-native';
 import { useSaveReading } from '../../services/condition/useSaveReading';
 import {
   parseReadingForm,
@@ -28,6 +28,7 @@ export function ManualReadingScreen() {
   const navigation = useNavigation();
   const saveReading = useSaveReading();
   const inputs = useRef<Partial<Record<ReadingField, TextInput | null>>>({});
+  const scrollView = useRef<ScrollView>(null);
   const [texts, setTexts] = useState<ReadingTexts>({ systolic: '', diastolic: '', pulse: '' });
   const [errors, setErrors] = useState<ParsedReadingForm['errors']>({});
   const [status, setStatus] = useState<'editing' | 'saving' | 'saved' | 'storageFailed'>('editing');
@@ -39,11 +40,18 @@ export function ManualReadingScreen() {
     if (status === 'saved') navigateBack();
   }, [status]);
 
+  // On a small phone, the first and the last field are never in view together.
+  const scrollToError = ({ systolic, diastolic, pulse }: ParsedReadingForm['errors']) => {
+    if (systolic) scrollView.current?.scrollTo({ y: 0 });
+    else if (diastolic ?? pulse) scrollView.current?.scrollToEnd();
+  };
+
   const submitForm = async () => {
     const form = parseReadingForm(texts);
     setErrors(form.errors);
     // The keyboard would cover a field's error, and the urgent advice.
     Keyboard.dismiss();
+    requestAnimationFrame(() => scrollToError(form.errors));
     if (!form.values) return;
     setStatus('saving');
     const outcome = await saveReading(form.values, { source: 'manual' });
@@ -61,6 +69,7 @@ export function ManualReadingScreen() {
 
   return (
     <Screen
+      scrollRef={scrollView}
       header={<StackHeader title={t('manual.title')} />}
       footer={
         <>

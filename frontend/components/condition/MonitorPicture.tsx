@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, Ellipse, Path, Rect } from 'react-native-svg';
 import { createStyles, useTheme } from '../../hooks/useTheme';
 import { Icon, Text } from '../ui';
 
@@ -30,9 +30,17 @@ export function MonitorPicture({ display, emphasis }: Props) {
           strokeWidth={5}
           strokeLinecap="round"
         />
-        <Rect x={10} y={44} width={66} height={64} rx={14} fill={colors.primary} />
-        <Rect x={10} y={60} width={66} height={10} fill={colors.selected} />
-        <Rect x={33} y={84} width={22} height={10} rx={5} fill={colors.accent} />
+        <Path d="M12 42v54c0 16 62 16 62 0V42z" fill={colors.primary} />
+        <Path d="M12 64c0 16 62 16 62 0v12c0 16-62 16-62 0z" fill={colors.accent} />
+        <Ellipse
+          cx={43}
+          cy={42}
+          rx={29.5}
+          ry={11}
+          fill={colors.selected}
+          stroke={colors.primary}
+          strokeWidth={3}
+        />
         <Rect
           x={94}
           y={14}

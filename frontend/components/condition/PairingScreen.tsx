@@ -65,7 +65,7 @@ export function PairingScreen() {
         <Screen
           header={header}
           footer={
-            <Button label={t('pairing.searchAgain')} variant="secondary" onPress={cancelScan} />
+            <Button label={t('pairing.searchAgain')} variant="secondary" onPress={startScan} />
           }
         >
           <MonitorPicture display="Pr" emphasis="radio" />

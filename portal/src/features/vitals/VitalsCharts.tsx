@@ -6,6 +6,15 @@ import { Panel } from '../../ui';
 
 const MAX_TICK_COUNT = 4;
 
+/** Spans at least 40 to 120, since an axis fitted to the data makes normal variation look alarming. */
+function getPulseRange(days: Schema<'VitalsDay'>[]): [number, number] {
+  const pulses = days.flatMap(({ pulse }) => pulse ?? []);
+  return [
+    Math.floor(Math.min(40, ...pulses) / 20) * 20,
+    Math.ceil(Math.max(120, ...pulses) / 20) * 20,
+  ];
+}
+
 export function VitalsCharts({ days }: { days: Schema<'VitalsDay'>[] }) {
   const { t } = useTranslation('vitals');
   const tickInterval = Math.ceil(days.length / MAX_TICK_COUNT);
@@ -26,6 +35,7 @@ export function VitalsCharts({ days }: { days: Schema<'VitalsDay'>[] }) {
             title={t(name)}
             kind={kind}
             unit={unit}
+            range={name === 'pulse' ? getPulseRange(days) : undefined}
             height={180}
             points={points}
             series={fields.map((field) => ({

@@ -1,0 +1,81 @@
+import { formatDate, listDates, shiftDate } from '@calendula/common';
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createStyles } from '../../hooks/useTheme';
+import { useToday } from '../../hooks/useToday';
+import { useReadings, useStepTotals } from '../../services/condition/queries';
+import type { ReadingField } from '../../utils/readingRules';
+import { computeDailyMeans } from '../../utils/readings';
+import { TrendChart } from '../chart/TrendChart';
+import { Card, Heading, QueryView } from '../ui';
+
+const DAY_COUNT = 7;
+
+export function WeekTrends() {
+  const { t } = useTranslation('condition');
+  const styles = useStyles();
+  const readingsQuery = useReadings();
+  const stepsQuery = useStepTotals();
+  const today = useToday();
+  const dates = listDates(shiftDate(today, 1 - DAY_COUNT), DAY_COUNT);
+  const points = dates.map((date) => ({
+    label: formatDate(date, 'weekdayDayMonth'),
+    tick: formatDate(date, 'weekdayShort'),
+  }));
+  const query = {
+    data: readingsQuery.data &&
+      stepsQuery.data && { readings: readingsQuery.data, totals: stepsQuery.data },
+    error: readingsQuery.error ?? stepsQuery.error,
+    refetch: () => Promise.all([readingsQuery.refetch(), stepsQuery.refetch()]),
+  };
+  return (
+    <>
+      <Heading style={styles.heading}>{t('trends.title')}</Heading>
+      <QueryView query={query} skeletonHeights={[220]}>
+        {({ readings, totals }) => {
+          const buildSeries = (field: ReadingField) => ({
+            name: t(`trends.${field}`),
+            values: computeDailyMeans(readings, dates, field),
+          });
+          return (
+            <>
+              <TrendCard
+                title={t('trends.chart.pressure')}
+                kind="line"
+                unit={t('pressure.unit')}
+                points={points}
+                series={[buildSeries('systolic'), buildSeries('diastolic')]}
+              />
+              <TrendCard
+                title={t('trends.chart.pulse')}
+                kind="line"
+                unit={t('trends.pulseUnit')}
+                points={points}
+                series={[buildSeries('pulse')]}
+              />
+              <TrendCard
+                title={t('trends.chart.steps')}
+                kind="bar"
+                points={points}
+                series={[
+                  { name: t('steps.title'), values: dates.map((date) => totals.get(date) ?? null) },
+                ]}
+              />
+            </>
+          );
+        }}
+      </QueryView>
+    </>
+  );
+}
+
+function TrendCard(props: ComponentProps<typeof TrendChart>) {
+  return (
+    <Card>
+      <Heading variant="label">{props.title}</Heading>
+      <TrendChart {...props} />
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({ heading: { marginTop: spacing.md } }));
