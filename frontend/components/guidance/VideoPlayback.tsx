@@ -121,7 +121,7 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     borderColor: colors.border,
     overflow: 'hidden',
   },
-  picture: { width: '100%', aspectRatio: 4 / 3, backgroundColor: colors.backdrop },
+  picture: { width: '100%', aspectRatio: 4 / 3, backgroundColor: colors.surface },
   video: { width: '100%', height: '100%' },
   caption: {
     minHeight: 92,
