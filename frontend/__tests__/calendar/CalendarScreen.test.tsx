@@ -19,6 +19,10 @@ jest.mock('expo-localization', () => ({
   useCalendars: () => [{ firstWeekday: mockFirstWeekday }],
 }));
 
+const { setItem } = jest.mocked(AsyncStorage);
+const storeItem = setItem.getMockImplementation();
+afterEach(() => setItem.mockImplementation(storeItem));
+
 const plan = buildEvent('personal', 'Tea', new Date(2027, 0, 12, 15));
 const visit = buildEvent('visit', 'Blood test', new Date(2027, 0, 13, 10, 30));
 
@@ -144,8 +148,7 @@ it('asks for a name', async () => {
 it('keeps the form when the phone cannot store the plan', async () => {
   await renderCalendar({}, { initialUrl: '/event/new' });
   fireEvent.changeText(await screen.findByLabelText('What is it?'), 'Choir');
-  await act(() => jest.advanceTimersByTimeAsync(5000));
-  jest.mocked(AsyncStorage).setItem.mockRejectedValueOnce(new Error('The disk is full'));
+  setItem.mockRejectedValue(new Error('database or disk is full'));
 
   await pressButton('Save plan');
 

@@ -1,19 +1,31 @@
 import notifee, { AlarmType, AuthorizationStatus, EventType } from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Platform } from 'react-native';
+import type * as ReactNative from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import { createNotifier } from '../../adapters/calendar/notifier';
 import '../../i18n';
 
-jest.mock('@notifee/react-native', () =>
-  jest.requireActual<object>('@notifee/react-native/jest-mock'),
-);
-
-const mockNotifee = jest.mocked(notifee);
-
-beforeEach(async () => {
-  jest.clearAllMocks();
-  await AsyncStorage.clear();
+// Only the native module is fake, so Notifee's own validation checks the adapter's arguments.
+jest.mock('@notifee/react-native', () => {
+  const createMethod = () => jest.fn(() => Promise.resolve(null));
+  jest.requireActual<typeof ReactNative>('react-native').NativeModules.NotifeeApiModule = {
+    addListener: jest.fn(),
+    removeListeners: jest.fn(),
+    createChannel: createMethod(),
+    createTriggerNotification: createMethod(),
+    getInitialNotification: createMethod(),
+    getNotificationSettings: createMethod(),
+    requestPermission: createMethod(),
+  };
+  return jest.requireActual<object>('@notifee/react-native');
 });
+
+const nativeModule = NativeModules.NotifeeApiModule as Record<
+  'createTriggerNotification' | 'getNotificationSettings' | 'requestPermission',
+  jest.Mock
+>;
+
+beforeEach(() => AsyncStorage.clear());
 
 it('schedules an inexact alarm, which needs no extra grant', async () => {
   const fireAt = new Date('2100-01-01T00:00Z');
@@ -21,22 +33,23 @@ it('schedules an inexact alarm, which needs no extra grant', async () => {
   await createNotifier().schedule({
     id: 'a',
     channel: 'reminders',
-    title: '',
-    body: '',
+    title: 'Title',
+    body: 'Body',
     route: '/',
     fireAt,
   });
 
-  expect(mockNotifee.createTriggerNotification.mock.lastCall).toMatchObject([
-    { id: 'a', android: { channelId: 'reminders', smallIcon: 'notification_icon' } },
+  expect(nativeModule.createTriggerNotification.mock.lastCall).toMatchObject([
+    { id: 'a', data: { route: '/' } },
     { timestamp: 4102444800000, alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE } },
   ]);
 });
 
 it('delivers a background tap to a listener that subscribes later', async () => {
+  const onBackgroundEvent = jest.spyOn(notifee, 'onBackgroundEvent');
   const notifier = createNotifier();
   const listener = jest.fn();
-  const handleEvent = mockNotifee.onBackgroundEvent.mock.lastCall?.[0];
+  const handleEvent = onBackgroundEvent.mock.lastCall?.[0];
 
   await handleEvent?.({
     type: EventType.PRESS,
@@ -47,12 +60,10 @@ it('delivers a background tap to a listener that subscribes later', async () => 
   expect(listener.mock.calls).toEqual([['/survey']]);
 });
 
-it("reads Android's denial before the first prompt as undetermined", async () => {
-  const settings = await notifee.getNotificationSettings();
-  mockNotifee.getNotificationSettings.mockResolvedValue({
-    ...settings,
-    authorizationStatus: AuthorizationStatus.DENIED,
-  });
+it("reads Android's denial as undetermined until the first prompt", async () => {
+  const settings = { authorizationStatus: AuthorizationStatus.DENIED, android: {}, ios: {} };
+  nativeModule.getNotificationSettings.mockResolvedValue(settings);
+  nativeModule.requestPermission.mockResolvedValue(settings);
   const notifier = createNotifier();
 
   expect(await notifier.getPermission()).toBe(

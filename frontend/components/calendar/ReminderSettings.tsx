@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Switch, View } from 'react-native';
+import { Pressable, Switch, View } from 'react-native';
 import { createStyles, useTheme } from '../../hooks/useTheme';
 import { useReminderControls } from '../../services/calendar/reminderSettings';
 import { setClockTime, toClockTime } from '../../utils/clockTime';
@@ -65,13 +65,21 @@ function ReminderRow({ kind, setting, onChange }: RowProps) {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <IconCircle name={ICONS[kind]} />
-        <View style={styles.fill}>
-          <Text variant="label">{t(`settings.${kind}.title`)}</Text>
-          <Text variant="caption" color="textSecondary">
-            {t(`settings.${kind}.detail`)}
-          </Text>
-        </View>
+        {/* The text toggles too, for a larger target. Screen readers use the switch. */}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => onChange({ ...setting, isOn: !setting.isOn })}
+          style={[styles.row, styles.fill]}
+        >
+          <IconCircle name={ICONS[kind]} />
+          <View style={styles.fill}>
+            <Text variant="label">{t(`settings.${kind}.title`)}</Text>
+            <Text variant="caption" color="textSecondary">
+              {t(`settings.${kind}.detail`)}
+            </Text>
+          </View>
+        </Pressable>
         <Switch
           aria-label={t(`settings.${kind}.switch`)}
           value={setting.isOn}

@@ -69,6 +69,7 @@ function SeriesFields({ form, regimens }: { form: EventForm; regimens: string[] 
       <Group grow align="flex-start">
         <MultiSelect
           label={t('eventForm.cycleDays')}
+          placeholder={t('eventForm.addDay')}
           searchable
           data={CYCLE_DAYS.map((day) => ({
             value: String(day),

@@ -19,13 +19,13 @@ interface Props {
   onAction?: (action: CycleAction) => void;
 }
 
-const COLUMNS = ['cycle', 'regimen', 'firstDay', 'lastDay', 'length', 'status'] as const;
+const COLUMNS = ['cycle', 'dates', 'status'] as const;
 
 export function CycleTable({ cycles, onAction }: Props) {
   const { t } = useTranslation('schedule');
   return (
     <>
-      <Table verticalSpacing="sm">
+      <Table horizontalSpacing={6}>
         <Table.Thead>
           <Table.Tr>
             {COLUMNS.map((column) => (
@@ -81,13 +81,20 @@ function CycleRow({ cycle, onAction }: { cycle: Cycle } & Pick<Props, 'onAction'
   const number = { cycle: cycle.number };
   return (
     <Table.Tr>
-      <Table.Td fw={700} style={{ whiteSpace: 'nowrap' }}>
-        {t('cycles.name', number)}
+      <Table.Td>
+        <Text size="sm" fw={700} style={{ whiteSpace: 'nowrap' }}>
+          {t('cycles.name', number)}
+        </Text>
+        <Text size="xs" c="dimmed" style={{ overflowWrap: 'anywhere' }}>
+          {cycle.regimen}
+        </Text>
       </Table.Td>
-      <Table.Td style={{ overflowWrap: 'anywhere' }}>{cycle.regimen}</Table.Td>
-      <Table.Td>{formatDay(cycle.startDate)}</Table.Td>
-      <Table.Td>{formatDay(getLastDate(cycle))}</Table.Td>
-      <Table.Td>{t('cycles.dayCount', { count: cycle.lengthDays })}</Table.Td>
+      <Table.Td>
+        <Text size="sm">{formatDay(cycle.startDate)}</Text>
+        <Text size="xs" c="dimmed">
+          {t('cycles.length', { count: cycle.lengthDays, date: formatDay(getLastDate(cycle)) })}
+        </Text>
+      </Table.Td>
       <Table.Td>
         <Badge
           variant="light"

@@ -4,7 +4,7 @@ import { isNotEmpty, useForm, type UseFormReturnType } from '@mantine/form';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStaff } from '../../services/account';
-import { isValidDate, MAX_DATE, MIN_DATE } from './dates';
+import { formatDay, isValidDate, MAX_DATE, MIN_DATE } from './dates';
 
 export interface EventValues {
   details: Schema<'ScheduledEventDetails'>;
@@ -62,6 +62,8 @@ export function EventFields({ form, children }: { form: EventForm; children?: Re
             <TextInput
               type="date"
               label={t('columns.date')}
+              description={isValidDate(form.values.date) && formatDay(form.values.date)}
+              inputWrapperOrder={['label', 'input', 'description', 'error']}
               min={MIN_DATE}
               max={MAX_DATE}
               {...form.getInputProps('date')}

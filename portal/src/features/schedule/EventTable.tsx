@@ -31,14 +31,13 @@ export function EventTable({ leadTitle, rows }: { leadTitle: string; rows: Event
   const closeDialog = () => setDialog(undefined);
   return (
     <>
-      <Table layout="fixed">
+      <Table layout="fixed" horizontalSpacing={6}>
         <Table.Thead>
           <Table.Tr>
-            <Table.Th w="24%">{leadTitle}</Table.Th>
-            <Table.Th w="17%">{t('columns.time')}</Table.Th>
+            <Table.Th w="27%">{leadTitle}</Table.Th>
+            <Table.Th w="16%">{t('columns.time')}</Table.Th>
             <Table.Th>{t('columns.event')}</Table.Th>
-            <Table.Th w={96}>{t('columns.type')}</Table.Th>
-            <Table.Th w={92}>
+            <Table.Th w={84}>
               <VisuallyHidden>{t('columns.actions')}</VisuallyHidden>
             </Table.Th>
           </Table.Tr>
@@ -71,22 +70,22 @@ function Row({ event, lead, onAction }: EventRow & { onAction: (name: Dialog['na
         )}
       </Table.Td>
       <Table.Td>
-        <Text size="sm" fw={700}>
-          {title}
-        </Text>
+        <Group gap="0 8px">
+          <Text size="sm" fw={700}>
+            {title}
+          </Text>
+          <Badge
+            variant="light"
+            miw="max-content"
+            color={TYPE_STYLES[type].color}
+            leftSection={<Icon path={TYPE_STYLES[type].icon} size={14} />}
+          >
+            {t(`typeBadges.${type}`)}
+          </Badge>
+        </Group>
         <Text size="xs" c="dimmed" lineClamp={2}>
           {caption}
         </Text>
-      </Table.Td>
-      <Table.Td>
-        <Badge
-          variant="light"
-          miw="max-content"
-          color={TYPE_STYLES[type].color}
-          leftSection={<Icon path={TYPE_STYLES[type].icon} size={14} />}
-        >
-          {t(`typeBadges.${type}`)}
-        </Badge>
       </Table.Td>
       <Table.Td>
         <Group gap={4} justify="flex-end" wrap="nowrap">

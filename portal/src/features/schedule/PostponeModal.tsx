@@ -114,6 +114,7 @@ function Preview({ preview, isMoved, onToggle }: PreviewProps) {
             <Table.Tr key={event.id}>
               <Table.Td>
                 <Checkbox
+                  radius="xs"
                   label={event.details.title}
                   checked={isMoved(event)}
                   onChange={() => onToggle(event)}
