@@ -1,4 +1,4 @@
-/** Builds what the end-to-end tests run. Arguments choose among: server, production, mailbox, portal, app. */
+/** Builds what the end-to-end tests run. Arguments choose among the keys of `builders`. */
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 import { BUILD, ROOT_DIRECTORY } from './support/paths';
@@ -15,7 +15,9 @@ const builders = {
   server: () => runCommand('backend', 'go', 'build', '-o', BUILD.devServer, './dev'),
   production: () =>
     runCommand('backend', 'go', 'build', '-o', BUILD.productionServer, './cmd/calendula'),
-  mailbox: () => runCommand('backend', 'go', 'build', '-o', BUILD.mailbox, './dev/mailbox/cmd/mailbox'),
+  mailbox: () =>
+    runCommand('backend', 'go', 'build', '-o', BUILD.mailbox, './dev/mailbox/cmd/mailbox'),
+  memoryApi: () => runCommand('backend', 'go', 'build', '-o', BUILD.memoryApi, './dev/memoryapi'),
   portal: () =>
     runCommand(
       'portal/dev',

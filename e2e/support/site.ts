@@ -1,6 +1,6 @@
 import { createApiClient, type ApiClient, type Schema } from '@calendula/common';
-import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Stack } from './stack';
 
 /** The zone of the test sites and browsers. playwright.config.ts gives the test process the same. */
@@ -85,10 +85,13 @@ export function listMessages(stack: Stack, email: string) {
   );
 }
 
-/** Returns the code in the latest e-mail to an address. */
+/** Waits for the latest e-mail to an address to hold a code, and returns it. */
 export async function readSignInCode(stack: Stack, email: string): Promise<string> {
-  const findCode = async () =>
-    (await listMessages(stack, email)).at(-1)?.Body.match(/code is (\d{6})/)?.[1] ?? '';
-  await expect.poll(findCode).not.toBe('');
-  return findCode();
+  const deadline = Date.now() + 30_000;
+  while (Date.now() < deadline) {
+    const code = (await listMessages(stack, email)).at(-1)?.Body.match(/code is (\d{6})/)?.[1];
+    if (code) return code;
+    await sleep(50);
+  }
+  throw new Error(`No sign-in code reached ${email}`);
 }

@@ -53,7 +53,8 @@ test('signing out warns about an unsent record, which is sent after signing in',
   await app.unrouteAll();
   await signInToApp(app, stack, patient.email);
 
-  await expect.poll(() => patient.api.get('/entries')).toHaveLength(1);
+  const sql = 'SELECT FROM entry WHERE participant_id = $1';
+  await expect.poll(() => stack.runSql(sql, [patient.participantId])).toHaveLength(1);
 });
 
 test("a withdrawal request lands in the coordinator's queue", async ({

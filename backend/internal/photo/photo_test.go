@@ -5,6 +5,8 @@ import (
 	"image"
 	"image/jpeg"
 	"mime/multipart"
+	"os"
+	"path/filepath"
 	"testing"
 
 	"github.com/google/uuid"
@@ -81,6 +83,22 @@ func TestBadUploadNamesFileAndStoresNothing(t *testing.T) {
 		assert.Equal(t, "file", uploadPhoto(patient, uuid.New(), testCase.content).RequireProblem(testCase.status, testCase.code))
 	}
 	assert.Equal(t, 0, s.CountRows("photo"))
+}
+
+func TestUploadSucceedsOnRetryAfterBlobStoreFailure(t *testing.T) {
+	t.Parallel()
+	directory := t.TempDir()
+	s := servertest.Start(t, map[string]string{"BLOB_URL": "file://" + filepath.ToSlash(directory)})
+	patient, id, content := s.CreatePatient(), uuid.New(), encodeJPEG(t, 16, 12)
+	// A file at the path of the photos directory makes every write fail.
+	conflictingFile := filepath.Join(directory, "photos")
+	require.NoError(t, os.WriteFile(conflictingFile, nil, 0o600))
+	uploadPhoto(patient, id, content).RequireProblem(500, "internal_error")
+	require.NoError(t, os.Remove(conflictingFile))
+
+	uploadPhoto(patient, id, content).RequireSuccess()
+
+	assert.Equal(t, content, patient.Get("/photos/"+id.String()).Body)
 }
 
 func FuzzParseUpload(f *testing.F) {

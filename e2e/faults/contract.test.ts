@@ -1,0 +1,54 @@
+import { createApiClient } from '@calendula/common';
+import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { BUILD } from '../support/paths';
+import { buildEnvelope } from '../support/writes';
+import { addWrite, startQueue } from './phone';
+
+/** Starts backend/dev/memoryapi with `faults` for its first requests, and queues two writes. */
+async function sendTwoWrites(...faults: string[]) {
+  const server = spawn(BUILD.memoryApi);
+  const baseUrl = String((await once(server.stdout, 'data'))[0]).trim();
+  await fetch(`${baseUrl}/script/faults`, { method: 'PUT', body: JSON.stringify(faults) });
+  const onSessionEnd = vi.fn((): void => queue.stop());
+  const queue = await startQueue(randomUUID(), createApiClient({ baseUrl, onSessionEnd }));
+  onTestFinished(() => {
+    queue.stop();
+    server.stdin.end();
+  });
+
+  const [entry, reading] = [buildEnvelope(), buildEnvelope()];
+  await addWrite(queue, 'entry', '/entries', entry);
+  await addWrite(queue, 'reading', '/readings', reading);
+  const listStoredIds = async (): Promise<unknown> =>
+    (await fetch(`${baseUrl}/script/stored-ids`)).json();
+  return { queue, entry, reading, listStoredIds, onSessionEnd };
+}
+
+it.each(['slow', 'server_error', 'login_page'])('retries in order after %s', async (fault) => {
+  const { entry, reading, listStoredIds } = await sendTwoWrites(fault);
+
+  await expect.poll(listStoredIds).toEqual([entry.id, reading.id]);
+});
+
+it('ends the session after a 401, and keeps both writes', async () => {
+  const { queue, onSessionEnd } = await sendTwoWrites('unauthenticated');
+
+  await expect.poll(() => onSessionEnd).toHaveBeenCalled();
+
+  expect(queue.getState().map(({ status }) => status)).toEqual(['waiting', 'waiting']);
+});
+
+it('sets a write aside after a validation error, and sends the next', async () => {
+  const { queue, entry, reading, listStoredIds } = await sendTwoWrites('invalid');
+
+  await expect.poll(listStoredIds).toEqual([reading.id]);
+
+  expect(queue.getState()[0]).toMatchObject({
+    id: entry.id,
+    status: 'refused',
+    refusalCode: 'unknown_symptom',
+  });
+});
