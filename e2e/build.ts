@@ -20,10 +20,12 @@ const builders = {
   memoryApi: () => runCommand('backend', 'go', 'build', '-o', BUILD.memoryApi, './dev/memoryapi'),
   portal: () =>
     runCommand(
-      'portal/dev',
+      'portal',
       'npx',
       'vite',
       'build',
+      '--config',
+      'dev/vite.config.ts',
       '--outDir',
       BUILD.portal,
       '--emptyOutDir',

@@ -25,7 +25,6 @@ body {
 }
 
 .mantine-Tabs-root {
-  --tabs-color: var(--color-accent);
   --tab-border-color: var(--color-border);
 }
 

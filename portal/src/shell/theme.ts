@@ -5,7 +5,7 @@ import {
   radius,
   type ColorScheme,
 } from '@calendula/common';
-import { createTheme, Modal, type CSSVariablesResolver } from '@mantine/core';
+import { createTheme, Modal, Tabs, type CSSVariablesResolver } from '@mantine/core';
 
 export const theme = createTheme({
   fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, sans-serif',
@@ -29,6 +29,7 @@ export const theme = createTheme({
   cursorType: 'pointer',
   respectReducedMotion: true,
   components: {
+    Tabs: Tabs.extend({ defaultProps: { color: 'var(--color-accent)' } }),
     Modal: Modal.extend({ defaultProps: { centered: true, radius: 'lg', padding: 'lg' } }),
   },
 });
