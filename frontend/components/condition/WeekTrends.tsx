@@ -11,6 +11,12 @@ import { Card, Heading, QueryView } from '../ui';
 
 const DAY_COUNT = 7;
 
+/** Spans at least 40 to 120, since an axis fitted to the data makes normal variation look alarming. */
+function getPulseRange(values: (number | null)[]): [number, number] {
+  const pulses = values.filter((value) => value !== null);
+  return [Math.min(...pulses) < 40 ? 0 : 40, Math.ceil(Math.max(120, ...pulses) / 40) * 40];
+}
+
 export function WeekTrends() {
   const { t } = useTranslation('condition');
   const styles = useStyles();
@@ -37,6 +43,7 @@ export function WeekTrends() {
             name: t(`trends.${field}`),
             values: computeDailyMeans(readings, dates, field),
           });
+          const pulse = buildSeries('pulse');
           return (
             <>
               <TrendCard
@@ -51,7 +58,8 @@ export function WeekTrends() {
                 kind="line"
                 unit={t('trends.pulseUnit')}
                 points={points}
-                series={[buildSeries('pulse')]}
+                series={[pulse]}
+                range={getPulseRange(pulse.values)}
               />
               <TrendCard
                 title={t('trends.chart.steps')}
