@@ -75,12 +75,23 @@ export function QuestionFields({ form, question, index }: Props) {
           {...form.getInputProps(`${path}.text`)}
         />
         <SimpleGrid cols={3}>
-          <NativeSelect
-            label={t('questions.type')}
-            disabled={isSaved}
-            data={QUESTION_TYPES.map((value) => ({ value, label: t(`questions.types.${value}`) }))}
-            {...form.getInputProps(`${path}.type`)}
-          />
+          {isSaved ? (
+            <TextInput
+              label={t('questions.type')}
+              variant="unstyled"
+              readOnly
+              value={t(`questions.types.${question.type}`)}
+            />
+          ) : (
+            <NativeSelect
+              label={t('questions.type')}
+              data={QUESTION_TYPES.map((value) => ({
+                value,
+                label: t(`questions.types.${value}`),
+              }))}
+              {...form.getInputProps(`${path}.type`)}
+            />
+          )}
           <GradeSelect
             label={t('questions.fromGrade')}
             grades={GRADES}
@@ -101,7 +112,7 @@ export function QuestionFields({ form, question, index }: Props) {
           <SimpleGrid cols={4}>
             <NumberInput
               label={t('questions.min')}
-              disabled={isSaved}
+              readOnly={isSaved}
               {...SCALE_INPUT}
               {...form.getInputProps(`${path}.min`)}
             />
@@ -113,7 +124,7 @@ export function QuestionFields({ form, question, index }: Props) {
             />
             <NumberInput
               label={t('questions.max')}
-              disabled={isSaved}
+              readOnly={isSaved}
               {...SCALE_INPUT}
               {...form.getInputProps(`${path}.max`)}
             />
