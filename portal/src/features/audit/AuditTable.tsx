@@ -1,0 +1,31 @@
+import type { Schema } from '@calendula/common';
+import { Table, VisuallyHidden } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import { Panel } from '../../ui';
+import { AuditEventRow } from './AuditEventRow';
+
+export function AuditTable({ events }: { events: Schema<'AuditEvent'>[] }) {
+  const { t } = useTranslation('audit');
+  return (
+    <Panel p={0} pos="relative">
+      <Table layout="fixed" horizontalSpacing="md" style={{ overflowWrap: 'anywhere' }}>
+        <Table.Thead>
+          <Table.Tr h={44}>
+            <Table.Th w={132}>{t('columns.when')}</Table.Th>
+            <Table.Th w="20%">{t('columns.who')}</Table.Th>
+            <Table.Th>{t('columns.what')}</Table.Th>
+            <Table.Th w={132}>{t('columns.participant')}</Table.Th>
+            <Table.Th w={66}>
+              <VisuallyHidden>{t('details.title')}</VisuallyHidden>
+            </Table.Th>
+          </Table.Tr>
+        </Table.Thead>
+        <Table.Tbody>
+          {events.map((event) => (
+            <AuditEventRow key={event.id} event={event} />
+          ))}
+        </Table.Tbody>
+      </Table>
+    </Panel>
+  );
+}
