@@ -50,9 +50,7 @@ async function submitDialog(portal: Page, valuesByLabel: Record<string, string>,
 export async function completeSiteSetup(portal: Page) {
   await portal.getByRole('link', { name: 'Set the 24-hour number' }).click();
   await portal.getByRole('button', { name: 'Edit Urgent help' }).click();
-  await submitDialog(portal, { '24-hour number': '020 7946 0123', 'Emergency number': '999', 'Crisis line': '116 123' }, 'Save');
-  await portal.getByRole('button', { name: 'Edit Trial staff' }).click();
-  await submitDialog(portal, { Name: 'Breast research team', Phone: '020 7946 0456' }, 'Save');
+  await submitDialog(portal, { '24-hour number': '020 7946 0123', 'Emergency number': '999', "Trial staff's number": '020 7946 0456' }, 'Save');
   await portal.getByRole('link', { name: "Record the investigator's approval" }).click();
   await portal.getByRole('button', { name: 'Record approval' }).click();
   await submitDialog(portal, { Investigator: 'Professor Ada Okafor', 'Approved on': '2024-05-01' }, 'Save');

@@ -7,6 +7,11 @@ import { useAuditWording } from './wording';
 
 /** A roster import can hold 50,000 rows. */
 const MAX_FIELD_COUNT = 200;
+const MAX_VALUE_LENGTH = 2000;
+
+function formatValue(text = '–'): string {
+  return text.length > MAX_VALUE_LENGTH ? `${text.slice(0, MAX_VALUE_LENGTH)}…` : text;
+}
 
 export function AuditEventDetails({ event }: { event: Schema<'AuditEvent'> }) {
   const { t } = useTranslation('audit');
@@ -73,8 +78,8 @@ function ChangeTable({ changes }: { changes: FieldChange[] }) {
         {changes.map(({ path, before, after }) => (
           <Table.Tr key={JSON.stringify(path)}>
             <Table.Td>{describeField(path) || t('details.value')}</Table.Td>
-            <Table.Td c="dimmed">{before ?? '–'}</Table.Td>
-            <Table.Td fw={before === after ? undefined : 700}>{after ?? '–'}</Table.Td>
+            <Table.Td c="dimmed">{formatValue(before)}</Table.Td>
+            <Table.Td fw={before === after ? undefined : 700}>{formatValue(after)}</Table.Td>
           </Table.Tr>
         ))}
       </Table.Tbody>
