@@ -30,8 +30,11 @@ export async function startProductionStack() {
   const mailboxPort = await findFreePort();
   const mailboxUrl = `http://127.0.0.1:${mailboxPort}`;
   const mailboxArgs = ['-http-port', String(mailboxPort)];
-  processes.push(await startServer({ binary: BUILD.mailbox, args: mailboxArgs, env: {}, url: mailboxUrl }));
-  const readMailbox = async <Result>(route: string) => (await (await fetch(mailboxUrl + route)).json()) as Result;
+  processes.push(
+    await startServer({ binary: BUILD.mailbox, args: mailboxArgs, env: {}, url: mailboxUrl }),
+  );
+  const readMailbox = async <Result>(route: string) =>
+    (await (await fetch(mailboxUrl + route)).json()) as Result;
   const smtp = await readMailbox<{ port: number; certificate: string }>('/smtp');
   const certificateFile = path.join(directory, 'smtp.pem');
   await writeFile(certificateFile, smtp.certificate);
@@ -71,7 +74,9 @@ export async function startProductionStack() {
         SMTP_FROM: 'calendula@example.org',
         SSL_CERT_FILE: certificateFile,
       };
-      processes.push(await startServer({ binary: BUILD.productionServer, args: ['serve'], env, url }));
+      processes.push(
+        await startServer({ binary: BUILD.productionServer, args: ['serve'], env, url }),
+      );
       return url;
     },
 
@@ -80,7 +85,12 @@ export async function startProductionStack() {
       const dumpFile = path.join(directory, 'calendula.dump');
       await runProgram('pg_dump', ['--format=custom', `--file=${dumpFile}`, databaseUrl]);
       const restoredUrl = await createDatabase();
-      await runProgram('pg_restore', ['--no-owner', '--exit-on-error', `--dbname=${restoredUrl}`, dumpFile]);
+      await runProgram('pg_restore', [
+        '--no-owner',
+        '--exit-on-error',
+        `--dbname=${restoredUrl}`,
+        dumpFile,
+      ]);
       return restoredUrl;
     },
 

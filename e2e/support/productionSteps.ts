@@ -40,9 +40,14 @@ export async function createPatientClient(app: Page, baseUrl: string) {
   return createApiClient({ baseUrl, getHeaders: () => ({ Authorization: `Bearer ${token}` }) });
 }
 
-async function submitDialog(portal: Page, valuesByLabel: Record<string, string>, submitLabel: string) {
+async function submitDialog(
+  portal: Page,
+  valuesByLabel: Record<string, string>,
+  submitLabel: string,
+) {
   const dialog = portal.getByRole('dialog');
-  for (const [label, value] of Object.entries(valuesByLabel)) await dialog.getByLabel(label).fill(value);
+  for (const [label, value] of Object.entries(valuesByLabel))
+    await dialog.getByLabel(label).fill(value);
   await dialog.getByRole('button', { name: submitLabel, exact: true }).click();
   await expect(dialog).toBeHidden();
 }
@@ -50,13 +55,29 @@ async function submitDialog(portal: Page, valuesByLabel: Record<string, string>,
 export async function completeSiteSetup(portal: Page) {
   await portal.getByRole('link', { name: 'Set the 24-hour number' }).click();
   await portal.getByRole('button', { name: 'Edit Urgent help' }).click();
-  await submitDialog(portal, { '24-hour number': '020 7946 0123', 'Emergency number': '999', "Trial staff's number": '020 7946 0456' }, 'Save');
+  await submitDialog(
+    portal,
+    {
+      '24-hour number': '020 7946 0123',
+      'Emergency number': '999',
+      "Trial staff's number": '020 7946 0456',
+    },
+    'Save',
+  );
   await portal.getByRole('link', { name: "Record the investigator's approval" }).click();
   await portal.getByRole('button', { name: 'Record approval' }).click();
-  await submitDialog(portal, { Investigator: 'Professor Ada Okafor', 'Approved on': '2024-05-01' }, 'Save');
+  await submitDialog(
+    portal,
+    { Investigator: 'Professor Ada Okafor', 'Approved on': '2024-05-01' },
+    'Save',
+  );
   await portal.goto('/portal/site/staff');
   await portal.getByRole('button', { name: 'Invite staff' }).click();
-  await submitDialog(portal, { 'Full name': 'Grace Adeyemi', 'Work e-mail': CLINICIAN_EMAIL }, 'Send invitation');
+  await submitDialog(
+    portal,
+    { 'Full name': 'Grace Adeyemi', 'Work e-mail': CLINICIAN_EMAIL },
+    'Send invitation',
+  );
 }
 
 export async function importRoster(portal: Page) {
@@ -73,7 +94,11 @@ export async function approveEnrolment(portal: Page) {
   await portal.goto('/portal/enrolment');
   await portal.getByRole('button', { name: 'Approve' }).click();
   await portal.getByRole('dialog').getByRole('checkbox', { name: 'Grace Adeyemi' }).check();
-  await submitDialog(portal, { 'Full name': 'Margaret Ellis', 'Phone number': '07700 900123' }, 'Approve');
+  await submitDialog(
+    portal,
+    { 'Full name': 'Margaret Ellis', 'Phone number': '07700 900123' },
+    'Approve',
+  );
 }
 
 export async function acknowledgeAlert(portal: Page) {
@@ -90,5 +115,9 @@ export async function exportAllFormats(portal: Page) {
     await portal.getByRole('radio', { name }).click();
     return downloadArchive(portal, 'Download ZIP');
   };
-  return { csv: await exportFormat('Tidy CSV'), sdtm: await exportFormat('SDTM-shaped'), fhir: await exportFormat('FHIR R4') };
+  return {
+    csv: await exportFormat('Tidy CSV'),
+    sdtm: await exportFormat('SDTM-shaped'),
+    fhir: await exportFormat('FHIR R4'),
+  };
 }

@@ -16,7 +16,9 @@ function suspendParticipant(site: Site, { participantId }: Person, reason: strin
 test('an event shows who changed what, from what and why', async ({ site, openPortal }) => {
   const patient = await site.createPatient();
   await saveEntry(patient, [buildItem('nausea', 3)]);
-  await site.clinician.api.get('/participants/{participantId}', { path: { participantId: patient.participantId } });
+  await site.clinician.api.get('/participants/{participantId}', {
+    path: { participantId: patient.participantId },
+  });
   await suspendParticipant(site, patient, 'Consent form is missing');
   const portal = await openPortal(site.coordinator, { path: '/audit' });
   const row = portal.getByRole('row', { name: 'Suspended a participant' });
@@ -24,13 +26,20 @@ test('an event shows who changed what, from what and why', async ({ site, openPo
   await row.getByRole('button').click();
   await portal.getByRole('button', { name: 'Details: Saved a diary entry' }).click();
 
-  await expect(row).toContainText(new RegExp(`Helen Marsh.*Consent form is missing${patient.code}`));
-  await expect(portal.getByRole('row', { name: 'Status active suspended', exact: true })).toBeVisible();
+  await expect(row).toContainText(
+    new RegExp(`Helen Marsh.*Consent form is missing${patient.code}`),
+  );
+  await expect(
+    portal.getByRole('row', { name: 'Status active suspended', exact: true }),
+  ).toBeVisible();
   await checkScreen(portal, 'audit');
 });
 
 test('the filters narrow the page and its export alike', async ({ site, openPortal }) => {
-  const [patient, other] = [await site.createPatient(), await site.createPatient({ name: 'Priya Nair' })];
+  const [patient, other] = [
+    await site.createPatient(),
+    await site.createPatient({ name: 'Priya Nair' }),
+  ];
   await saveEntry(patient, []);
   await suspendParticipant(site, patient, 'Consent form is missing');
   await suspendParticipant(site, other, 'Eligibility is being checked');
@@ -43,7 +52,9 @@ test('the filters narrow the page and its export alike', async ({ site, openPort
 
   await expect(portal.getByText('1 event', { exact: true })).toBeVisible();
   const files = extractArchive(await downloadArchive(portal, 'Export'));
-  expect(files['audit_trail.csv']).toMatch(/^event_id,.+\n.+,Helen Marsh,.+,Consent form is missing\n$/);
+  expect(files['audit_trail.csv']).toMatch(
+    /^event_id,.+\n.+,Helen Marsh,.+,Consent form is missing\n$/,
+  );
   await checkScreen(portal, 'audit-filtered');
 });
 
@@ -59,7 +70,11 @@ test('clearing the filters recovers from an empty result', async ({ site, openPo
   await expect(portal.getByRole('row', { name: 'Saved a diary entry' })).toBeVisible();
 });
 
-test('older events load on request, and an unknown action is still worded', async ({ stack, site, openPortal }) => {
+test('older events load on request, and an unknown action is still worded', async ({
+  stack,
+  site,
+  openPortal,
+}) => {
   await stack.runSql(
     "INSERT INTO audit_event (occurred_at, site_id, action) SELECT now(), $1, 'lab_result.sign_off' FROM generate_series(1, 51)",
     [site.id],

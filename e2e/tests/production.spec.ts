@@ -1,10 +1,23 @@
 import { submitEnrolment } from '../support/account';
 import { expect, test as base } from '../support/fixtures';
-import { extractArchive, listFhirResources, validateFhirResources } from '../support/productionArchive';
+import {
+  extractArchive,
+  listFhirResources,
+  validateFhirResources,
+} from '../support/productionArchive';
 import { startProductionStack, type ProductionStack } from '../support/productionStack';
 import {
-  acknowledgeAlert, approveEnrolment, CLINICIAN_EMAIL, completeSiteSetup, COORDINATOR_EMAIL, createPatientClient,
-  exportAllFormats, importRoster, PARTICIPANT_CODE, signInAsPatient, signInToPortal,
+  acknowledgeAlert,
+  approveEnrolment,
+  CLINICIAN_EMAIL,
+  completeSiteSetup,
+  COORDINATOR_EMAIL,
+  createPatientClient,
+  exportAllFormats,
+  importRoster,
+  PARTICIPANT_CODE,
+  signInAsPatient,
+  signInToPortal,
 } from '../support/productionSteps';
 import { chooseGrade, confirmAlertingPage, startRecord } from '../support/record';
 import { TIME_ZONE } from '../support/site';
@@ -20,8 +33,13 @@ const test = base.extend<{ production: ProductionStack }>({
 });
 
 const SET_UP_ARGUMENTS = [
-  'set-up', '--registry-id=NCT01234567', '--title=Daily symptom reporting', '--site-name=Riverside Hospital',
-  `--time-zone=${TIME_ZONE}`, '--coordinator-name=Helen Marsh', `--coordinator-email=${COORDINATOR_EMAIL}`,
+  'set-up',
+  '--registry-id=NCT01234567',
+  '--title=Daily symptom reporting',
+  '--site-name=Riverside Hospital',
+  `--time-zone=${TIME_ZONE}`,
+  '--coordinator-name=Helen Marsh',
+  `--coordinator-email=${COORDINATOR_EMAIL}`,
 ];
 
 const EXPECTED_AUDIT_ROWS = [
@@ -39,7 +57,10 @@ const EXPECTED_AUDIT_ROWS = [
   /Helen Marsh.*Completed an export/,
 ];
 
-test('the production binary runs a trial from an empty database to a restored backup', async ({ production, openContext }) => {
+test('the production binary runs a trial from an empty database to a restored backup', async ({
+  production,
+  openContext,
+}) => {
   test.slow();
   const openPortal = async (baseURL: string, email: string) => {
     const portal = await (await openContext({ baseURL })).newPage();
@@ -50,7 +71,10 @@ test('the production binary runs a trial from an empty database to a restored ba
   await production.runSubcommand(databaseUrl, SET_UP_ARGUMENTS);
   const serverUrl = await production.serveDatabase(databaseUrl);
   const coordinator = await openPortal(serverUrl, COORDINATOR_EMAIL);
-  const phone = await openContext({ baseURL: production.appUrl, viewport: { width: 390, height: 844 } });
+  const phone = await openContext({
+    baseURL: production.appUrl,
+    viewport: { width: 390, height: 844 },
+  });
   await phone.addInitScript(`globalThis.calendulaApiUrl = ${JSON.stringify(serverUrl)}`);
   const app = await phone.newPage();
 
@@ -74,22 +98,32 @@ test('the production binary runs a trial from an empty database to a restored ba
     await expect(app.getByText('Your team has this record')).toBeVisible();
     const api = await createPatientClient(app, serverUrl);
     await app.close();
-    await api.post('/readings', { body: { ...buildEnvelope(), source: 'manual', systolic: 120, diastolic: 80, pulse: 70 } });
+    await api.post('/readings', {
+      body: { ...buildEnvelope(), source: 'manual', systolic: 120, diastolic: 80, pulse: 70 },
+    });
   });
 
   await test.step('her clinician is e-mailed, and acknowledges the alert', async () => {
     await expect
       .poll(() => production.listMessages(CLINICIAN_EMAIL))
-      .toContainEqual(expect.objectContaining({ Subject: expect.stringMatching(/needs attention/) }));
+      .toContainEqual(
+        expect.objectContaining({ Subject: expect.stringMatching(/needs attention/) }),
+      );
     await acknowledgeAlert(await openPortal(serverUrl, CLINICIAN_EMAIL));
   });
 
   const archives = await test.step('the coordinator exports the data', async () => {
     const exported = await exportAllFormats(coordinator);
-    expect(extractArchive(exported.csv)['alerts.csv']).toMatch(/LDN-0042,.*,acknowledged,.*,sent_to_hospital/);
-    expect(extractArchive(exported.sdtm)['vs.csv']).toMatch(/NCT01234567-LDN-0042,.*,TEMP,Temperature,,38\.4,C/);
+    expect(extractArchive(exported.csv)['alerts.csv']).toMatch(
+      /LDN-0042,.*,acknowledged,.*,sent_to_hospital/,
+    );
+    expect(extractArchive(exported.sdtm)['vs.csv']).toMatch(
+      /NCT01234567-LDN-0042,.*,TEMP,Temperature,,38\.4,C/,
+    );
     const resources = listFhirResources(exported.fhir);
-    expect(resources).toContainEqual(expect.objectContaining({ resourceType: 'QuestionnaireResponse' }));
+    expect(resources).toContainEqual(
+      expect.objectContaining({ resourceType: 'QuestionnaireResponse' }),
+    );
     expect(validateFhirResources(resources)).toEqual([]);
     return exported;
   });
@@ -103,6 +137,8 @@ test('the production binary runs a trial from an empty database to a restored ba
 
   await test.step('a restored backup gives the same bytes', async () => {
     const restoredUrl = await production.serveDatabase(await production.restoreBackup(databaseUrl));
-    expect(await exportAllFormats(await openPortal(restoredUrl, COORDINATOR_EMAIL))).toEqual(archives);
+    expect(await exportAllFormats(await openPortal(restoredUrl, COORDINATOR_EMAIL))).toEqual(
+      archives,
+    );
   });
 });

@@ -4,7 +4,12 @@ import { listChanges } from '../../src/features/audit/changes';
 describe('listChanges', () => {
   it('pairs symptoms by id, whatever their positions', () => {
     const before = { items: [{ symptomId: 'nausea', grade: 1 }] };
-    const after = { items: [{ symptomId: 'fever', grade: 1 }, { symptomId: 'nausea', grade: 3 }] };
+    const after = {
+      items: [
+        { symptomId: 'fever', grade: 1 },
+        { symptomId: 'nausea', grade: 3 },
+      ],
+    };
 
     expect(listChanges(before, after)).toEqual([
       { path: ['items', 'fever', 'grade'], after: '1' },
@@ -13,7 +18,9 @@ describe('listChanges', () => {
   });
 
   it('keeps a value that was removed', () => {
-    expect(listChanges({ phone: '999' }, { phone: '' })).toEqual([{ path: ['phone'], before: '999' }]);
+    expect(listChanges({ phone: '999' }, { phone: '' })).toEqual([
+      { path: ['phone'], before: '999' },
+    ]);
   });
 
   it('keeps zero and false', () => {

@@ -42,7 +42,7 @@ export function AuditEventRow({ event }: { event: Schema<'AuditEvent'> }) {
           </Text>
         </Table.Td>
         <Table.Td>{event.participantCode}</Table.Td>
-        <Table.Td>
+        <Table.Td pl={0}>
           <ActionIcon
             variant="subtle"
             size="lg"

@@ -1,4 +1,4 @@
-import { NativeSelect, SimpleGrid } from '@mantine/core';
+import { NativeSelect, SimpleGrid, Text } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
@@ -52,6 +52,9 @@ export function AuditFilterBar({ filter, onChange }: Props) {
         </NativeSelect>
         <ScopeFields scope={filter} onChange={onChange} />
       </SimpleGrid>
+      <Text size="xs" c="dimmed" mt="sm">
+        {t('exportNote')}
+      </Text>
     </Panel>
   );
 }

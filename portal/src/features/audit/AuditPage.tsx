@@ -18,7 +18,8 @@ type EventsQuery = ReturnType<typeof useAuditEvents>;
 function useAuditEvents(filter: AuditFilter) {
   return useInfiniteQuery({
     queryKey: ['audit', 'events', filter],
-    queryFn: ({ pageParam }) => api.get('/audit/events', { query: { ...filter, before: pageParam } }),
+    queryFn: ({ pageParam }) =>
+      api.get('/audit/events', { query: { ...filter, before: pageParam } }),
     initialPageParam: undefined as number | undefined,
     getNextPageParam: (page) => page.nextBefore,
     select: ({ pages }) => pages.flatMap((page) => page.items),
@@ -74,7 +75,11 @@ function EventList({ query }: { query: EventsQuery }) {
   const nextPageError = query.isFetchNextPageError ? query.error : null;
   return (
     <QueryView
-      query={{ data: query.data, error: nextPageError ? null : query.error, refetch: query.refetch }}
+      query={{
+        data: query.data,
+        error: nextPageError ? null : query.error,
+        refetch: query.refetch,
+      }}
       skeletonHeights={[56, 56, 56, 56]}
     >
       {(events) =>

@@ -8,14 +8,14 @@ export function AuditTable({ events }: { events: Schema<'AuditEvent'>[] }) {
   const { t } = useTranslation('audit');
   return (
     <Panel p={0} pos="relative">
-      <Table layout="fixed" horizontalSpacing="md" style={{ overflowWrap: 'anywhere' }}>
+      <Table layout="fixed" horizontalSpacing="sm" style={{ overflowWrap: 'anywhere' }}>
         <Table.Thead>
           <Table.Tr h={44}>
-            <Table.Th w={132}>{t('columns.when')}</Table.Th>
-            <Table.Th w="20%">{t('columns.who')}</Table.Th>
+            <Table.Th w={116}>{t('columns.when')}</Table.Th>
+            <Table.Th w="21%">{t('columns.who')}</Table.Th>
             <Table.Th>{t('columns.what')}</Table.Th>
-            <Table.Th w={132}>{t('columns.participant')}</Table.Th>
-            <Table.Th w={66}>
+            <Table.Th w={112}>{t('columns.participant')}</Table.Th>
+            <Table.Th w={46} pl={0}>
               <VisuallyHidden>{t('details.title')}</VisuallyHidden>
             </Table.Th>
           </Table.Tr>

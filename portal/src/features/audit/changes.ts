@@ -38,7 +38,10 @@ function listFields(value: unknown, path: string[] = []): Field[] {
 /** Pairs up the values of two JSON documents by path. */
 export function listChanges(before: unknown, after: unknown): FieldChange[] {
   const changes = new Map<string, FieldChange>();
-  for (const [side, document] of [['after', after], ['before', before]] as const) {
+  for (const [side, document] of [
+    ['after', after],
+    ['before', before],
+  ] as const) {
     for (const [path, text] of listFields(document)) {
       const key = JSON.stringify(path);
       changes.set(key, { ...changes.get(key), path, [side]: text });

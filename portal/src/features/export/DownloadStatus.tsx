@@ -13,7 +13,9 @@ export function DownloadStatus({ download }: { download: Download }) {
         <Group justify="space-between" gap="xs">
           <Text size="sm">
             {t('status.pending')}{' '}
-            <span aria-hidden>{t('status.received', { size: formatSize(download.byteCount) })}</span>
+            <span aria-hidden>
+              {t('status.received', { size: formatSize(download.byteCount) })}
+            </span>
           </Text>
           <Button variant="default" size="compact-sm" onClick={download.cancel}>
             {t('common:actions.cancel')}

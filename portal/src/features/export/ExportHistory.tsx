@@ -46,6 +46,11 @@ export function ExportHistory() {
   );
 }
 
+function getRangeKind(from: string | undefined, to: string | undefined) {
+  if (from && to) return 'between';
+  return from ? 'since' : 'until';
+}
+
 function ExportRow({ record }: { record: Schema<'ExportRecord'> }) {
   const { t } = useTranslation('dataExport');
   const { site } = useStaff();
@@ -59,9 +64,9 @@ function ExportRow({ record }: { record: Schema<'ExportRecord'> }) {
         {participantCode ?? t('history.wholeSite')}
         {(from ?? to) && (
           <Text size="xs" c="dimmed">
-            {t('history.dates', {
-              from: from ? formatDate(from, 'date') : t('history.start'),
-              to: to ? formatDate(to, 'date') : t('history.end'),
+            {t(`history.${getRangeKind(from, to)}`, {
+              from: from && formatDate(from, 'date'),
+              to: to && formatDate(to, 'date'),
             })}
           </Text>
         )}
