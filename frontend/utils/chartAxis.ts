@@ -5,7 +5,7 @@ export interface Axis {
   ticks: number[];
 }
 
-const MAX_SECTION_COUNT = 3;
+const MAX_SECTION_COUNT = 4;
 const STEP_FACTORS = [1, 2, 5];
 
 /** Returns an axis with round labels that contains every one of `values`. */

@@ -5,6 +5,7 @@ import type { ChartData } from './types';
 const SERIES_COLORS = ['var(--color-accentText)', 'var(--color-primary)'];
 /** The second series is dashed, so that colour is not all that tells them apart. */
 const SERIES_DASHES = [undefined, '5 3'];
+const LINE_PADDING = { left: 12, right: 12 };
 const AXIS_STYLE = {
   axisLine: false,
   tickLine: false,
@@ -43,7 +44,7 @@ export function Plot({ kind, points, series, unit, range }: PlotProps) {
       <XAxis
         {...AXIS_STYLE}
         dataKey="index"
-        scale="band"
+        padding={kind === 'line' ? LINE_PADDING : undefined}
         height={22}
         ticks={ticks}
         tickFormatter={(index: number) => points[index]?.tick ?? ''}

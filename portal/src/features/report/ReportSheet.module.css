@@ -34,6 +34,7 @@
   }
 
   .sheet {
+    padding-right: 2px;
     zoom: var(--print-zoom);
     color: var(--color-text);
     print-color-adjust: exact;

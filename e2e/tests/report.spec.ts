@@ -1,0 +1,201 @@
+import type { Page } from '@playwright/test';
+import { checkScreen } from '../support/checkScreen';
+import { expect, test } from '../support/fixtures';
+import { getNoonDaysAgo, planCycleAround } from '../support/reportCycles';
+import { signInToDemo } from '../support/site';
+import { buildItem, saveEntry } from '../support/writes';
+
+async function countPrintedPages(page: Page, format: 'A4' | 'Letter') {
+  const pdf = await page.pdf({ format, path: test.info().outputPath(`${format}.pdf`) });
+  return pdf.toString('latin1').match(/\/Type \/Page\b/g)?.length;
+}
+
+async function scrollToTop(page: Page, heading: string) {
+  await page
+    .getByRole('heading', { name: heading, exact: true })
+    .evaluate((element) => element.scrollIntoView());
+}
+
+test('AC10 three entries give 3/21 days recorded and a mean emotional temperature of 60', async ({
+  site,
+  openApp,
+  openPortal,
+}) => {
+  const patient = await site.createPatient();
+  await planCycleAround(site, patient, 5);
+  await saveEntry(patient, [buildItem('nausea', 2)], {
+    recordedAt: getNoonDaysAgo(4),
+    emotionTemp: 40,
+  });
+  await saveEntry(patient, [buildItem('nausea', 1)], {
+    recordedAt: getNoonDaysAgo(3),
+    emotionTemp: 60,
+  });
+  await saveEntry(patient, [], { recordedAt: getNoonDaysAgo(1), emotionTemp: 80 });
+
+  const app = await openApp(patient);
+  await app.getByRole('tab', { name: 'Reports' }).click();
+  await app.getByRole('button', { name: /^Cycle 1, In progress/ }).click();
+  await expect(app.getByRole('img', { name: '3/21 days recorded' })).toBeVisible();
+  await expect(app.getByRole('img', { name: '60 average mood' })).toBeVisible();
+  await checkScreen(app, 'report-in-progress');
+
+  const portal = await openPortal(site.clinician, {
+    path: `/patients/${patient.participantId}/reports`,
+  });
+  await expect(portal.getByRole('group', { name: 'Days recorded' })).toContainText('3/21');
+  await expect(portal.getByRole('group', { name: 'Mean emotional temperature' })).toContainText(
+    '60',
+  );
+  await checkScreen(portal, 'report-in-progress');
+});
+
+test('a patient reads her reports offline and shares one', async ({ stack, openApp }) => {
+  const app = await openApp(await signInToDemo(stack, 'patient@example.org'), { path: '/reports' });
+  await expect(app.getByRole('button', { name: /^Cycle 2, In progress/ })).toBeVisible();
+  await checkScreen(app, 'reports');
+  await app.getByRole('button', { name: /^Cycle 1, Finished/ }).click();
+  await expect(app.getByRole('heading', { name: 'Symptoms by day' })).toBeVisible();
+  await checkScreen(app, 'report');
+  await scrollToTop(app, 'Emotional temperature');
+  await checkScreen(app, 'report-symptoms');
+  await scrollToTop(app, 'Steps');
+  await checkScreen(app, 'report-charts');
+  await expect
+    .poll(() => app.evaluate(() => JSON.stringify(localStorage)))
+    .toContain('meanEmotionTemp');
+
+  await app.route(`${stack.apiUrl}/**`, (route) => route.abort());
+  await app.reload();
+
+  await expect(app.getByRole('heading', { name: 'Symptoms by day' })).toBeVisible();
+  await expect(app.getByText(/We can't update this now/)).toBeVisible();
+  await checkScreen(app, 'report-offline');
+  const documentOpening = app.context().waitForEvent('page');
+  await app.getByRole('button', { name: 'Share as a PDF' }).click();
+  const shared = await documentOpening;
+  await expect(shared.getByRole('heading', { name: 'Cycle 1 report' })).toBeVisible();
+  expect(await countPrintedPages(shared, 'A4')).toBe(1);
+});
+
+test('Reports has loading, error and empty states', async ({ stack, site, openApp }) => {
+  const reportsUrl = `${stack.apiUrl}/reports`;
+  const app = await openApp(await site.createPatient(), {
+    path: '/reports',
+    prepare: (page) => page.route(reportsUrl, () => undefined),
+  });
+  await expect(app.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await checkScreen(app, 'reports-loading');
+
+  await app.route(reportsUrl, (route) => route.abort());
+  await app.reload();
+  await expect(app.getByText("You're offline")).toBeVisible();
+  await checkScreen(app, 'reports-error');
+
+  await app.unrouteAll({ behavior: 'ignoreErrors' });
+  await app.reload();
+  await expect(
+    app.getByText('Your first report appears after your first cycle begins.'),
+  ).toBeVisible();
+  await checkScreen(app, 'reports-empty');
+});
+
+test("Today describes last cycle's next days once the day is recorded", async ({
+  site,
+  openApp,
+}) => {
+  const patient = await site.createPatient();
+  await planCycleAround(site, patient, 22);
+  await planCycleAround(site, patient, 1);
+  await saveEntry(patient, [buildItem('nausea', 2)], { recordedAt: getNoonDaysAgo(20) });
+  await saveEntry(patient, [buildItem('nausea', 1)], { recordedAt: getNoonDaysAgo(18) });
+  await saveEntry(patient, []);
+
+  const app = await openApp(patient);
+
+  const note = app.getByText(
+    'Last cycle, the worst you recorded for days 2 to 4 was moderate: nausea.',
+  );
+  await note.scrollIntoViewIfNeeded();
+  await checkScreen(app, 'today-pattern');
+});
+
+test('a clinician compares a cycle with the previous one and prints it', async ({
+  stack,
+  openPortal,
+}) => {
+  const { participantId } = await signInToDemo(stack, 'patient@example.org');
+  const portal = await openPortal(await signInToDemo(stack, 'nurse@example.org'), {
+    path: `/patients/${participantId}/reports`,
+  });
+  await expect(portal.getByRole('group', { name: 'Days recorded' })).toContainText('Cycle 1:');
+
+  await portal.getByRole('combobox', { name: 'Cycle' }).selectOption({ index: 1 });
+
+  await expect(portal.getByText('Issued', { exact: true })).toBeVisible();
+  await expect(portal.getByText('Systolic', { exact: true })).toBeVisible();
+  await checkScreen(portal, 'report');
+  await portal.emulateMedia({ colorScheme: 'dark' });
+  expect(await countPrintedPages(portal, 'A4')).toBe(1);
+});
+
+test('a 42-day report with every symptom prints on one page', async ({ site, openPortal }) => {
+  const patient = await site.createPatient();
+  await planCycleAround(site, patient, 45, 42);
+  const { symptoms } = await patient.api.get('/catalogue');
+  await saveEntry(
+    patient,
+    symptoms.map(({ id }, index) => buildItem(id, 1 + (index % 4))),
+    { recordedAt: getNoonDaysAgo(30) },
+  );
+  await saveEntry(patient, [], { recordedAt: getNoonDaysAgo(1) });
+  const portal = await openPortal(site.clinician, {
+    path: `/patients/${patient.participantId}/reports`,
+  });
+  await expect(portal.getByText(/1 entry after day 42/)).toBeVisible();
+
+  expect(await countPrintedPages(portal, 'A4')).toBe(1);
+  expect(await countPrintedPages(portal, 'Letter')).toBe(1);
+});
+
+test('the portal explains why a participant has no report or survey', async ({
+  site,
+  openPortal,
+}) => {
+  const { participantId } = await site.createPatient();
+  const portal = await openPortal(site.clinician, { path: `/patients/${participantId}/reports` });
+
+  await expect(portal.getByText('No reports yet')).toBeVisible();
+  await checkScreen(portal, 'reports-empty');
+  await portal.getByRole('tab', { name: 'Surveys' }).click();
+  await expect(portal.getByText('No surveys yet')).toBeVisible();
+  await checkScreen(portal, 'surveys-empty');
+});
+
+test("a new entry appears in this cycle's grid without a reload", async ({ site, openPortal }) => {
+  const patient = await site.createPatient();
+  const portal = await openPortal(site.clinician, { path: `/patients/${patient.participantId}` });
+  await expect(portal.getByText(/No cycle has begun/)).toBeVisible();
+  await planCycleAround(site, patient, 9);
+  const grid = portal.getByRole('region', { name: 'This cycle, days 1 to 9' });
+  await expect(grid).toContainText('No entries in this cycle.');
+
+  await saveEntry(patient, [buildItem('fatigue', 1)], {
+    recordedAt: getNoonDaysAgo(1),
+    emotionTemp: 70,
+  });
+  await saveEntry(patient, [buildItem('nausea', 2)]);
+
+  await expect(grid.getByRole('row', { name: /^Nausea/ }).getByRole('cell')).toHaveText([
+    '',
+    '',
+    '',
+    '',
+    '',
+    '',
+    '',
+    '0',
+    '2',
+  ]);
+  await checkScreen(portal, 'current-cycle');
+});
