@@ -1,5 +1,5 @@
 import { formatCallDuration, type CallOutcome, type CurrentCall } from '@calendula/common';
-import { Alert, Button, Group, Text } from '@mantine/core';
+import { Alert, Button, Group } from '@mantine/core';
 import { mdiPhoneAlert, mdiPhoneCheck } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../ui';
@@ -53,8 +53,9 @@ function ParticipantPhone({ participantId }: { participantId: string }) {
   const participant = useParticipant(participantId).data;
   if (!participant?.phone) return null;
   return (
-    <Text>
-      {t('phoneInstead')} <PhoneLink phone={participant.phone} />
-    </Text>
+    <Group gap="xs">
+      {t('phoneInstead')}
+      <PhoneLink phone={participant.phone} />
+    </Group>
   );
 }

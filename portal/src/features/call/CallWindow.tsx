@@ -66,7 +66,8 @@ export function CallWindow({ current }: { current: CurrentCall }) {
             <CallStage current={current} />
             {phase === 'outgoing' && call && !call.ringDeliveredAt && (
               <Alert color="yellow" role="status" icon={<Icon path={mdiCellphoneOff} />}>
-                {t('undelivered')} <PhoneLink phone={call.participantPhone} />
+                <div>{t('undelivered')}</div>
+                <PhoneLink phone={call.participantPhone} />
               </Alert>
             )}
             {current.isCameraRefused && (

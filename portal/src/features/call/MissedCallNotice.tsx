@@ -29,9 +29,10 @@ function UnreturnedCall({ call }: { call: Call }) {
           </ThemeIcon>
           <Stack gap={0} flex="1 1 240px">
             <Text fw={700}>{t('unreturned.title')}</Text>
-            <Text size="sm">
-              {formatDate(call.createdAt, 'dateTime')} · <PhoneLink phone={call.participantPhone} />
-            </Text>
+            <Group gap="sm" fz="sm">
+              {formatDate(call.createdAt, 'dateTime')}
+              <PhoneLink phone={call.participantPhone} />
+            </Group>
           </Stack>
           <Button
             variant="default"
