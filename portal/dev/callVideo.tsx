@@ -9,7 +9,6 @@ export function SimulatedVideo({ isLocal }: CallVideoProps) {
     <Box pos="relative" h="100%">
       <svg width="100%" height="100%" viewBox="0 0 160 120" preserveAspectRatio="xMidYMid slice">
         <rect width={160} height={120} fill={isLocal ? colors.selected : colors.accentSoft} />
-        <circle cx={30} cy={40} r={12} fill={colors.surface} />
         <g>
           <path d="M36 120c0-28 18-40 44-40s44 12 44 40Z" fill={colors.primary} />
           <circle cx={80} cy={52} r={22} fill={colors.accentLight} />
@@ -22,7 +21,7 @@ export function SimulatedVideo({ isLocal }: CallVideoProps) {
           />
         </g>
       </svg>
-      <Badge pos="absolute" top={6} left={6}>
+      <Badge pos="absolute" bottom={6} left={6}>
         {isLocal ? 'Simulated' : 'Simulated video'}
       </Badge>
     </Box>

@@ -169,9 +169,11 @@ func attachRoom(ctx context.Context, tx service.Tx, call db.CallDetail, room dai
 		return finishCall(ctx, tx, call, api.CallMissReasonFailed)
 	case call.Direction == string(api.CallDirectionToTeam):
 		return realtime.PublishToCareTeam(ctx, tx.Queries, "call:ringing", call.ParticipantID, ids)
-	default:
-		return realtime.Publish(ctx, tx.Queries, "call:ringing", ids, realtime.ParticipantRoom(call.ParticipantID))
 	}
+	if err := realtime.PublishToCareTeam(ctx, tx.Queries, "call:changed", call.ParticipantID, ids); err != nil {
+		return err
+	}
+	return realtime.Publish(ctx, tx.Queries, "call:ringing", ids, realtime.ParticipantRoom(call.ParticipantID))
 }
 
 // createToken returns the caller's own meeting token for the call's room.

@@ -55,6 +55,15 @@ func TestStaffCallRingsPatient(t *testing.T) {
 	assert.Len(t, getOverview(patient).OpenCalls, 1)
 }
 
+func TestStaffCallIsAnnouncedToColleagues(t *testing.T) {
+	s, patient := startWithPatient(t)
+	socket := s.Coordinator.OpenSocket()
+
+	ticket := startCall(s.Clinician, patient)
+
+	assert.Equal(t, ticket.Call.ID.String(), socket.WaitForEvent("call:changed")["callId"])
+}
+
 func TestPatientCallRingsOnlyHerCareTeam(t *testing.T) {
 	s, patient := startWithPatient(t)
 	socket := s.Clinician.OpenSocket()

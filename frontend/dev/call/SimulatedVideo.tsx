@@ -22,7 +22,6 @@ export function SimulatedVideo({ isLocal, isMirrored }: CallVideoProps) {
     <View style={styles.picture}>
       <Svg width="100%" height="100%" viewBox="0 0 120 160" preserveAspectRatio="xMidYMid slice">
         <Rect width={120} height={160} fill={isLocal ? colors.accentSoft : colors.selected} />
-        <Circle cx={22} cy={40} r={12} fill={colors.surface} />
         <G transform={`translate(${offset} 0)`}>
           <Path d="M12 160c0-40 20-56 48-56s48 16 48 56Z" fill={colors.primary} />
           <Circle cx={60} cy={72} r={25} fill={colors.accentLight} />
@@ -39,8 +38,8 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
   picture: { flex: 1 },
   label: {
     position: 'absolute',
-    top: spacing.sm,
-    left: spacing.xs,
+    bottom: spacing.sm,
+    alignSelf: 'center',
     paddingHorizontal: spacing.sm,
     borderRadius: radius.pill,
     overflow: 'hidden',

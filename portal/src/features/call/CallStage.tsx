@@ -35,7 +35,7 @@ export function CallStage({ current }: { current: CurrentCall }) {
       {isActive && peer?.isMuted && (
         <Badge
           pos="absolute"
-          bottom={10}
+          top={10}
           left={10}
           leftSection={<Icon path={mdiMicrophoneOff} size={16} />}
         >
