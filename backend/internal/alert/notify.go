@@ -32,6 +32,8 @@ type emailArgs struct {
 
 func (emailArgs) Kind() string { return "alert_email" }
 
+func (emailArgs) InsertOpts() river.InsertOpts { return river.InsertOpts{Queue: mail.QueueName} }
+
 // RegisterJobs adds the workers that e-mail staff about alerts and escalate the unacknowledged ones.
 func RegisterJobs(registry *service.JobRegistry, deps *service.Dependencies) {
 	river.AddWorker(registry.Workers, river.WorkFunc(func(ctx context.Context, job *river.Job[emailArgs]) error {

@@ -128,3 +128,24 @@ func TestPeriodicJobEscalatesOverdueAlert(t *testing.T) {
 
 	require.Eventually(t, func() bool { return countEmailJobs(s, onCallEmail) == 1 }, 2*time.Minute, 100*time.Millisecond)
 }
+
+func TestAlertEmailHasItsOwnQueue(t *testing.T) {
+	t.Parallel()
+	s, _ := startWithAlert(t)
+
+	waitForMessage(s, s.Clinician.Email)
+
+	assert.Equal(t, 1, s.CountRows("river_job WHERE kind = 'alert_email' AND queue = 'email'"))
+}
+
+func TestAlertEmailOfCrashedInstanceIsRescuedAfterThreeMinutes(t *testing.T) {
+	t.Parallel()
+	s := servertest.Start(t)
+
+	s.Exec(`INSERT INTO river_job (kind, queue, args, state, attempt, max_attempts, attempted_at)
+		VALUES ('alert_email', 'email', '{}', 'running', 1, 25, now() - interval '3 minutes')`)
+
+	require.Eventually(t, func() bool {
+		return s.CountRows("river_job WHERE kind = 'alert_email' AND errors IS NOT NULL") == 1
+	}, 2*time.Minute, 100*time.Millisecond)
+}

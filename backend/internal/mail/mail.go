@@ -14,8 +14,12 @@ import (
 	"calendula/internal/problem"
 )
 
-// sendTimeout is below the app's 10 s request timeout, so that the app receives the failure.
-const sendTimeout = 8 * time.Second
+const (
+	// QueueName is the job queue for e-mail, so that an unresponsive SMTP server delays no other job.
+	QueueName = "email"
+	// sendTimeout is below the app's 10 s request timeout, so that the app receives the failure.
+	sendTimeout = 8 * time.Second
+)
 
 // Message is one e-mail. It must hold no health data.
 type Message struct {

@@ -21,8 +21,12 @@ import (
 )
 
 const (
-	maxConcurrentJobs = 4
-	shutdownTimeout   = 15 * time.Second
+	maxConcurrentJobs   = 4
+	maxConcurrentEmails = 8
+	// stuckJobTimeout is when a job of a crashed instance runs again. River's default is an hour, too
+	// long for an alert's e-mail. It must exceed River's job timeout of one minute.
+	stuckJobTimeout = 2 * time.Minute
+	shutdownTimeout = 15 * time.Second
 )
 
 // Server is one instance. It holds no state that another instance needs.
@@ -44,9 +48,13 @@ func New(ctx context.Context, cfg config.Config, sender *mail.Sender, now func()
 	server.metrics = newMetrics(deps, server.hub)
 	registry := registerJobs(deps)
 	deps.Jobs, err = river.NewClient(riverpgxv5.New(deps.Pool), &river.Config{
-		Queues:       map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxConcurrentJobs}},
-		Workers:      registry.Workers,
-		PeriodicJobs: registry.Periodic,
+		Queues: map[string]river.QueueConfig{
+			river.QueueDefault: {MaxWorkers: maxConcurrentJobs},
+			mail.QueueName:     {MaxWorkers: maxConcurrentEmails},
+		},
+		RescueStuckJobsAfter: stuckJobTimeout,
+		Workers:              registry.Workers,
+		PeriodicJobs:         registry.Periodic,
 	})
 	if err == nil {
 		server.handler, err = newRouter(deps, server.hub, server.metrics)

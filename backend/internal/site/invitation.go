@@ -21,6 +21,11 @@ type invitationArgs struct {
 
 func (invitationArgs) Kind() string { return "staff_invitation" }
 
+// InsertOpts ranks an invitation below alert e-mails, which have River's default priority of 1.
+func (invitationArgs) InsertOpts() river.InsertOpts {
+	return river.InsertOpts{Queue: mail.QueueName, Priority: 2}
+}
+
 // RegisterJobs adds the worker that e-mails staff invitations.
 func RegisterJobs(registry *service.JobRegistry, deps *service.Dependencies) {
 	river.AddWorker(registry.Workers, river.WorkFunc(func(ctx context.Context, job *river.Job[invitationArgs]) error {
