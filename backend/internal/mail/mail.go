@@ -3,6 +3,7 @@ package mail
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	netmail "net/mail"
 	"strings"
@@ -51,8 +52,16 @@ func NewSender(cfg config.SMTP, options ...gomail.Option) (*Sender, error) {
 	return &Sender{client: client, from: cfg.From}, nil
 }
 
-// Send returns once the SMTP server has accepted the message.
+// Send returns once the SMTP server has accepted the message. Its error omits the recipient's
+// address, because errors are logged and an address identifies a participant.
 func (s *Sender) Send(ctx context.Context, message Message) error {
+	if err := s.deliverMessage(ctx, message); err != nil {
+		return errors.New(strings.ReplaceAll(err.Error(), message.To, "[recipient]"))
+	}
+	return nil
+}
+
+func (s *Sender) deliverMessage(ctx context.Context, message Message) error {
 	msg := gomail.NewMsg()
 	if err := msg.From(s.from); err != nil {
 		return fmt.Errorf("set sender: %w", err)
@@ -62,7 +71,8 @@ func (s *Sender) Send(ctx context.Context, message Message) error {
 	}
 	msg.Subject(message.Subject)
 	msg.SetBodyString(gomail.TypeTextPlain, message.Body)
-	if err := s.client.DialAndSendWithContext(ctx, msg); err != nil {
+	// A failure to close the connection after delivery must not cause a retry.
+	if err := s.client.DialAndSendWithContext(ctx, msg); err != nil && !msg.IsDelivered() {
 		return fmt.Errorf("send e-mail: %w", err)
 	}
 	return nil
