@@ -11,7 +11,17 @@ import { getTimeZone } from '../../services/timeZone';
 import { parseBirthDate } from '../../utils/birthDate';
 import { ContactButton } from '../help/ContactList';
 import { PRIVACY_NOTICE_VERSION, PrivacyNotice } from '../settings/PrivacyNotice';
-import { Button, Choice, Notice, Screen, Sheet, TabHeader, Text, TextField } from '../ui';
+import {
+  Button,
+  Choice,
+  ErrorText,
+  Notice,
+  Screen,
+  Sheet,
+  TabHeader,
+  Text,
+  TextField,
+} from '../ui';
 
 const DATE_FIELDS = [
   { name: 'day', maxLength: 2 },
@@ -49,13 +59,6 @@ export function EnrolmentForm({ onSubmitted }: { onSubmitted: () => void }) {
     setShowsErrors(true);
     if (participantCode.trim() && birthDate && hasAccepted) enrolling.mutate(birthDate);
   };
-  const renderError = (isInvalid: boolean, message: string) =>
-    showsErrors &&
-    isInvalid && (
-      <Text role="alert" variant="captionStrong" color="danger">
-        {message}
-      </Text>
-    );
 
   return (
     <Screen
@@ -99,7 +102,7 @@ export function EnrolmentForm({ onSubmitted }: { onSubmitted: () => void }) {
             />
           ))}
         </View>
-        {renderError(!birthDate, t('enrolment.birthDateInvalid'))}
+        {showsErrors && !birthDate && <ErrorText message={t('enrolment.birthDateInvalid')} />}
       </View>
       <View style={styles.group}>
         <Button
@@ -114,7 +117,7 @@ export function EnrolmentForm({ onSubmitted }: { onSubmitted: () => void }) {
           isSelected={hasAccepted}
           onPress={() => setHasAccepted(!hasAccepted)}
         />
-        {renderError(!hasAccepted, t('enrolment.acceptMissing'))}
+        {showsErrors && !hasAccepted && <ErrorText message={t('enrolment.acceptMissing')} />}
       </View>
       <Button
         label={t('enrolment.otherAddress')}

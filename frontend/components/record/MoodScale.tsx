@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStyles } from '../../hooks/useTheme';
 import { Card, Choice, Icon, IconButton, ProgressBar, Text } from '../ui';
 
@@ -24,6 +25,7 @@ interface Props {
 export function MoodScale({ value, onChange }: Props) {
   const { t } = useTranslation('record');
   const styles = useStyles();
+  useAnnouncement(value?.toString());
   const nearestLevel =
     value === undefined ? undefined : Math.round(value / LEVEL_SPACING) * LEVEL_SPACING;
   return (

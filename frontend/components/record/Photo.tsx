@@ -22,6 +22,7 @@ export function Photo({ photoId, label }: { photoId: string; label: string }) {
   return (
     <Image
       source={source}
+      accessible
       accessibilityLabel={label}
       cachePolicy="memory"
       style={useStyles().photo}

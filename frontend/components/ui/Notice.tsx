@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStyles, useTheme } from '../../hooks/useTheme';
 import { Icon, TONES, type IconName, type Tone } from './Icon';
 import { Text } from './Text';
@@ -19,11 +20,13 @@ interface Props {
   onPress?: () => void;
 }
 
-/** An inline message. A danger notice is announced when it appears. */
+/** An inline message. A danger or success notice is announced when it appears. */
 export function Notice({ tone = 'neutral', icon, title, message, onPress }: Props) {
   const { colors } = useTheme();
   const styles = useStyles();
   const { fill, foreground } = TONES[tone];
+  const text = title ? `${title} ${message}` : message;
+  useAnnouncement(tone === 'danger' || tone === 'success' ? text : undefined);
   const notice = (
     <View
       role={tone === 'danger' && !onPress ? 'alert' : undefined}
@@ -40,7 +43,7 @@ export function Notice({ tone = 'neutral', icon, title, message, onPress }: Prop
   );
   if (!onPress) return notice;
   return (
-    <Touchable label={title ? `${title} ${message}` : message} onPress={onPress}>
+    <Touchable label={text} onPress={onPress}>
       {notice}
     </Touchable>
   );

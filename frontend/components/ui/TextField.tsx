@@ -1,6 +1,7 @@
 import { useState, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { createStyles, useTheme } from '../../hooks/useTheme';
+import { ErrorText } from './ErrorText';
 import { Text } from './Text';
 
 interface Props extends TextInputProps {
@@ -47,11 +48,7 @@ export function TextField({ label, hint, error, isLarge, containerStyle, style, 
           style,
         ]}
       />
-      {!!error && (
-        <Text role="alert" variant="captionStrong" color="danger">
-          {error}
-        </Text>
-      )}
+      {!!error && <ErrorText message={error} />}
     </View>
   );
 }

@@ -2,6 +2,7 @@ export * from './Button';
 export * from './Card';
 export * from './Choice';
 export * from './EmptyState';
+export * from './ErrorText';
 export * from './Flower';
 export * from './GradeBadge';
 export * from './Icon';
