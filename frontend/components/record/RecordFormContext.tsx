@@ -46,7 +46,9 @@ function useRecordFormState({ catalogue, storedDraft, storeDraft }: Props) {
     const items = buildItems(draft, catalogue.symptoms);
     const usedPhotoIds = items.flatMap((item) => item.photoIds);
     // Photos go first: an entry must never name a photo that the phone will not send.
-    for (const photoId of draft.newPhotoIds.filter((id) => usedPhotoIds.includes(id))) {
+    // A new photo with no file was uploaded by an earlier attempt, whose entry was not stored.
+    const needsUpload = (id: string) => usedPhotoIds.includes(id) && photoFiles.getUri(id) !== null;
+    for (const photoId of draft.newPhotoIds.filter(needsUpload)) {
       await photoQueue.add(photoId, photoId, { queuedAt: recordedAt.toISOString() });
     }
     const { date, baseRevisionId, emotionTemp } = draft;

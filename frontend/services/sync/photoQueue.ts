@@ -1,4 +1,4 @@
-import type { ApiClient } from '@calendula/common';
+import { ApiError, type ApiClient } from '@calendula/common';
 import * as z from 'zod/mini';
 import type { PhotoFiles } from '../record/ports';
 import { Outbox, type OutboxItem } from './outbox';
@@ -16,6 +16,8 @@ export function createPhotoQueue(accountId: string, api: ApiClient, files: Photo
     keyPrefix: `account/${accountId}/photos/`,
     payloadSchema: photoSchema,
     send: async ({ id }) => {
+      // React Native reports a missing file as a network error, which would block the queue for good.
+      if (!files.getUri(id)) throw new ApiError(404, 'file_missing', `Photo ${id} has no file`);
       const form = new FormData();
       form.append('id', id);
       await files.appendToForm(form, 'file', id);
