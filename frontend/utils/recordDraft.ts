@@ -104,21 +104,24 @@ export function findAnswerError(question: Question, item: DraftItem): AnswerErro
   return question.isRequired ? 'missing' : undefined;
 }
 
-/** Returns the item to save, with the valid answers to the questions that its grade asks. */
-export function buildItem(symptom: Symptom, item: DraftItem): Schema<'SymptomItem'> | undefined {
-  if (item.grade === undefined) return undefined;
+/**
+ * Returns the item with the valid answers to the questions that its grade asks. A missing grade
+ * counts as 0, so that a fever typed before any grade is chosen already warns.
+ */
+export function buildProvisionalItem(symptom: Symptom, item: DraftItem): Schema<'SymptomItem'> {
   const answers = listQuestions(symptom, item).flatMap((question) =>
     item.answers.filter(
       (answer) => answer.questionId === question.id && isValidAnswer(question, answer),
     ),
   );
   const photoIds = item.photoIds.slice(0, MAX_PHOTOS_PER_SYMPTOM);
-  return { symptomId: symptom.id, grade: item.grade, answers, photoIds };
+  return { symptomId: symptom.id, grade: item.grade ?? 0, answers, photoIds };
 }
 
 /** Returns the items of every ticked symptom that has a grade. */
 export function buildItems(draft: RecordDraft, symptoms: Symptom[]): Schema<'SymptomItem'>[] {
-  return symptoms.flatMap(
-    (symptom) => buildItem(symptom, draft.items[symptom.id] ?? EMPTY_ITEM) ?? [],
-  );
+  return symptoms.flatMap((symptom) => {
+    const item = draft.items[symptom.id];
+    return item?.grade === undefined ? [] : buildProvisionalItem(symptom, item);
+  });
 }

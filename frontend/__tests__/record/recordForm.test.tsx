@@ -84,6 +84,39 @@ it('names the problem with an impossible temperature', async () => {
   expect(screen.getByText(/Enter a number from 30 to 45/)).toBeOnTheScreen();
 });
 
+it('alerts for a graded fever whose temperature is mistyped', async () => {
+  const listSaves = await renderForm();
+  await openSymptom('Fever or chills', /^Moderate,/);
+
+  fireEvent.changeText(screen.getByLabelText('What was your highest temperature?'), '395');
+  await pressControl('button', 'Tell my care team');
+
+  expect(await screen.findByText('Contact your care team now')).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(listSaves()).toMatchObject([{ items: [{ symptomId: 'fever', grade: 2, answers: [] }] }]),
+  );
+});
+
+it('keeps the advice to call when midnight closes the urgent sheet', async () => {
+  await renderForm({}, new Date(2027, 0, 12, 23, 59));
+  await openSymptom('Fever or chills', /^Mild,/);
+  await pressControl('button', 'Tell my care team');
+
+  await act(() => jest.advanceTimersByTimeAsync(61_000));
+
+  expect(await screen.findByRole('button', { name: /record needs a call/ })).toBeOnTheScreen();
+});
+
+it('asks before "No symptoms today" erases unsaved answers', async () => {
+  await renderForm();
+  await openSymptom('Fever or chills', /^Mild,/);
+  await pressControl('button', 'Back');
+
+  await pressControl('button', 'No symptoms today');
+
+  expect(await screen.findByText('Was it entered by mistake?')).toBeOnTheScreen();
+});
+
 it('dials the crisis line after a thought of self-harm', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await renderForm();

@@ -1,38 +1,35 @@
 import { formatDate } from '@calendula/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '../../hooks/useToday';
-import { useEntry } from '../../services/record/queries';
-import { useUrgency } from '../../services/record/urgency';
+import { useAlertStatus } from '../../services/record/urgency';
 import { Notice } from '../ui';
 import { EntryUrgentSheet } from './EntryUrgentSheet';
 
-/** After an alerting record: reminds the patient to call, until her team has seen the alert. */
+/** After an alerting answer: reminds the patient to call, until her team has seen the alert. */
 export function AlertNotice() {
   const { t } = useTranslation('record');
-  const entry = useEntry(useToday());
-  const { causes } = useUrgency(entry?.items);
+  const status = useAlertStatus();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  if (entry?.alertAcknowledgedAt) {
-    const time = formatDate(entry.alertAcknowledgedAt, 'time');
+  if (!status) return null;
+  if (status.kind === 'acknowledged') {
+    const time = formatDate(status.acknowledgedAt, 'time');
     return (
       <Notice tone="success" title={t('alert.seenTitle', { time })} message={t('alert.seen')} />
     );
   }
-  if (!entry || causes.length === 0) return null;
   return (
     <>
       <Notice
         tone="danger"
         icon="phone-alert"
-        title={t('alert.openTitle')}
+        title={t(`alert.openTitle.${status.kind}`)}
         message={t('alert.open')}
         onPress={() => setIsSheetVisible(true)}
       />
       <EntryUrgentSheet
         isVisible={isSheetVisible}
-        causes={causes}
-        revisionId={entry.revisionId}
+        causes={status.causes}
+        revisionId={status.revisionId}
         onClose={() => setIsSheetVisible(false)}
       />
     </>

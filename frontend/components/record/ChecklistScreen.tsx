@@ -19,13 +19,17 @@ export function ChecklistScreen() {
   const [pendingChange, setPendingChange] = useState<() => void>();
   const selected = listSelectedSymptoms(draft, symptoms);
 
+  const hasContent = (symptomId: string) => {
+    const { grade = 0, answers, photoIds } = draft.items[symptomId] ?? EMPTY_ITEM;
+    return getSavedGrade(symptomId) > 0 || grade > 0 || answers.length + photoIds.length > 0;
+  };
   const removeSymptoms = (symptomIds: string[], onRemoved?: () => void) => {
     const applyChange = () => {
       const remaining = Object.entries(draft.items).filter(([id]) => !symptomIds.includes(id));
       setDraft({ ...draft, items: Object.fromEntries(remaining) });
       onRemoved?.();
     };
-    if (symptomIds.some((id) => getSavedGrade(id) > 0)) setPendingChange(() => applyChange);
+    if (symptomIds.some(hasContent)) setPendingChange(() => applyChange);
     else applyChange();
   };
   const toggleSymptom = (symptomId: string) => {

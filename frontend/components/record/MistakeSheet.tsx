@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../ui';
 
 interface Props {
-  /** The change that lowers or removes a saved symptom. The sheet is hidden without one. */
+  /** The change that lowers or removes a symptom. The sheet is hidden without one. */
   applyChange: (() => void) | undefined;
   onClose: () => void;
 }

@@ -6,6 +6,7 @@ import { useCatalogue } from '../../services/record/queries';
 import { buildItems } from '../../utils/recordDraft';
 import { ContactButton } from '../help/ContactList';
 import { Button, Card, EmptyState, QueryView, Screen, StackHeader, Text } from '../ui';
+import { AlertNotice } from './AlertNotice';
 import { RecordFormProvider, useRecordForm } from './RecordFormContext';
 import { useEntryWording } from './useEntryWording';
 
@@ -39,7 +40,7 @@ function RecordPages() {
   const items = buildItems(draft, symptoms);
   return (
     <Screen
-      header={<StackHeader title={t('title')} />}
+      header={<StackHeader title={t('title')} action={<ContactButton />} />}
       footer={
         <>
           <Button label={t('earlierDraft.keep')} onPress={moveDraftToToday} />
@@ -47,6 +48,7 @@ function RecordPages() {
         </>
       }
     >
+      <AlertNotice />
       <EmptyState
         icon="weather-sunset-up"
         title={t('earlierDraft.title')}

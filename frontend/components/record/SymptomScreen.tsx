@@ -1,13 +1,13 @@
 import { GRADES, type Schema } from '@calendula/common';
 import { useMutation } from '@tanstack/react-query';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, View, type ScrollView } from 'react-native';
 import { createStyles } from '../../hooks/useTheme';
 import { useUrgency } from '../../services/record/urgency';
 import {
-  buildItem,
+  buildProvisionalItem,
   EMPTY_ITEM,
   findAnswerError,
   listQuestions,
@@ -18,13 +18,13 @@ import {
 import {
   Button,
   Choice,
+  ErrorText,
   GradeBadge,
   Heading,
   Notice,
   ProgressBar,
   Screen,
   StackHeader,
-  Text,
 } from '../ui';
 import { EntryUrgentSheet } from './EntryUrgentSheet';
 import { MistakeSheet } from './MistakeSheet';
@@ -65,17 +65,16 @@ function SymptomPage({ symptom, next, position, count }: Props) {
   const [pendingChange, setPendingChange] = useState<() => void>();
   const [showsErrors, setShowsErrors] = useState(false);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
 
   const item = draft.items[symptom.id] ?? EMPTY_ITEM;
   const setItem = (newItem: DraftItem) =>
     setDraft({ ...draft, items: { ...draft.items, [symptom.id]: newItem } });
   const questions = listQuestions(symptom, item);
-  // A fever typed before any grade is chosen must already warn.
-  const gradedItem = buildItem(symptom, { ...item, grade: item.grade ?? 0 });
-  const { causes } = useUrgency(gradedItem && [gradedItem]);
+  const { causes } = useUrgency([buildProvisionalItem(symptom, item)]);
   const isAlerting = causes.length > 0;
 
-  // An unanswered question never holds back an alert. A mistyped temperature does, as it may be one.
+  // No answer holds back an alert. A mistyped temperature keeps the page open: it may be a fever.
   const errors = questions.map((question) => findAnswerError(question, item));
   const isComplete =
     item.grade !== undefined &&
@@ -90,8 +89,9 @@ function SymptomPage({ symptom, next, position, count }: Props) {
   const confirmPage = () => {
     Keyboard.dismiss();
     if (!isComplete) setShowsErrors(true);
+    if (item.grade === undefined) scrollRef.current?.scrollTo({ y: 0 });
     else if (isAlerting) partialSave.mutate();
-    else openNextPage();
+    else if (isComplete) openNextPage();
   };
   const chooseGrade = (grade: number) => {
     const applyChange = () => setItem({ ...item, grade });
@@ -106,12 +106,14 @@ function SymptomPage({ symptom, next, position, count }: Props) {
   return (
     <Screen
       header={<StackHeader title={symptom.name} subtitle={progressLabel} />}
+      scrollRef={scrollRef}
       footer={
         <>
           {showsErrors && !isComplete && (
-            <Text role="alert" variant="captionStrong" color="danger" isCentered>
-              {t(item.grade === undefined ? 'gradeMissing' : 'checkAnswers')}
-            </Text>
+            <ErrorText
+              isCentered
+              message={t(item.grade === undefined ? 'gradeMissing' : 'checkAnswers')}
+            />
           )}
           <Button
             label={isAlerting ? t('tellTeam') : nextLabel}
@@ -155,7 +157,7 @@ function SymptomPage({ symptom, next, position, count }: Props) {
         causes={causes}
         revisionId={partialSave.data}
         onClose={() => setIsSheetVisible(false)}
-        onHidden={openNextPage}
+        onHidden={isComplete ? openNextPage : undefined}
       />
     </Screen>
   );
