@@ -45,7 +45,8 @@ export class Session extends Store<SessionState> {
 
   async load() {
     const stored = parseStored(await AsyncStorage.getItem(SESSION_KEY), storedSchema) ?? {};
-    const token = await this.tokenStore.read();
+    // Android's keystore can lose its key. Signing in again replaces the unreadable token.
+    const token = await this.tokenStore.read().catch(console.warn);
     this.setState(
       token && stored.account ? { ...stored, token } : { ...stored, account: undefined },
     );
@@ -62,6 +63,9 @@ export class Session extends Store<SessionState> {
 
   async signIn({ token, account }: Schema<'SignInResult'>) {
     if (!token) throw new Error('The sign-in result has no token');
+    // The token and the account are stored apart. Forgetting the earlier account first ensures that
+    // an interrupted sign-in never pairs this token with that account's queue.
+    await this.save({ contacts: this.getState().contacts });
     await this.tokenStore.write(token);
     await this.applyAccount(token, account);
   }
