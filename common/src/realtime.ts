@@ -1,4 +1,4 @@
-import type { Query, QueryClient } from '@tanstack/react-query';
+import type { InvalidateOptions, Query, QueryClient } from '@tanstack/react-query';
 import { io, type Socket } from 'socket.io-client';
 import { isSessionEndCode } from './apiClient';
 
@@ -24,6 +24,22 @@ export function isAffectedBy({ meta }: Query, event: string, ids: EventIds = {})
   const isOtherParticipant =
     meta?.participantId && ids.participantId && meta.participantId !== ids.participantId;
   return !isOtherParticipant && (meta?.refetchOn?.includes(event) ?? false);
+}
+
+/**
+ * Refetches queries after a change on the server. A fetch in flight may have read the data before
+ * it. invalidateQueries restarts that, except for a query's first fetch, which is cancelled here.
+ */
+export async function refetchQueries(
+  queryClient: QueryClient,
+  predicate: (query: Query) => boolean,
+  options?: InvalidateOptions,
+) {
+  await queryClient.cancelQueries({
+    type: 'active',
+    predicate: (query) => predicate(query) && query.state.data === undefined && !query.isStatic(),
+  });
+  await queryClient.invalidateQueries({ predicate }, options);
 }
 
 /** Returns an unconnected socket. The portal passes no token: its cookie authenticates it. */
@@ -57,26 +73,16 @@ export function connectRealtime(
     delayMs = Math.min(delayMs * 2, MAX_RECONNECT_DELAY_MS);
   };
 
-  // A fetch in flight may have read the data before the change. invalidateQueries restarts it,
-  // except for a query's first fetch, which has to be cancelled explicitly.
-  const refetchQueries = async (predicate: (query: Query) => boolean) => {
-    await queryClient.cancelQueries({
-      type: 'active',
-      predicate: (query) => predicate(query) && query.state.data === undefined && !query.isStatic(),
-    });
-    await queryClient.invalidateQueries({ predicate });
-  };
-
   const handleConnect = () => {
     delayMs = MIN_RECONNECT_DELAY_MS;
-    void refetchQueries(() => true);
+    void refetchQueries(queryClient, () => true);
   };
   const handleRefusal = (error: Error) => {
     if (isSessionEndCode(error.message)) onSessionEnd();
     else reconnectIfInactive();
   };
   const handleEvent = (event: string, ids?: EventIds) =>
-    void refetchQueries((query) => isAffectedBy(query, event, ids));
+    void refetchQueries(queryClient, (query) => isAffectedBy(query, event, ids));
 
   socket.on('connect', handleConnect).on('connect_error', handleRefusal);
   socket.on('disconnect', reconnectIfInactive).onAny(handleEvent).connect();

@@ -1,4 +1,4 @@
-import { ApiError, isAffectedBy, type ApiClient } from '@calendula/common';
+import { ApiError, isAffectedBy, refetchQueries, type ApiClient } from '@calendula/common';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type Query } from '@tanstack/react-query';
@@ -54,10 +54,9 @@ export async function loadAccountServices(
     accountId,
     api,
     onSent: ({ payload }) =>
-      queryClient.invalidateQueries(
-        { predicate: (query) => isAffectedBy(query, payload.path) },
-        { throwOnError: true },
-      ),
+      refetchQueries(queryClient, (query) => isAffectedBy(query, payload.path), {
+        throwOnError: true,
+      }),
   });
   const persistence = {
     queryClient,
