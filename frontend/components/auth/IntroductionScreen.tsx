@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useStepBack } from '../../hooks/useStepBack';
 import { Button, EmptyState, navigateBack, ProgressBar, Screen, StackHeader } from '../ui';
 
 const PAGES = [
@@ -16,13 +18,16 @@ export function IntroductionScreen() {
   const isLastPage = pageIndex === PAGES.length - 1;
   const position = t('introduction.position', { position: pageIndex + 1, count: PAGES.length });
   const openSignIn = () => router.replace('/sign-in');
+  const showPreviousPage = () => setPageIndex(pageIndex - 1);
+  useStepBack(pageIndex > 0, showPreviousPage);
+  useAnnouncement(t(`introduction.${name}.title`));
   return (
     <Screen
       header={
         <StackHeader
           title={t('introduction.title')}
           subtitle={position}
-          onBack={pageIndex > 0 ? () => setPageIndex(pageIndex - 1) : navigateBack}
+          onBack={pageIndex > 0 ? showPreviousPage : navigateBack}
         />
       }
       footer={

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../context/SessionContext';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useRequest } from '../../hooks/useRequest';
+import { useStepBack } from '../../hooks/useStepBack';
 import { ContactButton } from '../help/ContactList';
 import { Button, Heading, Screen, StackHeader, Text, TextField } from '../ui';
 import { CodeScreen } from './CodeScreen';
@@ -16,15 +17,11 @@ export function SignInScreen() {
   const [isCodeSent, setIsCodeSent] = useState(false);
   const requestCode = () => publicApi.post('/auth/code', { body: { email } });
   const submitEmail = () => runRequest(() => requestCode().then(() => setIsCodeSent(true)));
+  const showEmailStep = () => setIsCodeSent(false);
+  useStepBack(isCodeSent, showEmailStep);
 
   if (isCodeSent) {
-    return (
-      <CodeScreen
-        email={email.trim()}
-        requestCode={requestCode}
-        onBack={() => setIsCodeSent(false)}
-      />
-    );
+    return <CodeScreen email={email.trim()} requestCode={requestCode} onBack={showEmailStep} />;
   }
   return (
     <Screen
