@@ -32,6 +32,7 @@ export function UrgentSheet(props: Props) {
       title={isEmergency ? t('urgent.emergencyTitle', { number }) : t('urgent.title')}
       icon="phone-alert"
       tone="danger"
+      closesOnBackdrop={false}
       onClose={onClose}
       onHidden={onHidden}
       footer={

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { View } from 'react-native';
 import { SessionProvider, useSessionState } from '../../context/SessionContext';
 import { useTheme } from '../../hooks/useTheme';
 import { getDestination } from '../../utils/destination';
@@ -11,9 +12,12 @@ export function RootLayout() {
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.background } }}>
       <StatusBar style="auto" />
-      <SessionProvider>
-        <RootStack />
-      </SessionProvider>
+      {/* This colour shows between the splash screen and the first screen. */}
+      <View style={{ flex: 1, backgroundColor: colors.background }}>
+        <SessionProvider>
+          <RootStack />
+        </SessionProvider>
+      </View>
     </ThemeProvider>
   );
 }

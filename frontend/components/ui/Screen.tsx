@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusedFieldScroll } from '../../hooks/useFocusedFieldScroll';
 import { createStyles, useTheme } from '../../hooks/useTheme';
 import { IconButton } from './Button';
 import { Heading, Text } from './Text';
@@ -27,17 +28,24 @@ export function Screen(props: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
+  const { scrollViewRef, scrollViewProps } = useFocusedFieldScroll();
+  useImperativeHandle(scrollRef, () => scrollViewRef.current!);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const refreshContent = () => {
     setIsRefreshing(true);
     void onRefresh?.().finally(() => setIsRefreshing(false));
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
       {header}
       {isScrollable ? (
         <ScrollView
-          ref={scrollRef}
+          {...scrollViewProps}
+          ref={scrollViewRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[

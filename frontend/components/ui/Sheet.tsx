@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
@@ -11,12 +11,16 @@ import { IconCircle, type IconName, type Tone } from './Icon';
 import { Heading, Text } from './Text';
 
 const ANIMATION_MS = 250;
+/** The screen height, in dp at normal text size, below which the text needs the icon's space. */
+const MIN_HEIGHT_FOR_ICON = 640;
 
 interface SheetProps {
   isVisible: boolean;
   title: string;
   icon?: IconName;
   tone?: Tone;
+  /** False if a stray tap outside the sheet must not close it. */
+  closesOnBackdrop?: boolean;
   onClose: () => void;
   /** Runs once the sheet has gone. iOS opens another sheet or a picker only after that. */
   onHidden?: () => void;
@@ -30,6 +34,7 @@ export function Sheet({
   title,
   icon,
   tone,
+  closesOnBackdrop = true,
   onClose,
   onHidden,
   footer,
@@ -38,6 +43,8 @@ export function Sheet({
   const { colors, spacing } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const showsIcon = height / fontScale >= MIN_HEIGHT_FOR_ICON;
   const animationMs = useReducedMotion() ? 1 : ANIMATION_MS;
   // A native modal stays above any screen that opens later, such as an incoming call.
   const isFocused = useIsFocused();
@@ -45,7 +52,7 @@ export function Sheet({
     <Modal
       isVisible={isVisible && isFocused}
       aria-label={title}
-      onBackdropPress={onClose}
+      onBackdropPress={() => closesOnBackdrop && onClose()}
       onBackButtonPress={onClose}
       onModalHide={() => isFocused && onHidden?.()}
       animationInTiming={animationMs}
@@ -56,15 +63,21 @@ export function Sheet({
       backdropTransitionOutTiming={1}
       avoidKeyboard
       statusBarTranslucent
-      style={[styles.modal, { marginTop: insets.top + spacing.lg }]}
+      style={styles.modal}
     >
-      <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}>
+      <View
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.sheet,
+          { marginTop: insets.top + spacing.lg, paddingBottom: insets.bottom + spacing.lg },
+        ]}
+      >
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          {icon && <IconCircle name={icon} tone={tone} size={56} />}
+          {icon && showsIcon && <IconCircle name={icon} tone={tone} size={56} />}
           <Heading variant="title">{title}</Heading>
           {children}
         </ScrollView>
@@ -125,5 +138,11 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     backgroundColor: colors.background,
   },
   content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));

@@ -40,7 +40,6 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     flexShrink: 1,
     flexBasis: 'auto',
     minHeight: 140,
-    justifyContent: 'space-between',
     gap: spacing.md,
     padding: spacing.lg,
     borderRadius: radius.tile,
