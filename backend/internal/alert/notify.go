@@ -10,6 +10,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/riverqueue/river"
 
+	"calendula/internal/api"
 	"calendula/internal/db"
 	"calendula/internal/mail"
 	"calendula/internal/service"
@@ -45,9 +46,19 @@ func RegisterJobs(registry *service.JobRegistry, deps *service.Dependencies) {
 	registry.AddPeriodic(escalationCheckInterval, escalationArgs{})
 }
 
-// sendEmail snoozes the job on failure, because River's own backoff grows to hours.
+// sendEmail snoozes the job on failure, because River's own backoff grows to hours. It drops an e-mail
+// whose participant has no open alert, so that after an outage stale e-mails do not delay current ones.
 func sendEmail(ctx context.Context, deps *service.Dependencies, job *river.Job[emailArgs]) error {
-	err := deps.Mail.Send(ctx, buildMessage(deps.Config.GetPublicOrigin(), job.Args))
+	openIDs, err := deps.Queries.ListParticipantAlertIDs(ctx, db.ListParticipantAlertIDsParams{
+		ParticipantID: job.Args.ParticipantID, Status: string(api.AlertStatusOpen), RowLimit: 1,
+	})
+	if err != nil {
+		return fmt.Errorf("list open alerts of participant %s: %w", job.Args.ParticipantID, err)
+	}
+	if len(openIDs) == 0 {
+		return nil
+	}
+	err = deps.Mail.Send(ctx, buildMessage(deps.Config.GetPublicOrigin(), job.Args))
 	if err == nil {
 		return nil
 	}

@@ -49,6 +49,18 @@ func TestAlertEmailIsDeliveredAfterMailOutage(t *testing.T) {
 	assert.Contains(t, waitForMessage(s, s.Clinician.Email).Body, "An alert is open")
 }
 
+func TestAlertEmailIsDroppedIfAcknowledgedDuringMailOutage(t *testing.T) {
+	t.Parallel()
+	s := servertest.Start(t)
+	s.StandIns.Mailbox.IsDown.Store(true)
+	saveItems(s, s.CreatePatient(), fixture.BuildItem("nausea", 3))
+
+	acknowledgeAlert(s.Clinician, getOnlyOpenAlert(t, s)).RequireSuccess()
+
+	s.WaitUntil(func() bool { return s.CountRows("river_job WHERE kind = 'alert_email' AND state = 'completed'") == 1 })
+	assert.Empty(t, s.StandIns.Mailbox.ListMessages(s.Clinician.Email))
+}
+
 func TestAlertWithoutCareTeamGoesToCoordinatorAtOnce(t *testing.T) {
 	t.Parallel()
 	s := servertest.Start(t)
