@@ -17,15 +17,24 @@ import (
 const defaultPageSize = 90
 
 // Handler implements the entry operations in openapi/entry.yaml.
-type Handler struct{ deps *service.Dependencies }
+type Handler struct {
+	deps      *service.Dependencies
+	announcer *announcer
+}
 
 // NewHandler returns a Handler.
-func NewHandler(deps *service.Dependencies) *Handler { return &Handler{deps: deps} }
+func NewHandler(deps *service.Dependencies) *Handler {
+	return &Handler{deps: deps, announcer: &announcer{deps: deps}}
+}
 
-// SaveEntry stores one revision of the caller's entry.
+// SaveEntry stores one revision of the caller's entry, and tells her care team.
 func (h *Handler) SaveEntry(ctx context.Context, request api.SaveEntryRequestObject) (api.SaveEntryResponseObject, error) {
 	receipt, err := Save(ctx, h.deps, *request.Body)
-	return api.SaveEntry200JSONResponse(receipt), err
+	if err != nil {
+		return nil, err
+	}
+	h.announcer.add(savedEntry{participantID: access.GetPrincipal(ctx).ParticipantID, entryID: receipt.EntryID})
+	return api.SaveEntry200JSONResponse(receipt), nil
 }
 
 // ListEntries returns a page of the caller's entries, newest first.

@@ -16,7 +16,6 @@ import (
 	"calendula/internal/catalogue"
 	"calendula/internal/db"
 	"calendula/internal/problem"
-	"calendula/internal/realtime"
 	"calendula/internal/service"
 	"calendula/internal/urgency"
 )
@@ -78,7 +77,6 @@ func attemptSave(ctx context.Context, deps *service.Dependencies, principal acce
 	if slices.ContainsFunc(revisions, func(r revision) bool { return len(r.causes) > 0 }) {
 		run = deps.RunTx
 	}
-	submitted := revisions[0]
 	err = run(ctx, func(tx service.Tx) error {
 		if err := tx.LockDiary(ctx, principal.ParticipantID); err != nil {
 			return fmt.Errorf("lock diary: %w", err)
@@ -88,8 +86,9 @@ func attemptSave(ctx context.Context, deps *service.Dependencies, principal acce
 				return err
 			}
 		}
-		return realtime.PublishToCareTeam(ctx, tx.Queries, "entry:saved", principal.ParticipantID, realtime.IDs{"entryId": submitted.entryID})
+		return nil
 	})
+	submitted := revisions[0]
 	return api.EntryReceipt{ID: write.ID, EntryID: submitted.entryID, Urgency: urgency.GetHighest(submitted.causes)}, err
 }
 

@@ -32,7 +32,9 @@ func TestEntryEventsReachNobodyOutsideCareTeam(t *testing.T) {
 		sockets = append(sockets, outsider.OpenSocket())
 	}
 
+	careTeamSocket := s.Clinician.OpenSocket()
 	s.CreatePatient().Post("/entries", fixture.BuildEntry(s.Now(), fixture.BuildItem("nausea", 3))).RequireSuccess()
+	careTeamSocket.WaitForEvent("entry:saved")
 
 	for index, outsider := range outsiders {
 		assert.Equal(t, "marker", readNextEvent(t, s, outsider, sockets[index]))
@@ -44,12 +46,11 @@ func TestClientEventIsRelayedOnlyForOwnRevision(t *testing.T) {
 	s := servertest.Start(t)
 	patient, otherPatient := s.CreatePatient(), s.CreatePatient()
 	ownWrite, otherWrite := fixture.BuildEntry(s.Now()), fixture.BuildEntry(s.Now())
-	ownReceipt := servertest.Decode[api.EntryReceipt](patient.Post("/entries", ownWrite))
-	otherPatient.Post("/entries", otherWrite).RequireSuccess()
 	staffSocket, patientSocket := s.Clinician.OpenSocket(), patient.OpenSocket()
-	for readNextEvent(t, s, s.Clinician, staffSocket) != "marker" {
-		continue // Skips the server's own events for the two saves, if they arrived late.
-	}
+	ownReceipt := servertest.Decode[api.EntryReceipt](patient.Post("/entries", ownWrite))
+	staffSocket.WaitForEvent("entry:saved")
+	otherPatient.Post("/entries", otherWrite).RequireSuccess()
+	staffSocket.WaitForEvent("entry:saved")
 
 	patientSocket.Emit("entry:saved", map[string]any{"revisionId": otherWrite.ID})
 	patientSocket.Emit("entry:saved", map[string]any{"revisionId": ownWrite.ID})
