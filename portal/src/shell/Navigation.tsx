@@ -1,5 +1,4 @@
 import { Box, Stack, UnstyledButton } from '@mantine/core';
-import { notifications } from '@mantine/notifications';
 import {
   mdiAccountCheckOutline,
   mdiAccountCircleOutline,
@@ -23,6 +22,7 @@ import { useStaff } from '../services/account';
 import { api, setAccount } from '../services/api';
 import { useErrorMessage } from '../services/errors';
 import { useIsLive } from '../services/realtime';
+import { showErrorToast } from '../services/toast';
 import { Brand, Icon } from '../ui';
 import classes from './Layout.module.css';
 
@@ -51,7 +51,7 @@ export function Navigation({ onNavigate }: { onNavigate: () => void }) {
   const signOut = useMutation({
     mutationFn: () => api.post('/auth/sign-out'),
     onSuccess: () => setAccount(null),
-    onError: (error) => notifications.show({ color: 'red', message: getErrorMessage(error) }),
+    onError: (error) => showErrorToast(getErrorMessage(error)),
   });
   return (
     <Stack gap={4} p={14} h="100%" className={classes.navigation}>

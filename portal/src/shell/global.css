@@ -20,6 +20,7 @@ body {
 .mantine-Badge-root {
   --badge-fz: var(--mantine-font-size-xs);
   --badge-height: 24px;
+  min-width: max-content;
   letter-spacing: 0;
   text-transform: none;
 }

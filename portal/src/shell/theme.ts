@@ -5,7 +5,14 @@ import {
   radius,
   type ColorScheme,
 } from '@calendula/common';
-import { createTheme, Modal, Tabs, type CSSVariablesResolver } from '@mantine/core';
+import {
+  Checkbox,
+  createTheme,
+  Modal,
+  SegmentedControl,
+  Tabs,
+  type CSSVariablesResolver,
+} from '@mantine/core';
 
 export const theme = createTheme({
   fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, sans-serif',
@@ -29,6 +36,10 @@ export const theme = createTheme({
   cursorType: 'pointer',
   respectReducedMotion: true,
   components: {
+    Checkbox: Checkbox.extend({ defaultProps: { radius: 'xs' } }),
+    SegmentedControl: SegmentedControl.extend({
+      defaultProps: { bg: 'var(--color-surfaceMuted)' },
+    }),
     Tabs: Tabs.extend({ defaultProps: { color: 'var(--color-accent)' } }),
     Modal: Modal.extend({ defaultProps: { centered: true, radius: 'lg', padding: 'lg' } }),
   },

@@ -1,7 +1,8 @@
-import { Button, Group, Modal, Stack } from '@mantine/core';
+import { Button, Group, Stack } from '@mantine/core';
 import type { FlatNamespace } from 'i18next';
 import type { FormEvent, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Dialog } from './Dialog';
 import { ErrorAlert } from './ErrorAlert';
 
 interface Props {
@@ -26,14 +27,7 @@ export function FormModal(props: Props) {
     onSubmit(event);
   };
   return (
-    <Modal
-      opened
-      title={title}
-      size={size}
-      onClose={onClose}
-      closeOnClickOutside={false}
-      closeButtonProps={{ 'aria-label': t('actions.close') }}
-    >
+    <Dialog title={title} size={size} onClose={onClose} closeOnClickOutside={false}>
       <form noValidate onSubmit={submitForm}>
         <Stack>
           {props.children}
@@ -52,6 +46,6 @@ export function FormModal(props: Props) {
           </Group>
         </Stack>
       </form>
-    </Modal>
+    </Dialog>
   );
 }

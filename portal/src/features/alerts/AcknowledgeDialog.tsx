@@ -5,8 +5,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
-import { FormModal } from '../../ui';
-import { PhoneLink } from '../patients/PhoneLink';
+import { FormModal, PhoneLink } from '../../ui';
 import { AlertOutcome, AlertTitle } from './AlertParts';
 import { ALERTS_KEY } from './queries';
 

@@ -4,11 +4,9 @@ import { mdiAlert, mdiAmbulance, mdiCheck, mdiHeartPulse, mdiThermometerAlert } 
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { Icon } from '../../ui';
-import { Flag } from '../patients/Flag';
-import { PhoneLink } from '../patients/PhoneLink';
+import { countSeconds, formatDuration } from '../../services/time';
+import { Flag, Icon, PhoneLink } from '../../ui';
 import { PhotoStrip } from '../patients/PhotoStrip';
-import { countSeconds, formatDuration } from '../patients/time';
 import { AlertOutcome, AlertTitle, joinCauses } from './AlertParts';
 
 type Alert = Schema<'Alert'>;

@@ -3,8 +3,8 @@ import { Anchor } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
 import { useTranslation } from 'react-i18next';
 import { useLocation, useNavigate } from 'react-router';
+import { showBrowserNotification } from '../../services/browserNotification';
 import { useSocketEvent } from '../../services/realtime';
-import { showBrowserNotification } from './browserNotification';
 
 const TOAST_ID = 'alert';
 const TOAST_DURATION_MS = 20_000;

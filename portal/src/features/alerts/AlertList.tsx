@@ -1,11 +1,8 @@
 import type { Schema } from '@calendula/common';
-import { Button } from '@mantine/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useNow } from '../patients/time';
+import { useNow } from '../../services/time';
 import { AcknowledgeDialog } from './AcknowledgeDialog';
 import { AlertCard } from './AlertCard';
-import type { useAlerts } from './queries';
 
 /** Owns the dialog, so that a typed note survives when its alert leaves the list. */
 export function AlertList({ alerts, isInbox }: { alerts: Schema<'Alert'>[]; isInbox?: boolean }) {
@@ -24,19 +21,5 @@ export function AlertList({ alerts, isInbox }: { alerts: Schema<'Alert'>[]; isIn
       ))}
       {selected && <AcknowledgeDialog initialAlert={selected} onClose={() => setSelected(null)} />}
     </>
-  );
-}
-
-export function ShowMoreButton({ query }: { query: ReturnType<typeof useAlerts> }) {
-  const { t } = useTranslation();
-  if (!query.hasNextPage) return null;
-  return (
-    <Button
-      variant="default"
-      loading={query.isFetchingNextPage}
-      onClick={() => void query.fetchNextPage()}
-    >
-      {t('actions.showMore')}
-    </Button>
   );
 }

@@ -3,8 +3,8 @@ import { SegmentedControl } from '@mantine/core';
 import { mdiBellCheckOutline } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, PageHeader, Panel, QueryView } from '../../ui';
-import { AlertList, ShowMoreButton } from './AlertList';
+import { EmptyState, PageHeader, Panel, QueryView, ShowMoreButton } from '../../ui';
+import { AlertList } from './AlertList';
 import { NotificationPrompt } from './NotificationPrompt';
 import { useAlerts } from './queries';
 
@@ -19,7 +19,6 @@ export function AlertsPage() {
       <PageHeader title={t('title')} subtitle={t(`subtitle.${status}`)}>
         <SegmentedControl
           aria-label={t('statusFilter')}
-          bg="var(--color-surfaceMuted)"
           value={status}
           onChange={setStatus}
           data={STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))}

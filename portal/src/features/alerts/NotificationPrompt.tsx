@@ -3,8 +3,8 @@ import { useWindowEvent } from '@mantine/hooks';
 import { mdiBellOffOutline, mdiBellRingOutline } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getNotificationPermission } from '../../services/browserNotification';
 import { Icon } from '../../ui';
-import { getNotificationPermission } from './browserNotification';
 
 /** Offers browser notifications, or explains why there are none. */
 export function NotificationPrompt() {

@@ -1,8 +1,8 @@
 import { formatDate } from '@calendula/common';
 import { Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { Panel, QueryView } from '../../ui';
-import { AlertList, ShowMoreButton } from './AlertList';
+import { Panel, QueryView, ShowMoreButton } from '../../ui';
+import { AlertList } from './AlertList';
 import { AlertOutcome, AlertTitle } from './AlertParts';
 import { useAlerts } from './queries';
 

@@ -2,8 +2,7 @@ import { formatCallDuration, type CallOutcome, type CurrentCall } from '@calendu
 import { Alert, Button, Group } from '@mantine/core';
 import { mdiPhoneAlert, mdiPhoneCheck } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../../ui';
-import { PhoneLink } from '../patients/PhoneLink';
+import { Icon, PhoneLink } from '../../ui';
 import { useParticipant } from '../patients/queries';
 import { useCallController } from './hooks';
 

@@ -5,8 +5,7 @@ import { mdiArrowCollapse, mdiArrowExpand, mdiCellphoneOff, mdiVideoOffOutline }
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { Icon } from '../../ui';
-import { PhoneLink } from '../patients/PhoneLink';
+import { Icon, PhoneLink } from '../../ui';
 import classes from './Call.module.css';
 import { CallControls } from './CallControls';
 import { CallOutcomePanel } from './CallOutcomePanel';

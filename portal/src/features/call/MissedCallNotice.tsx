@@ -4,8 +4,7 @@ import { mdiPhoneMissed } from '@mdi/js';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { api, queryClient } from '../../services/api';
-import { ErrorAlert, Icon, Panel } from '../../ui';
-import { PhoneLink } from '../patients/PhoneLink';
+import { ErrorAlert, Icon, Panel, PhoneLink } from '../../ui';
 import { CALLS_KEY, useCallHistory, useCallStarter } from './hooks';
 
 export function MissedCallNotice({ participantId }: { participantId: string }) {

@@ -2,10 +2,9 @@ import { formatDate, type Schema } from '@calendula/common';
 import { Text, TextInput } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
-import { FormModal } from '../../ui';
+import { FormModal, useRequiredRule, useSaveForm } from '../../ui';
 import { CareTeamField, useCareTeamRule } from '../site/CareTeamField';
 import { MissingSteps } from '../site/SetupNotice';
-import { useRequiredRule, useSaveForm } from '../site/useSaveForm';
 
 interface Props {
   enrolment: Schema<'Enrolment'>;

@@ -1,7 +1,7 @@
 import type { Schema } from '@calendula/common';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
-import { ReasonModal } from '../site/ReasonModal';
+import { ReasonModal } from '../../ui';
 import { ApprovalModal } from './ApprovalModal';
 
 export interface Decision {

@@ -3,8 +3,7 @@ import { Stack, Tabs, Text } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNavigate, useParams } from 'react-router';
-import { PageHeader } from '../../ui';
-import { SearchInput } from '../site/SearchInput';
+import { PageHeader, SearchInput } from '../../ui';
 import { EnrolmentList } from './EnrolmentList';
 import { useEnrolmentCounts } from './queries';
 

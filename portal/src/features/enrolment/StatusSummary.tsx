@@ -14,7 +14,7 @@ const COLORS_BY_STATUS: Record<Schema<'ParticipantStatus'>, string> = {
 export function StatusBadge({ status }: { status: Schema<'ParticipantStatus'> }) {
   const { t } = useTranslation('enrolment');
   return (
-    <Badge variant="light" color={COLORS_BY_STATUS[status]} miw="max-content">
+    <Badge variant="light" color={COLORS_BY_STATUS[status]}>
       {t(`statuses.${status}`)}
     </Badge>
   );
@@ -31,7 +31,7 @@ export function StatusSummary({ enrolment }: { enrolment: Schema<'Enrolment'> })
     <Stack gap={4} align="flex-start">
       <StatusBadge status={status} />
       {withdrawalRequest && (
-        <Badge variant="light" color="yellow" miw="max-content">
+        <Badge variant="light" color="yellow">
           {t('withdrawalRequested')}
         </Badge>
       )}

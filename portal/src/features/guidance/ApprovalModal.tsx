@@ -1,9 +1,9 @@
-import { toIsoDate, type Schema } from '@calendula/common';
+import { type Schema } from '@calendula/common';
 import { Text, TextInput } from '@mantine/core';
 import { isNotEmpty, useForm } from '@mantine/form';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
+import { useSiteToday } from '../../services/time';
 import { FormModal } from '../../ui';
 import { useLibraryMutation } from './queries';
 
@@ -14,7 +14,7 @@ interface Props {
 
 export function ApprovalModal({ items, onClose }: Props) {
   const { t } = useTranslation(['guidance', 'common']);
-  const [today] = useState(() => toIsoDate(new Date()));
+  const today = useSiteToday();
   const form = useForm({
     initialValues: { approverName: '', approvedOn: today },
     validate: {

@@ -90,12 +90,7 @@ export function CoverageBadges({ symptom, grade, published }: BadgesProps) {
     <Group gap={6}>
       {getCoverage(symptom, grade, published).map(({ purpose, count }) =>
         count > 0 ? (
-          <Badge
-            key={purpose}
-            variant="light"
-            color={purpose === 'get_help' ? 'yellow' : 'blue'}
-            miw="fit-content"
-          >
+          <Badge key={purpose} variant="light" color={purpose === 'get_help' ? 'yellow' : 'blue'}>
             {t('grid.count', { purpose: t(`purposes.${purpose}`), count })}
           </Badge>
         ) : (

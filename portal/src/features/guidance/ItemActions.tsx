@@ -1,13 +1,13 @@
 import type { Schema } from '@calendula/common';
 import { ActionIcon, Alert, Menu, Text } from '@mantine/core';
-import { notifications } from '@mantine/notifications';
 import { mdiCellphone, mdiDotsVertical } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { api } from '../../services/api';
 import { useErrorMessage } from '../../services/errors';
-import { FormModal, Icon } from '../../ui';
+import { showErrorToast } from '../../services/toast';
+import { FormModal, Icon, IconButton } from '../../ui';
 import { ApprovalModal } from './ApprovalModal';
 import { PreviewModal } from './PhonePreview';
 import { useLibraryMutation } from './queries';
@@ -35,25 +35,16 @@ export function ItemActions({ item, symptomName, leavesGapIfRetired }: Props) {
   );
   const publishItem = () =>
     publishing.mutate(undefined, {
-      onError: (error) =>
-        notifications.show({
-          color: 'red',
-          message: getErrorMessage(error),
-          withCloseButton: false,
-        }),
+      onError: (error) => showErrorToast(getErrorMessage(error)),
     });
   const closeDialog = () => setDialog(undefined);
   return (
     <>
-      <ActionIcon
-        aria-label={t('item.previewNamed', { title: content.title })}
-        title={t('item.preview')}
-        variant="subtle"
-        size="lg"
+      <IconButton
+        label={t('item.previewNamed', { title: content.title })}
+        icon={mdiCellphone}
         onClick={() => setDialog('preview')}
-      >
-        <Icon path={mdiCellphone} />
-      </ActionIcon>
+      />
       <Menu position="bottom-end" shadow="md">
         <Menu.Target>
           <ActionIcon

@@ -1,16 +1,16 @@
 import { formatDate, type Schema } from '@calendula/common';
-import { Anchor, Badge, Button, Group, SimpleGrid, Stack, Text } from '@mantine/core';
+import { Anchor, Badge, Group, SimpleGrid, Stack, Text } from '@mantine/core';
 import { mdiCheck, mdiHandHeartOutline } from '@mdi/js';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
-import { EmptyState, Icon, Panel, QueryView } from '../../ui';
+import { EmptyState, Icon, Panel, QueryView, ShowMoreButton } from '../../ui';
 import { PreviewModal } from './PhonePreview';
 import { Picture } from './Picture';
 
 export function MissionsTab({ participantId }: { participantId: string }) {
-  const { t } = useTranslation(['guidance', 'common']);
+  const { t } = useTranslation('guidance');
   const query = useInfiniteQuery({
     queryKey: ['missions', participantId],
     queryFn: ({ pageParam }) =>
@@ -43,16 +43,7 @@ export function MissionsTab({ participantId }: { participantId: string }) {
           )
         }
       </QueryView>
-      {query.hasNextPage && (
-        <Button
-          variant="default"
-          mx="auto"
-          loading={query.isFetchingNextPage}
-          onClick={() => void query.fetchNextPage()}
-        >
-          {t('common:actions.showMore')}
-        </Button>
-      )}
+      <ShowMoreButton query={query} />
     </Stack>
   );
 }

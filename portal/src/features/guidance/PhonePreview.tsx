@@ -1,8 +1,9 @@
 import type { Schema } from '@calendula/common';
-import { Box, Button, Group, Modal, Paper, Stack, Text } from '@mantine/core';
+import { Box, Button, Group, Paper, Stack, Text } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStaff } from '../../services/account';
+import { Dialog } from '../../ui';
 import { Picture } from './Picture';
 import { getMediaUrl } from './queries';
 
@@ -142,18 +143,11 @@ export function PreviewModal({
   onClose,
   ...preview
 }: Pick<Props, 'content' | 'symptomName'> & { onClose: () => void }) {
-  const { t } = useTranslation(['guidance', 'common']);
+  const { t } = useTranslation('guidance');
   const [cardIndex, setCardIndex] = useState(0);
   return (
-    <Modal
-      opened
-      title={t('preview.title')}
-      size={400}
-      yOffset={8}
-      closeButtonProps={{ 'aria-label': t('common:actions.close') }}
-      onClose={onClose}
-    >
+    <Dialog title={t('preview.title')} size={400} yOffset={8} onClose={onClose}>
       <PhonePreview {...preview} cardIndex={cardIndex} onCardChange={setCardIndex} />
-    </Modal>
+    </Dialog>
   );
 }

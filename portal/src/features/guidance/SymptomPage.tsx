@@ -6,12 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { Link, useParams } from 'react-router';
 import { api } from '../../services/api';
 import { NotFoundPage } from '../../shell/ErrorPages';
-import { EmptyState, ErrorAlert, GradeCell, Icon, PageHeader, Panel } from '../../ui';
+import { EmptyState, ErrorAlert, GradeCell, Icon, MoveButtons, PageHeader, Panel } from '../../ui';
 import { BackLink } from './BackLink';
 import { countGaps } from './coverage';
 import { CoverageBadges } from './CoverageGrid';
 import { ItemRow } from './ItemRow';
-import { MoveButtons } from './ListButtons';
 import { useLibraryMutation, type Library } from './queries';
 import { ReviewNotice } from './ReviewNotice';
 

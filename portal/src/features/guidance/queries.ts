@@ -1,7 +1,7 @@
 import { ApiError, type Schema } from '@calendula/common';
-import { notifications } from '@mantine/notifications';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { api, queryClient } from '../../services/api';
+import { showSuccessToast } from '../../services/toast';
 
 const MAX_UPLOAD_BYTES = { image: 10 * 2 ** 20, video: 200 * 2 ** 20 };
 
@@ -40,7 +40,7 @@ export function useLibraryMutation<Variables, Result>(
     onSuccess: async (result, variables) => {
       await queryClient.invalidateQueries({ queryKey: ['guidanceLibrary'] });
       const message = getMessage?.(result, variables);
-      if (message) notifications.show({ color: 'green', message, withCloseButton: false });
+      if (message) showSuccessToast(message);
     },
   });
 }

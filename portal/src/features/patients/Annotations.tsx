@@ -1,11 +1,8 @@
 import { formatDate, type Schema } from '@calendula/common';
 import { Box, Text, Textarea } from '@mantine/core';
-import { useForm } from '@mantine/form';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
-import { FormModal } from '../../ui';
-import { getTimelineKey } from './queries';
+import { FormModal, useRequiredRule, useSaveForm } from '../../ui';
 
 export function AnnotationNote({ annotation }: { annotation: Schema<'TimelineAnnotation'> }) {
   const { t } = useTranslation('patients');
@@ -29,32 +26,27 @@ interface DialogProps {
 }
 
 export function AnnotationDialog({ participantId, entry, onClose }: DialogProps) {
-  const { t } = useTranslation(['patients', 'common']);
-  const queryClient = useQueryClient();
-  const form = useForm({
+  const { t } = useTranslation('patients');
+  const requireText = useRequiredRule();
+  const { form, modalProps } = useSaveForm({
+    namespace: 'patients',
     initialValues: { text: '' },
-    validate: { text: (text) => (text.trim() ? null : t('common:required')) },
-  });
-  const annotate = useMutation({
-    mutationFn: (body: { text: string }) =>
+    validate: { text: requireText },
+    save: (body) =>
       api.post('/participants/{participantId}/entries/{entryId}/annotations', {
         path: { participantId, entryId: entry.id },
         body,
       }),
-    onSuccess: () => {
-      onClose();
-      return queryClient.invalidateQueries({ queryKey: getTimelineKey(participantId) });
-    },
+    event: 'entry:annotated',
+    successMessage: t('annotation.saved'),
+    onClose,
   });
   return (
     <FormModal
       title={t('annotation.title', { date: formatDate(entry.date, 'dayMonth') })}
       submitLabel={t('annotation.save')}
       size="lg"
-      mutation={annotate}
-      namespace="patients"
-      onSubmit={form.onSubmit((values) => annotate.mutate(values))}
-      onClose={onClose}
+      {...modalProps}
     >
       <Textarea
         data-autofocus

@@ -1,10 +1,10 @@
 import { formatNumber } from '@calendula/common';
 import { SimpleGrid } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
+import { formatDuration } from '../../services/time';
 import { StatTile } from '../../ui';
 import { useOpenAlertCount } from '../alerts/queries';
 import { useCaseload } from './queries';
-import { formatDuration } from './time';
 
 /** A figure that is loading or has failed shows a dash, never zero. */
 export function CaseloadTiles() {

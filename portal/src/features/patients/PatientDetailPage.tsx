@@ -3,12 +3,12 @@ import { Skeleton, Stack, Tabs } from '@mantine/core';
 import { lazy, Suspense, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Navigate, useNavigate, useParams } from 'react-router';
+import { useRefetchAtMidnight } from '../../services/time';
 import { QueryView } from '../../ui';
 import { OpenAlerts } from '../alerts/ParticipantAlerts';
 import { MissedCallNotice } from '../call/MissedCallNotice';
 import { PatientHeader } from './PatientHeader';
 import { useParticipant } from './queries';
-import { useRefetchAtMidnight } from './time';
 import { TimelineTab } from './TimelineTab';
 
 type Tab = ComponentType<{ participantId: string }>;
@@ -62,13 +62,12 @@ function PatientRecord({
       </Stack>
       <Tabs
         value={tab}
-        color="var(--color-accent)"
         keepMounted={false}
         onChange={(slug) => void navigate(`/patients/${participant.id}/${slug}`, { replace: true })}
       >
         <Tabs.List aria-label={t('tabs.label')} mb="md" data-print="hidden">
           {TAB_SLUGS.map((slug) => (
-            <Tabs.Tab key={slug} value={slug} fz="md" px="sm">
+            <Tabs.Tab key={slug} value={slug} px="sm">
               {t(`tabs.${slug}`)}
             </Tabs.Tab>
           ))}

@@ -1,7 +1,7 @@
 import { formatDate, type Schema } from '@calendula/common';
 import { Group } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { Flag } from './Flag';
+import { Flag } from '../../ui';
 
 /** Why a row of the patient list needs attention, most urgent first. */
 export function RowFlags({ row }: { row: Schema<'ParticipantRow'> }) {

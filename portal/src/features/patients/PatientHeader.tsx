@@ -1,12 +1,10 @@
 import type { Schema } from '@calendula/common';
 import { Group } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { PageHeader } from '../../ui';
+import { Flag, PageHeader, PhoneLink } from '../../ui';
 import { CallButtons } from '../call/CallButtons';
 import { CycleDayText } from './CycleDayText';
-import { Flag } from './Flag';
 import { ParticipationFlags } from './PatientFlags';
-import { PhoneLink } from './PhoneLink';
 
 export function PatientHeader({ participant }: { participant: Schema<'ParticipantDetail'> }) {
   const { t } = useTranslation('patients');

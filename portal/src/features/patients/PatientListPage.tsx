@@ -1,17 +1,15 @@
-import { Button, Chip, Group, Text, TextInput } from '@mantine/core';
-import { useDebouncedValue } from '@mantine/hooks';
-import { mdiAccountGroupOutline, mdiAccountSearchOutline, mdiMagnify } from '@mdi/js';
+import { Button, Chip, Group } from '@mantine/core';
+import { mdiAccountGroupOutline, mdiAccountSearchOutline } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useSearchParams } from 'react-router';
 import { useStaff } from '../../services/account';
-import { EmptyState, Icon, PageHeader, Panel, QueryView } from '../../ui';
+import { useRefetchAtMidnight } from '../../services/time';
+import { EmptyState, PageControls, PageHeader, Panel, QueryView, SearchInput } from '../../ui';
 import { CaseloadTiles } from './CaseloadTiles';
 import { PatientTable } from './PatientTable';
 import { PAGE_SIZE, usePatientList } from './queries';
-import { useRefetchAtMidnight } from './time';
 
-const SEARCH_DELAY_MS = 200;
 const FILTER_NAMES = ['isUnreviewed', 'hasTreatmentThisWeek'] as const;
 
 export function PatientListPage() {
@@ -19,45 +17,38 @@ export function PatientListPage() {
   // The filters are in the URL, so that Back restores them. The search may be a name, so it is not.
   const [searchParams, setSearchParams] = useSearchParams();
   const [search, setSearch] = useState('');
-  const [pageIndex, setPageIndex] = useState(0);
-  const [debouncedSearch] = useDebouncedValue(search.trim(), SEARCH_DELAY_MS);
+  // As the search field's key, it empties the field when the filters are cleared.
+  const [clearCount, setClearCount] = useState(0);
+  const [page, setPage] = useState(1);
+  const offset = (page - 1) * PAGE_SIZE;
   const activeFilters = searchParams.getAll('filter');
   const filters = {
-    search: debouncedSearch,
+    search,
     isUnreviewed: activeFilters.includes('isUnreviewed'),
     hasTreatmentThisWeek: activeFilters.includes('hasTreatmentThisWeek'),
   };
-  const list = usePatientList(filters, pageIndex);
+  const list = usePatientList(filters, offset);
   useRefetchAtMidnight(useStaff().site.timeZone);
 
   const changeSearch = (text: string) => {
     setSearch(text);
-    setPageIndex(0);
+    setPage(1);
   };
   const changeFilters = (names: string[]) => {
     setSearchParams({ filter: names }, { replace: true });
-    setPageIndex(0);
+    setPage(1);
   };
   const clearFilters = () => {
+    setClearCount(clearCount + 1);
     changeSearch('');
     changeFilters([]);
   };
-  const isNarrowed = Object.values(filters).some(Boolean) || pageIndex > 0;
+  const isNarrowed = Object.values(filters).some(Boolean) || page > 1;
 
   return (
     <>
       <PageHeader title={t('title')} subtitle={t('subtitle')}>
-        <TextInput
-          type="search"
-          size="md"
-          w={300}
-          maxLength={120}
-          aria-label={t('search')}
-          placeholder={t('search')}
-          leftSection={<Icon path={mdiMagnify} />}
-          value={search}
-          onChange={(event) => changeSearch(event.currentTarget.value)}
-        />
+        <SearchInput key={clearCount} label={t('search')} onSearch={changeSearch} />
       </PageHeader>
       <CaseloadTiles />
       <Chip.Group multiple value={activeFilters} onChange={changeFilters}>
@@ -79,11 +70,11 @@ export function PatientListPage() {
           return (
             <>
               <PatientTable rows={items} />
-              <Pager
-                pageIndex={pageIndex}
-                rowCount={items.length}
-                hasMore={hasMore}
-                onChange={setPageIndex}
+              <PageControls
+                page={page}
+                pageCount={hasMore ? page + 1 : page}
+                summary={t('pageRange', { first: offset + 1, last: offset + items.length })}
+                onChange={setPage}
               />
             </>
           );
@@ -123,31 +114,5 @@ function NoPatients() {
         </Button>
       )}
     </EmptyState>
-  );
-}
-
-interface PagerProps {
-  pageIndex: number;
-  rowCount: number;
-  hasMore: boolean;
-  onChange: (pageIndex: number) => void;
-}
-
-function Pager({ pageIndex, rowCount, hasMore, onChange }: PagerProps) {
-  const { t } = useTranslation('patients');
-  if (pageIndex === 0 && !hasMore) return null;
-  const offset = pageIndex * PAGE_SIZE;
-  return (
-    <Group component="nav" aria-label={t('paging.label')} gap="sm">
-      <Text size="sm" c="dimmed" flex={1} aria-live="polite">
-        {t('paging.range', { first: offset + 1, last: offset + rowCount })}
-      </Text>
-      <Button variant="default" disabled={pageIndex === 0} onClick={() => onChange(pageIndex - 1)}>
-        {t('paging.previous')}
-      </Button>
-      <Button variant="default" disabled={!hasMore} onClick={() => onChange(pageIndex + 1)}>
-        {t('paging.next')}
-      </Button>
-    </Group>
   );
 }

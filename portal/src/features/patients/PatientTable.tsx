@@ -4,11 +4,11 @@ import type { TFunction } from 'i18next';
 import type { MouseEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useNavigate } from 'react-router';
+import { countSeconds, formatDuration, getDateInZone, useNow } from '../../services/time';
 import { GradeCell, Panel } from '../../ui';
 import { CycleDayText } from './CycleDayText';
 import { RowFlags } from './PatientFlags';
 import classes from './PatientTable.module.css';
-import { countSeconds, formatDuration, getDateInZone, useNow } from './time';
 
 type Row = Schema<'ParticipantRow'>;
 
@@ -117,7 +117,8 @@ function describeLatestEntry(t: TFunction<'patients'>, row: Row, now: Date): str
   if (!row.latestRecordedAt) return t('time.never');
   const daysAgo = countDays(getDateInZone(row.latestRecordedAt, row.timeZone), row.today);
   if (daysAgo === 1) return t('time.yesterday');
-  if (daysAgo > 1) return t('time.ago', { duration: t('time.days', { count: daysAgo }) });
+  if (daysAgo > 1)
+    return t('time.ago', { duration: t('duration.days', { ns: 'common', count: daysAgo }) });
   const seconds = countSeconds(row.latestRecordedAt, now);
   return seconds < 60 ? t('time.justNow') : t('time.ago', { duration: formatDuration(seconds) });
 }

@@ -1,9 +1,9 @@
-import { Group, Image, Modal, Stack, Text, UnstyledButton } from '@mantine/core';
+import { Group, Image, Stack, Text, UnstyledButton } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiCloudUploadOutline, mdiRefresh } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../../ui';
+import { Dialog, Icon } from '../../ui';
 
 const THUMBNAIL_SIZE = 84;
 
@@ -39,7 +39,7 @@ export function PhotoStrip({ photoIds, pendingPhotoIds, subject }: Props) {
 }
 
 function Photo({ photoId, title }: { photoId: string; title: string }) {
-  const { t } = useTranslation(['patients', 'common']);
+  const { t } = useTranslation('patients');
   const [isEnlarged, enlargement] = useDisclosure();
   const [hasFailed, setHasFailed] = useState(false);
   const source = `/photos/${photoId}`;
@@ -63,15 +63,11 @@ function Photo({ photoId, title }: { photoId: string; title: string }) {
           onError={() => setHasFailed(true)}
         />
       </UnstyledButton>
-      <Modal
-        opened={isEnlarged}
-        onClose={enlargement.close}
-        title={title}
-        size="xl"
-        closeButtonProps={{ 'aria-label': t('common:actions.close') }}
-      >
-        <Image src={source} alt={title} fit="contain" mah="72vh" radius="md" />
-      </Modal>
+      {isEnlarged && (
+        <Dialog onClose={enlargement.close} title={title} size="xl">
+          <Image src={source} alt={title} fit="contain" mah="72vh" radius="md" />
+        </Dialog>
+      )}
     </>
   );
 }

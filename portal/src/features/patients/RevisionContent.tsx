@@ -1,12 +1,11 @@
 import type { Schema } from '@calendula/common';
 import { Group, Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { GradeCell, QueryView } from '../../ui';
+import { formatDuration, formatInZone } from '../../services/time';
+import { Flag, GradeCell, QueryView } from '../../ui';
 import { describeAnswer } from './describeAnswer';
-import { Flag } from './Flag';
 import { PhotoStrip } from './PhotoStrip';
 import { useCatalogueVersion } from './queries';
-import { formatDuration, formatInZone } from './time';
 
 type Revision = Schema<'TimelineRevision'>;
 

@@ -3,12 +3,11 @@ import { Box, Button, Group, Stack, Text, Title } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiChevronDown, mdiChevronUp, mdiNotePlusOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { Icon, Panel } from '../../ui';
+import { formatInZone } from '../../services/time';
+import { Flag, Icon, Panel } from '../../ui';
 import { AnnotationDialog, AnnotationNote } from './Annotations';
 import { CycleDayText } from './CycleDayText';
-import { Flag } from './Flag';
 import { RevisionContent } from './RevisionContent';
-import { formatInZone } from './time';
 
 interface Props {
   participant: Schema<'ParticipantDetail'>;

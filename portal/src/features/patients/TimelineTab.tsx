@@ -6,7 +6,7 @@ import { Fragment, lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStaff } from '../../services/account';
 import { api } from '../../services/api';
-import { EmptyState, ErrorAlert, Icon, Panel, QueryView } from '../../ui';
+import { EmptyState, ErrorAlert, Icon, Panel, QueryView, ShowMoreButton } from '../../ui';
 import { PastAlerts } from '../alerts/ParticipantAlerts';
 import { getTimelineKey, useTimeline } from './queries';
 import { TimelineDay } from './TimelineDay';
@@ -27,15 +27,7 @@ export function TimelineTab({ participant }: { participant: Participant }) {
         <QueryView query={timeline} skeletonHeights={[190, 150, 150]}>
           {({ pages }) => <TimelineDays participant={participant} pages={pages} />}
         </QueryView>
-        {timeline.hasNextPage && (
-          <Button
-            variant="default"
-            loading={timeline.isFetchingNextPage}
-            onClick={() => void timeline.fetchNextPage()}
-          >
-            {t('timeline.showEarlier')}
-          </Button>
-        )}
+        <ShowMoreButton query={timeline} label={t('timeline.showEarlier')} />
       </Stack>
       <Stack gap="sm" miw={0}>
         <Suspense fallback={<Skeleton height={200} radius="lg" />}>

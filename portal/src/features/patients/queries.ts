@@ -19,8 +19,8 @@ export interface PatientFilters {
   hasTreatmentThisWeek: boolean;
 }
 
-export function usePatientList(filters: PatientFilters, pageIndex: number) {
-  const query = { ...filters, offset: pageIndex * PAGE_SIZE, limit: PAGE_SIZE };
+export function usePatientList(filters: PatientFilters, offset: number) {
+  const query = { ...filters, offset, limit: PAGE_SIZE };
   return useQuery({
     queryKey: ['patientList', query],
     queryFn: () => api.get('/participants', { query }),

@@ -1,11 +1,11 @@
 import { formatNumber } from '@calendula/common';
-import { Alert, Button, FileButton, Group, Modal, Radio, Stack, Text } from '@mantine/core';
-import { notifications } from '@mantine/notifications';
+import { Alert, Button, FileButton, Group, Radio, Stack, Text } from '@mantine/core';
 import { mdiFileTableOutline } from '@mdi/js';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorAlert, Icon, QueryView } from '../../ui';
+import { showSuccessToast } from '../../services/toast';
+import { Dialog, ErrorAlert, Icon, QueryView } from '../../ui';
 import { ImportPreview } from './ImportPreview';
 import { importRoster, useImportPreview, type Upload } from './queries';
 
@@ -26,7 +26,7 @@ export function ImportModal({ onClose }: { onClose: () => void }) {
         added: formatNumber(addedCount),
         updated: formatNumber(updatedCount),
       });
-      notifications.show({ color: 'green', message, withCloseButton: false });
+      showSuccessToast(message);
       onClose();
     },
   });
@@ -37,14 +37,7 @@ export function ImportModal({ onClose }: { onClose: () => void }) {
   const isAmbiguous = preview.data?.faults.some(({ cause }) => cause === 'ambiguous_date');
 
   return (
-    <Modal
-      opened
-      size="xl"
-      title={t('import.title')}
-      onClose={onClose}
-      closeOnClickOutside={false}
-      closeButtonProps={{ 'aria-label': t('common:actions.close') }}
-    >
+    <Dialog size="xl" title={t('import.title')} onClose={onClose} closeOnClickOutside={false}>
       <Stack>
         {!upload && <Text>{t('import.instructions')}</Text>}
         <FileChooser
@@ -74,7 +67,7 @@ export function ImportModal({ onClose }: { onClose: () => void }) {
           </Button>
         </Group>
       </Stack>
-    </Modal>
+    </Dialog>
   );
 }
 

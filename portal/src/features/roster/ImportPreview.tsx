@@ -3,7 +3,7 @@ import { Alert, Badge, Box, SimpleGrid, Table, Text } from '@mantine/core';
 import { mdiAlertCircleOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, StatTile } from '../../ui';
+import { Icon, StatTile, TableHead } from '../../ui';
 
 interface Props {
   preview: Schema<'RosterImportPreview'>;
@@ -67,7 +67,7 @@ function ChangeRow({ before, after }: Schema<'RosterChange'>) {
       {renderCell(({ name }) => name)}
       {renderCell(({ phone }) => phone)}
       <Table.Td>
-        <Badge variant="light" color={before ? 'yellow' : 'green'} miw="max-content">
+        <Badge variant="light" color={before ? 'yellow' : 'green'}>
           {t(before ? 'preview.update' : 'preview.addition')}
         </Badge>
       </Table.Td>
@@ -124,13 +124,7 @@ function PreviewTable({ label, columns, hiddenCount, children }: TableProps) {
             {t('preview.hiddenCount', { formattedCount: formatNumber(hiddenCount) })}
           </Table.Caption>
         )}
-        <Table.Thead>
-          <Table.Tr>
-            {columns.map((column) => (
-              <Table.Th key={column}>{column}</Table.Th>
-            ))}
-          </Table.Tr>
-        </Table.Thead>
+        <TableHead columns={columns} />
         <Table.Tbody>{children}</Table.Tbody>
       </Table>
     </Box>

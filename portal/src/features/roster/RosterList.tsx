@@ -3,9 +3,7 @@ import { Text } from '@mantine/core';
 import { mdiFormatListBulleted, mdiMagnify } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Panel, QueryView } from '../../ui';
-import { DataTable } from '../site/DataTable';
-import { PageControls } from '../site/PageControls';
+import { DataTable, EmptyState, PageControls, Panel, QueryView } from '../../ui';
 import { useRosterRows } from './queries';
 import { RosterRow } from './RosterRow';
 

@@ -4,9 +4,8 @@ import { useDisclosure } from '@mantine/hooks';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { api } from '../../services/api';
+import { ConfirmModal, RowButtons } from '../../ui';
 import { StatusBadge } from '../enrolment/StatusSummary';
-import { ConfirmModal } from '../site/ConfirmModal';
-import { RowButtons } from '../site/RowButtons';
 import { RosterRowModal } from './RosterRowModal';
 
 interface Props {

@@ -2,8 +2,7 @@ import type { Schema } from '@calendula/common';
 import { TextInput } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
-import { FormModal } from '../../ui';
-import { useRequiredRule, useSaveForm } from '../site/useSaveForm';
+import { FormModal, useRequiredRule, useSaveForm } from '../../ui';
 
 interface Props {
   /** The row to edit. Without it, the form adds one. */

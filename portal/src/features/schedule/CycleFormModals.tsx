@@ -3,8 +3,9 @@ import { Alert, Group, NumberInput, Text, TextInput } from '@mantine/core';
 import { isInRange, isNotEmpty, useForm, type UseFormReturnType } from '@mantine/form';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
+import { useSiteToday } from '../../services/time';
 import { FormModal } from '../../ui';
-import { formatDay, getLastDate, isValidDate, MAX_DATE, MIN_DATE, useSiteToday } from './dates';
+import { formatDay, getLastDate, isValidDate, MAX_DATE, MIN_DATE } from './dates';
 import { useScheduleMutation } from './queries';
 
 // The limits of CycleBlock in the API.

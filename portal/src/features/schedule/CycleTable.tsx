@@ -1,10 +1,11 @@
 import { countDays, getCycleDay, type Schema } from '@calendula/common';
-import { Badge, Button, Group, Table, Text, VisuallyHidden } from '@mantine/core';
+import { Badge, Button, Group, Table, Text } from '@mantine/core';
 import { mdiCalendarRemoveOutline, mdiPencilOutline } from '@mdi/js';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDay, getLastDate, useSiteToday } from './dates';
-import { RowAction } from './RowAction';
+import { useSiteToday } from '../../services/time';
+import { IconButton, TableHead } from '../../ui';
+import { formatDay, getLastDate } from './dates';
 
 type Cycle = Schema<'Cycle'>;
 
@@ -26,18 +27,10 @@ export function CycleTable({ cycles, onAction }: Props) {
   return (
     <>
       <Table horizontalSpacing={6}>
-        <Table.Thead>
-          <Table.Tr>
-            {COLUMNS.map((column) => (
-              <Table.Th key={column}>{t(`columns.${column}`)}</Table.Th>
-            ))}
-            {onAction && (
-              <Table.Th>
-                <VisuallyHidden>{t('columns.actions')}</VisuallyHidden>
-              </Table.Th>
-            )}
-          </Table.Tr>
-        </Table.Thead>
+        <TableHead
+          columns={COLUMNS.map((column) => t(`columns.${column}`))}
+          hasActions={Boolean(onAction)}
+        />
         <Table.Tbody>
           {cycles.map((cycle, index) => {
             const previous = cycles[index - 1];
@@ -96,11 +89,7 @@ function CycleRow({ cycle, onAction }: { cycle: Cycle } & Pick<Props, 'onAction'
         </Text>
       </Table.Td>
       <Table.Td>
-        <Badge
-          variant="light"
-          miw="max-content"
-          color={day ? 'yellow' : hasEnded ? 'green' : 'gray'}
-        >
+        <Badge variant="light" color={day ? 'yellow' : hasEnded ? 'green' : 'gray'}>
           {day
             ? t('cycles.current', { day, length: cycle.lengthDays })
             : t(hasEnded ? 'cycles.ended' : 'cycles.planned')}
@@ -119,7 +108,7 @@ function CycleRow({ cycle, onAction }: { cycle: Cycle } & Pick<Props, 'onAction'
                 >
                   {t('postpone.action')}
                 </Button>
-                <RowAction
+                <IconButton
                   label={t('cancel.action', number)}
                   icon={mdiCalendarRemoveOutline}
                   isDestructive
@@ -127,7 +116,7 @@ function CycleRow({ cycle, onAction }: { cycle: Cycle } & Pick<Props, 'onAction'
                 />
               </>
             )}
-            <RowAction
+            <IconButton
               label={t('cycleForm.editTitle', number)}
               icon={mdiPencilOutline}
               onClick={() => onAction({ name: 'edit', cycle })}

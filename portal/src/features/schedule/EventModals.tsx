@@ -47,7 +47,6 @@ export function EditEventModal({ event, participantName, onClose }: Props) {
       <EventFields form={form} />
       {event.isRepeating && (
         <Checkbox
-          radius="xs"
           label={t('eventForm.includesLater')}
           description={t('eventForm.includesLaterHint')}
           checked={includesLater}
@@ -82,7 +81,6 @@ export function DeleteEventModal({ event, participantName, onClose }: Props) {
       </Text>
       {event.isRepeating && (
         <Checkbox
-          radius="xs"
           label={t('deletion.includesLater')}
           checked={includesLater}
           onChange={() => setIncludesLater(!includesLater)}

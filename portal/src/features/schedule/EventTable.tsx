@@ -1,13 +1,12 @@
 import { formatDate, type Schema } from '@calendula/common';
 import { Badge, Group, Table, Text, VisuallyHidden } from '@mantine/core';
-import { mdiDeleteOutline, mdiFlask, mdiHospitalBuilding, mdiPencilOutline } from '@mdi/js';
+import { mdiFlask, mdiHospitalBuilding } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStaff } from '../../services/account';
-import { Icon } from '../../ui';
+import { Dialog, Icon, RowButtons } from '../../ui';
 import { formatDay, formatRange } from './dates';
 import { DeleteEventModal, EditEventModal } from './EventModals';
-import { RowAction } from './RowAction';
 
 /** The same icons and colours as in the participant's calendar. */
 const TYPE_STYLES = {
@@ -76,7 +75,6 @@ function Row({ event, lead, onAction }: EventRow & { onAction: (name: Dialog['na
           </Text>
           <Badge
             variant="light"
-            miw="max-content"
             color={TYPE_STYLES[type].color}
             leftSection={<Icon path={TYPE_STYLES[type].icon} size={14} />}
           >
@@ -88,19 +86,12 @@ function Row({ event, lead, onAction }: EventRow & { onAction: (name: Dialog['na
         </Text>
       </Table.Td>
       <Table.Td>
-        <Group gap={4} justify="flex-end" wrap="nowrap">
-          <RowAction
-            label={t('events.edit', description)}
-            icon={mdiPencilOutline}
-            onClick={() => onAction('edit')}
-          />
-          <RowAction
-            label={t('events.delete', description)}
-            icon={mdiDeleteOutline}
-            isDestructive
-            onClick={() => onAction('delete')}
-          />
-        </Group>
+        <RowButtons
+          editLabel={t('events.edit', description)}
+          removeLabel={t('events.delete', description)}
+          onEdit={() => onAction('edit')}
+          onRemove={() => onAction('delete')}
+        />
       </Table.Td>
     </Table.Tr>
   );

@@ -3,7 +3,7 @@ import { Alert, Checkbox, Group, Table, Text, TextInput } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
-import { FormModal, QueryView } from '../../ui';
+import { FormModal, QueryView, TableHead } from '../../ui';
 import type { CycleModalProps } from './CycleFormModals';
 import { formatDay, isValidDate } from './dates';
 import { usePostponementPreview, useScheduleMutation } from './queries';
@@ -95,13 +95,7 @@ function Preview({ preview, isMoved, onToggle }: PreviewProps) {
         </Alert>
       )}
       <Table>
-        <Table.Thead>
-          <Table.Tr>
-            <Table.Th>{t('postpone.item')}</Table.Th>
-            <Table.Th>{t('postpone.before')}</Table.Th>
-            <Table.Th>{t('postpone.after')}</Table.Th>
-          </Table.Tr>
-        </Table.Thead>
+        <TableHead columns={[t('postpone.item'), t('postpone.before'), t('postpone.after')]} />
         <Table.Tbody>
           {cycles.map(({ id, number, regimen, startDate }) => (
             <Table.Tr key={id}>
@@ -114,7 +108,6 @@ function Preview({ preview, isMoved, onToggle }: PreviewProps) {
             <Table.Tr key={event.id}>
               <Table.Td>
                 <Checkbox
-                  radius="xs"
                   label={event.details.title}
                   checked={isMoved(event)}
                   onChange={() => onToggle(event)}

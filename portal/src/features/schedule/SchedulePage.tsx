@@ -5,9 +5,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useStaff } from '../../services/account';
-import { EmptyState, Icon, PageHeader, Panel, QueryView } from '../../ui';
+import { useSiteToday } from '../../services/time';
+import { EmptyState, Icon, PageHeader, Panel, QueryView, ShowMoreButton } from '../../ui';
 import { AddEventModal } from './AddEventModal';
-import { formatRange, useSiteToday } from './dates';
+import { formatRange } from './dates';
 import { EventTable } from './EventTable';
 import { useAgenda } from './queries';
 
@@ -53,15 +54,7 @@ export function SchedulePage() {
       <QueryView query={query} skeletonHeights={[160, 160]}>
         {({ pages }) => <Agenda items={pages.flatMap(({ items }) => items)} />}
       </QueryView>
-      {query.hasNextPage && (
-        <Button
-          variant="default"
-          loading={query.isFetchingNextPage}
-          onClick={() => void query.fetchNextPage()}
-        >
-          {t('common:actions.showMore')}
-        </Button>
-      )}
+      <ShowMoreButton query={query} />
       {isAdding && <AddEventModal initialDate={firstDate} onClose={() => setIsAdding(false)} />}
     </>
   );

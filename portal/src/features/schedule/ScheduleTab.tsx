@@ -4,9 +4,10 @@ import { mdiCalendarBlankOutline, mdiPlus } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStaff } from '../../services/account';
+import { useSiteToday } from '../../services/time';
 import { EmptyState, Icon, Panel, QueryView } from '../../ui';
 import { AddEventModal } from './AddEventModal';
-import { formatDay, useSiteToday } from './dates';
+import { formatDay } from './dates';
 import { EventTable } from './EventTable';
 import { useParticipantCycles, useScheduledEvents } from './queries';
 

@@ -1,6 +1,5 @@
 import { formatDate, shiftDate, type IsoDate, type Schema } from '@calendula/common';
 import { t } from 'i18next';
-import { useStaff } from '../../services/account';
 
 // The years that the server accepts.
 export const MIN_DATE = '2000-01-01';
@@ -8,13 +7,6 @@ export const MAX_DATE = '2100-12-31';
 
 export function isValidDate(value: string): boolean {
   return value.length === MIN_DATE.length && value >= MIN_DATE && value <= MAX_DATE;
-}
-
-/** Returns today's date at the site, whatever the browser's time zone. */
-export function useSiteToday(): IsoDate {
-  const { timeZone } = useStaff().site;
-  // Swedish dates are written as YYYY-MM-DD.
-  return new Date().toLocaleDateString('sv-SE', { timeZone });
 }
 
 export function getLastDate(cycle: Pick<Schema<'Cycle'>, 'startDate' | 'lengthDays'>): IsoDate {

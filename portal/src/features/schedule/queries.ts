@@ -1,7 +1,7 @@
 import type { IsoDate } from '@calendula/common';
-import { notifications } from '@mantine/notifications';
 import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { api, queryClient } from '../../services/api';
+import { showSuccessToast } from '../../services/toast';
 
 const SCHEDULE_KEY = 'schedule';
 const refetchOn = ['schedule:changed'];
@@ -70,7 +70,7 @@ export function useScheduleMutation<Values>(
   return useMutation({
     mutationFn: write,
     onSuccess: (message) => {
-      notifications.show({ message, color: 'green', withCloseButton: false });
+      showSuccessToast(message);
       onDone();
       void queryClient.invalidateQueries({ queryKey: [SCHEDULE_KEY] });
     },

@@ -40,7 +40,6 @@ export function CareTeamField({ value, error, onChange }: Props) {
               .map(({ id, name, participantCount }) => (
                 <Checkbox
                   key={id}
-                  radius="xs"
                   value={id}
                   label={name}
                   description={t('staff.participantCount', { count: participantCount })}

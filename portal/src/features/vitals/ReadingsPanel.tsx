@@ -1,8 +1,8 @@
 import { formatDate, type Schema } from '@calendula/common';
-import { Badge, Button, Center, Group, Table, Text } from '@mantine/core';
+import { Badge, Group, Stack, Table, Text } from '@mantine/core';
 import { mdiBluetooth, mdiHeartPulse, mdiPencilOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Icon, Panel, QueryView } from '../../ui';
+import { EmptyState, Icon, Panel, QueryView, ShowMoreButton, TableHead } from '../../ui';
 import { useReadings } from './queries';
 
 const COLUMNS = ['measured', 'pressure', 'pulse', 'source', 'notes'] as const;
@@ -14,7 +14,7 @@ export function ReadingsPanel({
   participantId: string;
   timeZone: string;
 }) {
-  const { t } = useTranslation(['vitals', 'common']);
+  const { t } = useTranslation('vitals');
   const query = useReadings(participantId);
   return (
     <Panel
@@ -25,39 +25,29 @@ export function ReadingsPanel({
         </Text>
       }
     >
-      <QueryView query={query} skeletonHeights={[200]}>
-        {(readings) =>
-          readings.length === 0 ? (
-            <EmptyState icon={mdiHeartPulse} title={t('emptyTitle')} message={t('emptyMessage')} />
-          ) : (
-            <Table aria-label={t('readings')}>
-              <Table.Thead>
-                <Table.Tr>
-                  {COLUMNS.map((column) => (
-                    <Table.Th key={column}>{t(`columns.${column}`)}</Table.Th>
+      <Stack>
+        <QueryView query={query} skeletonHeights={[200]}>
+          {(readings) =>
+            readings.length === 0 ? (
+              <EmptyState
+                icon={mdiHeartPulse}
+                title={t('emptyTitle')}
+                message={t('emptyMessage')}
+              />
+            ) : (
+              <Table aria-label={t('readings')}>
+                <TableHead columns={COLUMNS.map((column) => t(`columns.${column}`))} />
+                <Table.Tbody>
+                  {readings.map((reading) => (
+                    <ReadingRow key={reading.id} reading={reading} timeZone={timeZone} />
                   ))}
-                </Table.Tr>
-              </Table.Thead>
-              <Table.Tbody>
-                {readings.map((reading) => (
-                  <ReadingRow key={reading.id} reading={reading} timeZone={timeZone} />
-                ))}
-              </Table.Tbody>
-            </Table>
-          )
-        }
-      </QueryView>
-      {query.hasNextPage && (
-        <Center mt="md">
-          <Button
-            variant="default"
-            loading={query.isFetchingNextPage}
-            onClick={() => void query.fetchNextPage()}
-          >
-            {t('common:actions.showMore')}
-          </Button>
-        </Center>
-      )}
+                </Table.Tbody>
+              </Table>
+            )
+          }
+        </QueryView>
+        <ShowMoreButton query={query} />
+      </Stack>
     </Panel>
   );
 }

@@ -2,8 +2,7 @@ import type { Schema } from '@calendula/common';
 import { Button, Group, Stack, Text, Textarea, TextInput } from '@mantine/core';
 import { mdiPlus } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { Icon, Panel } from '../../../ui';
-import { MoveButtons, RemoveButton } from '../ListButtons';
+import { Icon, MoveButtons, Panel, RemoveButton } from '../../../ui';
 import { buildCard, type ItemForm } from './draft';
 import { ImageField } from './ImageField';
 

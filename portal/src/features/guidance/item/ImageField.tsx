@@ -1,7 +1,8 @@
 import type { Schema } from '@calendula/common';
-import { Button, Group, Input, Modal, SimpleGrid, Stack, UnstyledButton } from '@mantine/core';
+import { Button, Group, Input, SimpleGrid, Stack, UnstyledButton } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Dialog } from '../../../ui';
 import { Picture } from '../Picture';
 import { UploadButton } from './UploadButton';
 
@@ -26,7 +27,7 @@ function listImages(items: Schema<'GuidanceItem'>[]) {
 }
 
 export function ImageField({ label, items, imageId, error, onChange, onRemove }: Props) {
-  const { t } = useTranslation(['guidance', 'common']);
+  const { t } = useTranslation('guidance');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const images = listImages(items);
   const chooseImage = (chosenId: string) => {
@@ -65,13 +66,7 @@ export function ImageField({ label, items, imageId, error, onChange, onRemove }:
         {error && <Input.Error>{error}</Input.Error>}
       </Stack>
       {isPickerOpen && (
-        <Modal
-          opened
-          title={t('media.libraryTitle')}
-          size="xl"
-          closeButtonProps={{ 'aria-label': t('common:actions.close') }}
-          onClose={() => setIsPickerOpen(false)}
-        >
+        <Dialog title={t('media.libraryTitle')} size="xl" onClose={() => setIsPickerOpen(false)}>
           <SimpleGrid cols={{ base: 3, sm: 5 }} spacing="xs">
             {images.map(([id, title]) => (
               <UnstyledButton
@@ -87,7 +82,7 @@ export function ImageField({ label, items, imageId, error, onChange, onRemove }:
               </UnstyledButton>
             ))}
           </SimpleGrid>
-        </Modal>
+        </Dialog>
       )}
     </Group>
   );

@@ -11,9 +11,8 @@ import {
 } from '@mantine/core';
 import { mdiPlus } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../../../ui';
+import { Icon, RemoveButton } from '../../../ui';
 import { GradeSelect } from '../GradeSelect';
-import { RemoveButton } from '../ListButtons';
 import { buildOption, type SymptomForm } from './draft';
 
 const MAX_OPTION_COUNT = 12;

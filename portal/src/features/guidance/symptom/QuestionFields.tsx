@@ -11,9 +11,8 @@ import {
   TextInput,
 } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { Panel } from '../../../ui';
+import { MoveButtons, Panel, RemoveButton } from '../../../ui';
 import { GradeSelect } from '../GradeSelect';
-import { MoveButtons, RemoveButton } from '../ListButtons';
 import { isChoice, type SymptomForm } from './draft';
 import { OptionFields } from './OptionFields';
 

@@ -1,10 +1,10 @@
-import { toIsoDate, type Schema } from '@calendula/common';
+import { type Schema } from '@calendula/common';
 import { SimpleGrid, TextInput } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../services/api';
-import { FormModal } from '../../../ui';
-import { useRequiredRule } from '../useSaveForm';
-import { useParticipantForm } from './useParticipantForm';
+import { useSiteToday } from '../../../services/time';
+import { FormModal, useRequiredRule } from '../../../ui';
+import { useSiteForm } from '../useSiteForm';
 
 interface Props {
   participantId: string;
@@ -16,8 +16,9 @@ interface Props {
 export function AbsenceModal({ participantId, absence, onClose }: Props) {
   const { t } = useTranslation('site');
   const requireText = useRequiredRule();
-  const { startDate = toIsoDate(new Date()), endDate = '', reason = '' } = absence ?? {};
-  const { form, modalProps } = useParticipantForm({
+  const today = useSiteToday();
+  const { startDate = today, endDate = '', reason = '' } = absence ?? {};
+  const { form, modalProps } = useSiteForm({
     initialValues: { startDate, endDate, reason },
     validate: { startDate: requireText, endDate: requireText, reason: requireText },
     save: (body) =>
@@ -27,6 +28,7 @@ export function AbsenceModal({ participantId, absence, onClose }: Props) {
             body,
           })
         : api.post('/participants/{participantId}/absences', { path: { participantId }, body }),
+    event: 'participant:changed',
     onClose,
   });
   return (
@@ -41,7 +43,7 @@ export function AbsenceModal({ participantId, absence, onClose }: Props) {
         <TextInput label={t('absences.endDate')} type="date" {...form.getInputProps('endDate')} />
       </SimpleGrid>
       <TextInput
-        label={t('reason')}
+        label={t('reason', { ns: 'common' })}
         placeholder={t('absences.reasonPlaceholder')}
         maxLength={200}
         {...form.getInputProps('reason')}

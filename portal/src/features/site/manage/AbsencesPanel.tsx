@@ -3,10 +3,8 @@ import { Button, Group, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../services/api';
-import { Panel, QueryView } from '../../../ui';
-import { ConfirmModal } from '../ConfirmModal';
+import { ConfirmModal, Panel, QueryView, RowButtons } from '../../../ui';
 import { useAbsences } from '../queries';
-import { RowButtons } from '../RowButtons';
 import { AbsenceModal } from './AbsenceModal';
 
 export function AbsencesPanel({ participantId }: { participantId: string }) {

@@ -3,10 +3,8 @@ import { Button, Group, Text, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../services/api';
-import { FormModal, Panel } from '../../../ui';
-import { ReasonModal } from '../ReasonModal';
-import { useRequiredRule } from '../useSaveForm';
-import { useParticipantForm } from './useParticipantForm';
+import { FormModal, Panel, ReasonModal, useRequiredRule } from '../../../ui';
+import { useSiteForm } from '../useSiteForm';
 
 interface Props {
   enrolment: Schema<'Enrolment'>;
@@ -54,11 +52,12 @@ function EmailModal({ enrolment, onClose }: Props & { onClose: () => void }) {
   const { t } = useTranslation('site');
   const { participantId, email } = enrolment;
   const requireText = useRequiredRule();
-  const { form, modalProps } = useParticipantForm({
+  const { form, modalProps } = useSiteForm({
     initialValues: { email: '', reason: '' },
     validate: { email: requireText, reason: requireText },
     save: (body) =>
       api.put('/participants/{participantId}/email', { path: { participantId }, body }),
+    event: 'participant:changed',
     onClose,
   });
   return (
@@ -73,8 +72,8 @@ function EmailModal({ enrolment, onClose }: Props & { onClose: () => void }) {
         {...form.getInputProps('email')}
       />
       <TextInput
-        label={t('reason')}
-        description={t('reasonHint')}
+        label={t('reason', { ns: 'common' })}
+        description={t('reasonHint', { ns: 'common' })}
         maxLength={500}
         {...form.getInputProps('reason')}
       />

@@ -6,7 +6,7 @@ import { FormModal, QueryView } from '../../../ui';
 import { CareTeamField, useCareTeamRule } from '../CareTeamField';
 import { EditablePanel } from '../EditablePanel';
 import { useCareTeam } from '../queries';
-import { useParticipantForm } from './useParticipantForm';
+import { useSiteForm } from '../useSiteForm';
 
 export function CareTeamPanel({ participantId }: { participantId: string }) {
   const { t } = useTranslation('site');
@@ -54,11 +54,12 @@ interface ModalProps {
 function CareTeamModal({ participantId, careTeamIds, onClose }: ModalProps) {
   const { t } = useTranslation('site');
   const validateCareTeam = useCareTeamRule();
-  const { form, modalProps } = useParticipantForm({
+  const { form, modalProps } = useSiteForm({
     initialValues: { careTeamIds },
     validate: { careTeamIds: validateCareTeam },
     save: (body) =>
       api.put('/participants/{participantId}/care-team', { path: { participantId }, body }),
+    event: 'participant:changed',
     onClose,
   });
   return (

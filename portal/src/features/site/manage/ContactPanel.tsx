@@ -2,10 +2,9 @@ import { formatDate, type Schema } from '@calendula/common';
 import { TextInput } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../services/api';
-import { FormModal } from '../../../ui';
-import { DetailList } from '../DetailList';
+import { DetailList, FormModal } from '../../../ui';
 import { EditablePanel } from '../EditablePanel';
-import { useParticipantForm } from './useParticipantForm';
+import { useSiteForm } from '../useSiteForm';
 
 interface Props {
   enrolment: Schema<'Enrolment'>;
@@ -33,10 +32,11 @@ export function ContactPanel({ enrolment }: Props) {
 function ContactModal({ enrolment, onClose }: Props & { onClose: () => void }) {
   const { t } = useTranslation('site');
   const { participantId, name, phone } = enrolment;
-  const { form, modalProps } = useParticipantForm({
+  const { form, modalProps } = useSiteForm({
     initialValues: { name, phone },
     save: (body) =>
       api.put('/participants/{participantId}/contact', { path: { participantId }, body }),
+    event: 'participant:changed',
     onClose,
   });
   return (

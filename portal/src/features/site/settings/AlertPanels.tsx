@@ -2,10 +2,9 @@ import { formatNumber, type Schema } from '@calendula/common';
 import { NumberInput, SimpleGrid, TextInput } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../services/api';
-import { FormModal } from '../../../ui';
-import { DetailList } from '../DetailList';
+import { DetailList, FormModal } from '../../../ui';
 import { EditablePanel } from '../EditablePanel';
-import { useSettingsForm } from './useSettingsForm';
+import { useSiteForm } from '../useSiteForm';
 
 // The ranges are those of AlertThresholds and SiteAlertSettings in the API contract.
 const THRESHOLD_FIELDS = [
@@ -81,10 +80,11 @@ function AlertSettingsModal({ values, onClose }: { values: Values; onClose: () =
     ({ min, max }: NumberField) =>
     (value: number | string) =>
       Number(value) >= min && Number(value) <= max ? null : t('alerts.outOfRange', { min, max });
-  const { form, modalProps } = useSettingsForm({
+  const { form, modalProps } = useSiteForm({
     initialValues: values,
     validate: Object.fromEntries(NUMBER_FIELDS.map((field) => [field.name, buildRangeRule(field)])),
     save: (edited) => api.put('/site/alert-settings', { body: buildSettings(edited) }),
+    event: 'site:changed',
     onClose,
   });
   return (

@@ -2,10 +2,9 @@ import type { Schema } from '@calendula/common';
 import { TextInput } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../services/api';
-import { FormModal } from '../../../ui';
-import { DetailList } from '../DetailList';
+import { DetailList, FormModal } from '../../../ui';
 import { EditablePanel } from '../EditablePanel';
-import { useSettingsForm } from './useSettingsForm';
+import { useSiteForm } from '../useSiteForm';
 
 const URGENT_FIELDS = [
   { name: 'urgentPhone', type: 'tel', maxLength: 32 },
@@ -51,9 +50,10 @@ function ContactsModal({
   onClose: () => void;
 }) {
   const { t } = useTranslation('site');
-  const { form, modalProps } = useSettingsForm({
+  const { form, modalProps } = useSiteForm({
     initialValues: contacts,
     save: (body) => api.put('/site/contacts', { body }),
+    event: 'site:changed',
     onClose,
   });
   return (

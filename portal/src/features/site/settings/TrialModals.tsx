@@ -2,9 +2,8 @@ import type { Schema } from '@calendula/common';
 import { NativeSelect, Textarea, TextInput } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../services/api';
-import { FormModal } from '../../../ui';
-import { useRequiredRule } from '../useSaveForm';
-import { useSettingsForm } from './useSettingsForm';
+import { FormModal, useRequiredRule } from '../../../ui';
+import { useSiteForm } from '../useSiteForm';
 
 interface ModalProps {
   onClose: () => void;
@@ -12,9 +11,10 @@ interface ModalProps {
 
 export function TrialModal({ trial, onClose }: ModalProps & { trial: Schema<'SiteTrial'> }) {
   const { t } = useTranslation('site');
-  const { form, modalProps } = useSettingsForm({
+  const { form, modalProps } = useSiteForm({
     initialValues: trial,
     save: (body) => api.put('/site/trial', { body }),
+    event: 'site:changed',
     onClose,
   });
   const statuses = Object.entries(t('trial.statuses', { returnObjects: true }));
@@ -46,9 +46,10 @@ export function SiteDetailsModal({
   onClose,
 }: ModalProps & { details: Schema<'SiteDetails'> }) {
   const { t } = useTranslation('site');
-  const { form, modalProps } = useSettingsForm({
+  const { form, modalProps } = useSiteForm({
     initialValues: details,
     save: (body) => api.put('/site/details', { body }),
+    event: 'site:changed',
     onClose,
   });
   // A browser may know the stored zone by another name.
@@ -76,10 +77,11 @@ export function ContentApprovalModal({
 }: ModalProps & { approval?: Schema<'SiteContentApproval'> }) {
   const { t } = useTranslation('site');
   const requireText = useRequiredRule();
-  const { form, modalProps } = useSettingsForm({
+  const { form, modalProps } = useSiteForm({
     initialValues: approval ?? { approverName: '', approvedOn: '' },
     validate: { approverName: requireText, approvedOn: requireText },
     save: (body) => api.put('/site/content-approval', { body }),
+    event: 'site:changed',
     onClose,
   });
   return (

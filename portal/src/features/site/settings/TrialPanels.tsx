@@ -2,7 +2,7 @@ import { formatDate, type Schema } from '@calendula/common';
 import { Anchor } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
-import { DetailList } from '../DetailList';
+import { DetailList } from '../../../ui';
 import { EditablePanel } from '../EditablePanel';
 import { ContentApprovalModal, SiteDetailsModal, TrialModal } from './TrialModals';
 

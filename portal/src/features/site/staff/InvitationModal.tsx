@@ -2,8 +2,7 @@ import type { Schema } from '@calendula/common';
 import { Radio, Stack, TextInput } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../services/api';
-import { FormModal } from '../../../ui';
-import { useRequiredRule, useSaveForm } from '../useSaveForm';
+import { FormModal, useRequiredRule, useSaveForm } from '../../../ui';
 
 const ROLES = ['clinician', 'coordinator'] as const;
 const EMPTY_INVITATION: Schema<'SiteStaffInvitation'> = { name: '', email: '', role: 'clinician' };

@@ -2,9 +2,8 @@ import type { Schema } from '@calendula/common';
 import { NativeSelect, Radio, Stack, TextInput } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../services/api';
-import { FormModal } from '../../../ui';
+import { FormModal, useRequiredRule, useSaveForm } from '../../../ui';
 import { useSiteStaff } from '../queries';
-import { useRequiredRule, useSaveForm } from '../useSaveForm';
 
 const MODES = ['cover', 'transfer'] as const;
 const EMPTY_REASSIGNMENT: Schema<'CareTeamReassignment'> = {
@@ -61,8 +60,8 @@ export function ReassignmentModal({
         </Stack>
       </Radio.Group>
       <TextInput
-        label={t('reason')}
-        description={t('reasonHint')}
+        label={t('reason', { ns: 'common' })}
+        description={t('reasonHint', { ns: 'common' })}
         maxLength={500}
         {...form.getInputProps('reason')}
       />

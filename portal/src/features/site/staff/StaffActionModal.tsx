@@ -2,10 +2,8 @@ import type { Schema } from '@calendula/common';
 import { TextInput } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../services/api';
-import { FormModal } from '../../../ui';
-import { ConfirmModal } from '../ConfirmModal';
-import { ReasonModal } from '../ReasonModal';
-import { useSettingsForm } from '../settings/useSettingsForm';
+import { ConfirmModal, FormModal, ReasonModal } from '../../../ui';
+import { useSiteForm } from '../useSiteForm';
 import { ReassignmentModal } from './ReassignmentModal';
 
 export type StaffAction =
@@ -85,9 +83,10 @@ function RenameModal({
   onClose: () => void;
 }) {
   const { t } = useTranslation('site');
-  const { form, modalProps } = useSettingsForm({
+  const { form, modalProps } = useSiteForm({
     initialValues: { name: member.name },
     save: (body) => api.put('/site/staff/{accountId}', { path: { accountId: member.id }, body }),
+    event: 'site:changed',
     onClose,
   });
   return (

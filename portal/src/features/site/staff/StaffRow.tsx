@@ -85,14 +85,12 @@ function Caseload({ member }: { member: Member }) {
     <Group gap="xs">
       {t('staff.participantCount', { count: participantCount })}
       {soleParticipantCount > 0 && (
-        <Badge variant="light" color="yellow" miw="max-content">
+        <Badge variant="light" color="yellow">
           {t('staff.soleCount', { count: soleParticipantCount })}
         </Badge>
       )}
       {coverCount > 0 && (
-        <Badge variant="light" miw="max-content">
-          {t('staff.coverCount', { count: coverCount })}
-        </Badge>
+        <Badge variant="light">{t('staff.coverCount', { count: coverCount })}</Badge>
       )}
     </Group>
   );

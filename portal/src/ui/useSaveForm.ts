@@ -1,10 +1,10 @@
 import { ApiError, isAffectedBy } from '@calendula/common';
 import { useForm, type UseFormInput } from '@mantine/form';
-import { notifications } from '@mantine/notifications';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { FlatNamespace } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { useErrorMessage } from '../../services/errors';
+import { useErrorMessage } from '../services/errors';
+import { showSuccessToast } from '../services/toast';
 
 export interface SaveFormOptions<Values extends object, Result> {
   namespace: FlatNamespace;
@@ -33,7 +33,7 @@ export function useSaveForm<Values extends Record<string, unknown>, Result>(
     onSuccess: (result) => {
       void queryClient.invalidateQueries({ predicate: (query) => isAffectedBy(query, event) });
       const message = typeof successMessage === 'string' ? successMessage : successMessage(result);
-      notifications.show({ color: 'green', message, withCloseButton: false });
+      showSuccessToast(message);
       onClose();
     },
     onError: (error) => {

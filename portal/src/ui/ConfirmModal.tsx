@@ -1,6 +1,6 @@
 import { Text } from '@mantine/core';
 import type { FlatNamespace } from 'i18next';
-import { FormModal } from '../../ui';
+import { FormModal } from './FormModal';
 import { useSaveForm } from './useSaveForm';
 
 interface Props<Result> {

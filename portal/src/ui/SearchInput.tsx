@@ -1,7 +1,7 @@
 import { TextInput } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
 import { mdiMagnify } from '@mdi/js';
-import { Icon } from '../../ui';
+import { Icon } from './Icon';
 
 const SEARCH_DELAY_MS = 250;
 

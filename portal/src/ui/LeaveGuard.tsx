@@ -1,13 +1,14 @@
-import { Button, Group, Modal, Text } from '@mantine/core';
+import { Button, Group, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useBeforeUnload, useBlocker } from 'react-router';
+import { Dialog } from './Dialog';
 
 /** The navigation state with which an editor leaves after saving. */
 export const SAVED_STATE = 'saved';
 
 /** Asks before a navigation or a reload discards unsaved changes. */
 export function LeaveGuard({ isDirty }: { isDirty: boolean }) {
-  const { t } = useTranslation('guidance');
+  const { t } = useTranslation();
   const blocker = useBlocker(
     ({ nextLocation, historyAction }) =>
       isDirty && (nextLocation.state !== SAVED_STATE || String(historyAction) === 'POP'),
@@ -17,7 +18,7 @@ export function LeaveGuard({ isDirty }: { isDirty: boolean }) {
   });
   if (blocker.state !== 'blocked') return null;
   return (
-    <Modal opened title={t('leave.title')} withCloseButton={false} onClose={blocker.reset}>
+    <Dialog title={t('leave.title')} withCloseButton={false} onClose={blocker.reset}>
       <Text>{t('leave.message')}</Text>
       <Group justify="flex-end" mt="lg">
         <Button variant="default" onClick={blocker.reset}>
@@ -27,6 +28,6 @@ export function LeaveGuard({ isDirty }: { isDirty: boolean }) {
           {t('leave.discard')}
         </Button>
       </Group>
-    </Modal>
+    </Dialog>
   );
 }

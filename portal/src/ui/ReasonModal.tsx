@@ -1,7 +1,7 @@
 import { Text, Textarea } from '@mantine/core';
 import type { FlatNamespace } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { FormModal } from '../../ui';
+import { FormModal } from './FormModal';
 import { useRequiredRule, useSaveForm } from './useSaveForm';
 
 interface Props {
@@ -27,7 +27,7 @@ export function ReasonModal({
   isDestructive,
   ...options
 }: Props) {
-  const { t } = useTranslation('site');
+  const { t } = useTranslation();
   const requireText = useRequiredRule();
   const { form, modalProps } = useSaveForm({
     ...options,

@@ -9,7 +9,7 @@ export interface Detail {
 
 /** Labelled values. An empty one reads "Not set". */
 export function DetailList({ details }: { details: Detail[] }) {
-  const { t } = useTranslation('site');
+  const { t } = useTranslation();
   return (
     <Stack component="dl" gap="sm" m={0}>
       {details.map(({ label, value, hint }) => (

@@ -1,8 +1,9 @@
 import { formatDate, type DateFormat, type IsoDate } from '@calendula/common';
 import { useDidUpdate } from '@mantine/hooks';
 import { useQueryClient } from '@tanstack/react-query';
-import i18next from 'i18next';
+import { t } from 'i18next';
 import { useEffect, useState } from 'react';
+import { useStaff } from './account';
 
 const CLOCK_INTERVAL_MS = 15_000;
 
@@ -37,6 +38,11 @@ export function getDateInZone(instant: string | Date, timeZone: string): IsoDate
   return new Date(instant).toLocaleDateString('sv', { timeZone: resolveTimeZone(timeZone) });
 }
 
+/** Returns today's date at the site, whatever the browser's time zone. */
+export function useSiteToday(): IsoDate {
+  return getDateInZone(new Date(), useStaff().site.timeZone);
+}
+
 export function formatInZone(instant: string, format: DateFormat, timeZone: string): string {
   return formatDate(instant, format, resolveTimeZone(timeZone));
 }
@@ -46,11 +52,10 @@ export function countSeconds(from: string | Date, to: string | Date): number {
 }
 
 export function formatDuration(seconds: number): string {
-  const t = i18next.getFixedT(null, 'patients');
   const minutes = Math.round(seconds / 60);
-  if (minutes < 1) return t('time.underMinute');
-  if (minutes < 60) return t('time.minutes', { count: minutes });
+  if (minutes < 1) return t('duration.underMinute');
+  if (minutes < 60) return t('duration.minutes', { count: minutes });
   const hours = Math.round(minutes / 60);
-  if (hours < 48) return t('time.hours', { count: hours });
-  return t('time.days', { count: Math.round(hours / 24) });
+  if (hours < 48) return t('duration.hours', { count: hours });
+  return t('duration.days', { count: Math.round(hours / 24) });
 }

@@ -1,6 +1,6 @@
 import { Anchor } from '@mantine/core';
 import { mdiPhoneOutline } from '@mdi/js';
-import { Icon } from '../../ui';
+import { Icon } from './Icon';
 
 export function PhoneLink({ phone }: { phone: string }) {
   if (!phone) return null;
