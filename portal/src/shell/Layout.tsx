@@ -3,7 +3,7 @@ import { useDisclosure } from '@mantine/hooks';
 import { mdiCloudOffOutline } from '@mdi/js';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Outlet } from 'react-router';
+import { Outlet, ScrollRestoration } from 'react-router';
 import { AlertCountBadge } from '../features/alerts/AlertCountBadge';
 import { AlertEffects } from '../features/alerts/AlertEffects';
 import { CallOverlay } from '../features/call/CallOverlay';
@@ -53,6 +53,7 @@ export function Layout() {
           <Outlet />
         </Stack>
       </AppShell.Main>
+      <ScrollRestoration />
       <AlertEffects />
       <CallOverlay />
     </AppShell>

@@ -11,6 +11,7 @@ export * from './FormModal';
 export * from './GradeCell';
 export * from './Icon';
 export * from './IconButton';
+export * from './LazyBoundary';
 export * from './LeaveGuard';
 export * from './ListButtons';
 export * from './PageControls';

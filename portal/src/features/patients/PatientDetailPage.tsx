@@ -1,10 +1,10 @@
 import type { Schema } from '@calendula/common';
-import { Skeleton, Stack, Tabs } from '@mantine/core';
-import { lazy, Suspense, type ComponentType } from 'react';
+import { Stack, Tabs } from '@mantine/core';
+import { lazy, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Navigate, useNavigate, useParams } from 'react-router';
 import { useRefetchAtMidnight } from '../../services/time';
-import { QueryView } from '../../ui';
+import { LazyBoundary, QueryView } from '../../ui';
 import { OpenAlerts } from '../alerts/ParticipantAlerts';
 import { MissedCallNotice } from '../call/MissedCallNotice';
 import { PatientHeader } from './PatientHeader';
@@ -63,7 +63,12 @@ function PatientRecord({
       <Tabs
         value={tab}
         keepMounted={false}
-        onChange={(slug) => void navigate(`/patients/${participant.id}/${slug}`, { replace: true })}
+        onChange={(slug) =>
+          void navigate(`/patients/${participant.id}/${slug}`, {
+            replace: true,
+            preventScrollReset: true,
+          })
+        }
       >
         <Tabs.List aria-label={t('tabs.label')} mb="md" data-print="hidden">
           {TAB_SLUGS.map((slug) => (
@@ -77,11 +82,11 @@ function PatientRecord({
         </Tabs.Panel>
         {LAZY_TABS.map(({ slug, Content }) => (
           <Tabs.Panel key={slug} value={slug}>
-            <Suspense fallback={<Skeleton height={240} radius="lg" />}>
+            <LazyBoundary>
               <Stack>
                 <Content participantId={participant.id} />
               </Stack>
-            </Suspense>
+            </LazyBoundary>
           </Tabs.Panel>
         ))}
       </Tabs>

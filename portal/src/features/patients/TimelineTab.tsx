@@ -1,12 +1,20 @@
 import { countDays, type Schema } from '@calendula/common';
-import { Button, Divider, Group, SimpleGrid, Skeleton, Stack, Text } from '@mantine/core';
+import { Button, Divider, Group, SimpleGrid, Stack, Text } from '@mantine/core';
 import { mdiCheckAll, mdiNotebookOutline } from '@mdi/js';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { Fragment, lazy, Suspense } from 'react';
+import { Fragment, lazy } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStaff } from '../../services/account';
 import { api } from '../../services/api';
-import { EmptyState, ErrorAlert, Icon, Panel, QueryView, ShowMoreButton } from '../../ui';
+import {
+  EmptyState,
+  ErrorAlert,
+  Icon,
+  LazyBoundary,
+  Panel,
+  QueryView,
+  ShowMoreButton,
+} from '../../ui';
 import { PastAlerts } from '../alerts/ParticipantAlerts';
 import { getTimelineKey, useTimeline } from './queries';
 import { TimelineDay } from './TimelineDay';
@@ -30,9 +38,9 @@ export function TimelineTab({ participant }: { participant: Participant }) {
         <ShowMoreButton query={timeline} label={t('timeline.showEarlier')} />
       </Stack>
       <Stack gap="sm" miw={0}>
-        <Suspense fallback={<Skeleton height={200} radius="lg" />}>
+        <LazyBoundary>
           <CurrentCyclePanels participantId={participant.id} />
-        </Suspense>
+        </LazyBoundary>
         <PastAlerts participantId={participant.id} />
       </Stack>
     </SimpleGrid>
