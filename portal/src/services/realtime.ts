@@ -1,6 +1,9 @@
 import type { EventIds } from '@calendula/common';
-import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { socket } from './api';
+
+/** A socket that reconnects within this time, as after a server restart, shows no warning. */
+const INTERRUPTION_DELAY_MS = 3_000;
 
 function subscribeToConnection(onChange: () => void) {
   socket.on('connect', onChange).on('disconnect', onChange);
@@ -9,6 +12,21 @@ function subscribeToConnection(onChange: () => void) {
 
 export function useIsLive(): boolean {
   return useSyncExternalStore(subscribeToConnection, () => socket.connected);
+}
+
+/** Returns whether the socket has been disconnected for longer than `INTERRUPTION_DELAY_MS`. */
+export function useIsInterrupted(): boolean {
+  const isLive = useIsLive();
+  const [isInterrupted, setIsInterrupted] = useState(false);
+  useEffect(() => {
+    if (isLive) return;
+    const timer = setTimeout(() => setIsInterrupted(true), INTERRUPTION_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      setIsInterrupted(false);
+    };
+  }, [isLive]);
+  return isInterrupted;
 }
 
 /** Calls `listener` for each socket event of that name. To refetch, use `meta.refetchOn` instead. */

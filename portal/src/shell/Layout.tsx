@@ -1,7 +1,6 @@
 import { Alert, AppShell, Burger, Group, Stack } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiCloudOffOutline } from '@mdi/js';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Outlet, ScrollRestoration } from 'react-router';
 import { AlertCountBadge } from '../features/alerts/AlertCountBadge';
@@ -9,13 +8,10 @@ import { AlertEffects } from '../features/alerts/AlertEffects';
 import { CallOverlay } from '../features/call/CallOverlay';
 import { PasskeyOffer } from '../features/passkey/PasskeyOffer';
 import { SetupNotice } from '../features/site/SetupNotice';
-import { useIsLive } from '../services/realtime';
+import { useIsInterrupted } from '../services/realtime';
 import { Brand, Icon } from '../ui';
 import classes from './Layout.module.css';
 import { Navigation } from './Navigation';
-
-/** A socket that reconnects within this time, as after a server restart, shows no warning. */
-const NOT_LIVE_DELAY_MS = 3_000;
 
 export function Layout() {
   const { t } = useTranslation();
@@ -62,17 +58,7 @@ export function Layout() {
 
 function NotLiveWarning() {
   const { t } = useTranslation();
-  const isLive = useIsLive();
-  const [hasDelayPassed, setHasDelayPassed] = useState(false);
-  useEffect(() => {
-    if (isLive) return;
-    const timer = setTimeout(() => setHasDelayPassed(true), NOT_LIVE_DELAY_MS);
-    return () => {
-      clearTimeout(timer);
-      setHasDelayPassed(false);
-    };
-  }, [isLive]);
-  if (!hasDelayPassed) return null;
+  if (!useIsInterrupted()) return null;
   return (
     <Alert
       color="red"

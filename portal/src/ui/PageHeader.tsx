@@ -1,7 +1,6 @@
 import { Group, Text, Title } from '@mantine/core';
-import { useDocumentTitle } from '@mantine/hooks';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTitlePart } from '../services/documentTitle';
 
 interface Props {
   title: string;
@@ -13,8 +12,7 @@ interface Props {
 }
 
 export function PageHeader({ title, subtitle, documentTitle = title, children }: Props) {
-  const { t } = useTranslation();
-  useDocumentTitle(`${documentTitle} · ${t('appName')}`);
+  useTitlePart('page', documentTitle);
   return (
     <Group justify="space-between">
       <div>

@@ -1,36 +1,68 @@
 import type { EventIds } from '@calendula/common';
 import { Anchor } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocation, useNavigate } from 'react-router';
 import { showBrowserNotification } from '../../services/browserNotification';
-import { useSocketEvent } from '../../services/realtime';
+import { useTitlePart } from '../../services/documentTitle';
+import { useIsInterrupted, useSocketEvent } from '../../services/realtime';
+import { useOpenAlertCount } from './queries';
 
 const TOAST_ID = 'alert';
-const TOAST_DURATION_MS = 20_000;
+/** The pages that show every open alert, or their count. */
+const OVERVIEW_PATHS = ['/patients', '/alerts'];
 
-/** Announces new and escalated alerts. The text names nobody, since a locked screen may show it. */
+/** Announces alerts on every page and in the tab's title. */
 export function AlertEffects() {
-  const { t } = useTranslation('alerts');
+  const { t } = useTranslation(['alerts', 'common']);
+  const countQuery = useOpenAlertCount();
+  const openCount = countQuery.data;
+  const announceAlert = useAlertAnnouncement(openCount);
+  const isInterrupted = useIsInterrupted();
+  const mayHaveMissedEvents = useRef(false);
+
+  const countText = openCount ? t('openCount', { count: openCount }) : '';
+  useTitlePart('status', isInterrupted ? t('common:live.disconnected') : countText);
+
+  useSocketEvent('alert:open', (ids) => announceAlert(t('notification.opened'), ids));
+  useSocketEvent('alert:escalated', (ids) => announceAlert(t('notification.escalated'), ids));
+  useSocketEvent('disconnect', () => (mayHaveMissedEvents.current = true));
+  // The server does not repeat the events that a disconnected socket missed.
+  useSocketEvent('connect', () => {
+    if (!mayHaveMissedEvents.current) return;
+    void countQuery.refetch().then(({ data }) => {
+      if (data) announceAlert(t('notification.reconnected'), {});
+    });
+  });
+  return null;
+}
+
+/**
+ * Returns a function that shows a browser notification, and a toast in case the system silences
+ * that. The text names nobody, since a locked screen may show it.
+ */
+function useAlertAnnouncement(openCount: number | undefined) {
+  const { t } = useTranslation(['alerts', 'common']);
   const navigate = useNavigate();
   const { pathname } = useLocation();
+  const isOverview = OVERVIEW_PATHS.includes(pathname);
 
-  const openInbox = () => {
-    notifications.hide(TOAST_ID);
-    void navigate('/alerts');
-  };
-  const announceAlert = (title: string, { participantId }: EventIds) => {
-    if (showBrowserNotification(title, { body: t('notification.body') }, openInbox)) return;
-    const isAlertOnScreen =
-      ['/patients', '/alerts'].includes(pathname) ||
-      pathname.startsWith(`/patients/${participantId}`);
-    if (isAlertOnScreen) return;
+  useEffect(() => {
+    if (isOverview || openCount === 0) notifications.hide(TOAST_ID);
+  }, [isOverview, openCount]);
+  useEffect(() => () => void notifications.hide(TOAST_ID), []);
+
+  const openInbox = () => void navigate('/alerts');
+  return (title: string, { participantId }: EventIds) => {
+    showBrowserNotification(title, { body: t('notification.body') }, openInbox);
+    if (isOverview || pathname.startsWith(`/patients/${participantId}`)) return;
     notifications.show({
       id: TOAST_ID,
       color: 'red',
       title,
-      autoClose: TOAST_DURATION_MS,
-      closeButtonProps: { 'aria-label': t('actions.close', { ns: 'common' }) },
+      autoClose: false,
+      closeButtonProps: { 'aria-label': t('common:actions.close') },
       message: (
         <Anchor component="button" size="sm" onClick={openInbox}>
           {t('notification.open')}
@@ -38,8 +70,4 @@ export function AlertEffects() {
       ),
     });
   };
-
-  useSocketEvent('alert:open', (ids) => announceAlert(t('notification.opened'), ids));
-  useSocketEvent('alert:escalated', (ids) => announceAlert(t('notification.escalated'), ids));
-  return null;
 }

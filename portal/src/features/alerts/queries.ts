@@ -1,4 +1,4 @@
-import type { Schema } from '@calendula/common';
+import { ApiError, type Schema } from '@calendula/common';
 import { useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
 import { api } from '../../services/api';
 
@@ -13,13 +13,23 @@ const LIST_EVENTS = [
   'site:changed',
 ];
 
-/** Returns undefined until the count has loaded. */
-export function useOpenAlertCount(): number | undefined {
+const RETRY_INTERVAL_MS = 10_000;
+
+/** No event repeats a failed fetch, so a query for alerts retries until it succeeds. */
+const RETRY_OPTIONS = {
+  refetchInterval: ({ state: { error } }: { state: { error: Error | null } }) =>
+    error instanceof ApiError && error.isTransient && RETRY_INTERVAL_MS,
+  refetchIntervalInBackground: true,
+};
+
+export function useOpenAlertCount() {
   return useQuery({
     queryKey: [...ALERTS_KEY, 'count'],
     queryFn: () => api.get('/alerts/count'),
+    select: ({ openCount }) => openCount,
     meta: { refetchOn: COUNT_EVENTS },
-  }).data?.openCount;
+    ...RETRY_OPTIONS,
+  });
 }
 
 interface AlertListOptions {
@@ -42,6 +52,7 @@ export function useAlerts({ status, participantId, limit = 25 }: AlertListOption
     getNextPageParam: (page, pages) => (page.hasMore ? pages.length * limit : undefined),
     select: joinPages,
     meta: { participantId, refetchOn: LIST_EVENTS },
+    ...RETRY_OPTIONS,
   });
 }
 

@@ -9,7 +9,8 @@ import { useCaseload } from './queries';
 /** A figure that is loading or has failed shows a dash, never zero. */
 export function CaseloadTiles() {
   const { t } = useTranslation('patients');
-  const openCount = useOpenAlertCount();
+  const countQuery = useOpenAlertCount();
+  const openCount = countQuery.isError ? undefined : countQuery.data;
   const { data: caseload } = useCaseload();
   const formatOptional = (value: number | undefined, format: (value: number) => string) =>
     value === undefined ? t('noValue') : format(value);
