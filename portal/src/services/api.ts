@@ -1,7 +1,11 @@
 import { ApiError, createApiClient, createSocket, type Schema } from '@calendula/common';
+import { notifications } from '@mantine/notifications';
 import { QueryClient } from '@tanstack/react-query';
+import { t } from 'i18next';
+import { showBrowserNotification } from './browserNotification';
 
 export const ACCOUNT_KEY = ['account'];
+const SESSION_TOAST_ID = 'session';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -17,10 +21,28 @@ export const queryClient = new QueryClient({
 
 /** Switches to another account, or to none, and drops all data that the last one loaded. */
 export function setAccount(account: Schema<'Account'> | null) {
+  notifications.hide(SESSION_TOAST_ID);
   queryClient.setQueryData(ACCOUNT_KEY, account);
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== ACCOUNT_KEY[0] });
 }
 
-export const api = createApiClient({ baseUrl: '', onSessionEnd: () => setAccount(null) });
+/** Signs out after the server has ended the session, and warns that alerts have stopped. */
+export function handleSessionEnd() {
+  if (!queryClient.getQueryData(ACCOUNT_KEY)) return;
+  setAccount(null);
+  const title = t('sessionEnded.title');
+  const message = t('sessionEnded.message');
+  showBrowserNotification(title, { body: message });
+  notifications.show({
+    id: SESSION_TOAST_ID,
+    color: 'red',
+    title,
+    message,
+    autoClose: false,
+    withCloseButton: false,
+  });
+}
+
+export const api = createApiClient({ baseUrl: '', onSessionEnd: handleSessionEnd });
 
 export const socket = createSocket(location.origin);

@@ -2,7 +2,7 @@ import { connectRealtime } from '@calendula/common';
 import { useEffect } from 'react';
 import { SignInPage } from '../features/auth/SignInPage';
 import { AccountContext, useAccountQuery } from '../services/account';
-import { queryClient, setAccount, socket } from '../services/api';
+import { handleSessionEnd, queryClient, socket } from '../services/api';
 import { QueryView } from '../ui';
 import { Layout } from './Layout';
 
@@ -11,19 +11,18 @@ export function Root() {
   const query = useAccountQuery();
   const accountId = query.data?.id;
   useEffect(() => {
-    if (accountId) return connectRealtime(socket, queryClient, () => setAccount(null));
+    if (accountId) return connectRealtime(socket, queryClient, handleSessionEnd);
   }, [accountId]);
+  if (query.data) {
+    return (
+      <AccountContext key={query.data.id} value={query.data}>
+        <Layout />
+      </AccountContext>
+    );
+  }
   return (
     <QueryView query={query} skeletonHeights={[]}>
-      {(account) =>
-        account ? (
-          <AccountContext key={account.id} value={account}>
-            <Layout />
-          </AccountContext>
-        ) : (
-          <SignInPage />
-        )
-      }
+      {() => <SignInPage />}
     </QueryView>
   );
 }
