@@ -1,8 +1,10 @@
 -- name: InsertAuditEvent :exec
+-- site_id is in a subquery so that PostgreSQL keeps one cached plan. As a bare constant it would
+-- fold the coalesce away, and the cheaper custom plan would be rebuilt on every save.
 INSERT INTO audit_event (occurred_at, site_id, actor_id, participant_id, action, resource_id, before, after, reason)
 VALUES (
     @occurred_at,
-    coalesce(sqlc.narg(site_id)::uuid, (SELECT participant.site_id FROM participant WHERE participant.id = sqlc.narg(participant_id))),
+    coalesce((SELECT sqlc.narg(site_id)::uuid), (SELECT participant.site_id FROM participant WHERE participant.id = sqlc.narg(participant_id))),
     @actor_id, sqlc.narg(participant_id), @action, @resource_id, @before, @after, @reason
 );
 
