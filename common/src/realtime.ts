@@ -42,6 +42,18 @@ export async function refetchQueries(
   await queryClient.invalidateQueries({ predicate }, options);
 }
 
+/**
+ * Lets the fetch in flight finish, then refetches once. Restarting it instead would never deliver
+ * data while events arrive faster than responses.
+ */
+async function refetchWhenIdle(queryClient: QueryClient, query: Query) {
+  if (query.state.fetchStatus === 'fetching') await Promise.allSettled([query.promise]);
+  await queryClient.invalidateQueries(
+    { predicate: (other) => other === query },
+    { cancelRefetch: false },
+  );
+}
+
 /** Returns an unconnected socket. The portal passes no token: its cookie authenticates it. */
 export function createSocket(url: string, token?: string): Socket {
   return io(url, {
@@ -81,8 +93,12 @@ export function connectRealtime(
     if (isSessionEndCode(error.message)) onSessionEnd();
     else reconnectIfInactive();
   };
-  const handleEvent = (event: string, ids?: EventIds) =>
-    void refetchQueries(queryClient, (query) => isAffectedBy(query, event, ids));
+  const handleEvent = (event: string, ids?: EventIds) => {
+    const queries = queryClient.getQueryCache().getAll();
+    for (const query of queries.filter((query) => isAffectedBy(query, event, ids))) {
+      void refetchWhenIdle(queryClient, query);
+    }
+  };
 
   socket.on('connect', handleConnect).on('connect_error', handleRefusal);
   socket.on('disconnect', reconnectIfInactive).onAny(handleEvent).connect();
