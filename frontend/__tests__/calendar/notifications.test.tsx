@@ -7,7 +7,7 @@ import { Button } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { createNotifierStandIn, type NotifierStandIn } from '../../dev/calendar/notifier';
 import { useEnqueueWrite } from '../../services/sync/hooks';
-import { echoId, type FakeRoutes } from '../support/fakeApi';
+import { echoId, ProblemResponse, type FakeRoutes } from '../support/fakeApi';
 import { buildEntry } from '../support/fixtures';
 import { renderScreen } from '../support/renderScreen';
 import { buildEvent } from './fixtures';
@@ -179,6 +179,19 @@ it('stops that notification once the alert is sent', async () => {
   await act(() => jest.advanceTimersByTimeAsync(60_000));
 
   expect(notifier.scheduled.size).toBe(0);
+});
+
+it('keeps that notification when the session expires before the alert is sent', async () => {
+  const notifier = createNotifierStandIn({ permission: 'granted' });
+  const { api, adapters } = await renderHarness(notifier);
+  await pressButton('Save alert');
+
+  api.routes['POST /entries'] = new ProblemResponse(401, 'unauthenticated');
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  await flushUpdates();
+
+  expect(await adapters.tokenStore.read()).toBeNull();
+  expect(notifier.scheduled.size).toBe(4);
 });
 
 it('opens the route of the tap that started the app', async () => {

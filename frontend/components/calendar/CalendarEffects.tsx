@@ -28,7 +28,11 @@ export function CalendarEffects() {
   useEffect(
     () => () => {
       // Android also unmounts the app when it closes the activity, which must keep the reminders.
-      if (!session.getState().token) scheduler.clear();
+      const { token, endReason } = session.getState();
+      if (token) return;
+      scheduler.clearReminders();
+      // After an expiry, an unsent alert still waits for her to sign in again.
+      if (endReason !== 'expired') scheduler.setUnsentAlert(false);
     },
     [session, scheduler],
   );

@@ -29,9 +29,8 @@ export class NotificationScheduler {
     });
   }
 
-  clear() {
+  clearReminders() {
     this.enqueueUpdate(() => this.replaceReminders([]));
-    this.setUnsentAlert(false);
   }
 
   private enqueueUpdate(update: () => Promise<void>) {
