@@ -54,34 +54,28 @@ export function SurveyForm(props: SurveyFormProps) {
     </>
   );
   const isAnswered = question && findAnswerLabel(question, content.answers) !== undefined;
-  const footer = (
+  const storageNotice = form.hasStorageFailed && (
+    <Notice tone="danger" message={t('common:errors.storage')} />
+  );
+  const footer = question && (
     <>
-      {form.hasStorageFailed && <Notice tone="danger" message={t('common:errors.storage')} />}
-      {question ? (
-        <View style={styles.buttons}>
-          {pageIndex > 0 && (
-            <Button
-              label={t('previous')}
-              variant="secondary"
-              onPress={() => showPage(pageIndex - 1)}
-            />
-          )}
+      {storageNotice}
+      <View style={styles.buttons}>
+        {pageIndex > 0 && (
           <Button
-            label={t(isAnswered ? 'common:actions.next' : 'skip')}
-            variant={isAnswered ? 'primary' : 'secondary'}
-            trailingIcon="arrow-right"
-            onPress={() => showPage(isEditingFromReview ? questions.length : pageIndex + 1)}
-            style={styles.mainButton}
+            label={t('previous')}
+            variant="secondary"
+            onPress={() => showPage(pageIndex - 1)}
           />
-        </View>
-      ) : (
+        )}
         <Button
-          label={t('review.submit')}
-          isDisabled={!hasAnswers}
-          isBusy={form.isSubmitting}
-          onPress={form.submitAnswers}
+          label={t(isAnswered ? 'common:actions.next' : 'skip')}
+          variant={isAnswered ? 'primary' : 'secondary'}
+          trailingIcon="arrow-right"
+          onPress={() => showPage(isEditingFromReview ? questions.length : pageIndex + 1)}
+          style={styles.mainButton}
         />
-      )}
+      </View>
     </>
   );
 
@@ -107,6 +101,14 @@ export function SurveyForm(props: SurveyFormProps) {
           <Text color="textSecondary">{t('review.message')}</Text>
           <Notice message={t(hasAnswers ? 'review.notUrgent' : 'review.noAnswers')} />
           <AnswerList content={content} onEdit={(index) => showPage(index, true)} />
+          {storageNotice}
+          {/* Submitting is final. In the footer, a double tap on "Next" would press this. */}
+          <Button
+            label={t('review.submit')}
+            isDisabled={!hasAnswers}
+            isBusy={form.isSubmitting}
+            onPress={form.submitAnswers}
+          />
         </>
       )}
       <Button
