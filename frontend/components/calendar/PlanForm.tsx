@@ -1,8 +1,7 @@
 import { toIsoDate } from '@calendula/common';
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { router, useNavigation } from 'expo-router';
+import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
@@ -16,7 +15,16 @@ import {
   validateDraft,
   type PlanDraft,
 } from '../../utils/planDraft';
-import { Button, ConfirmSheet, Notice, Screen, StackHeader, Text, TextField } from '../ui';
+import {
+  Button,
+  DiscardGuard,
+  ErrorText,
+  Notice,
+  Screen,
+  StackHeader,
+  Text,
+  TextField,
+} from '../ui';
 import { PickerField } from './PickerField';
 
 interface Props {
@@ -27,21 +35,18 @@ interface Props {
 
 export function PlanForm({ title, eventId, initialDraft }: Props) {
   const { t } = useTranslation(['calendar', 'common']);
-  const navigation = useNavigation();
   const { saveEvent } = usePersonalEventWrites();
   const titleRef = useRef<TextInput>(null);
   const [draft, setDraft] = useState(initialDraft);
   const [isDirty, setIsDirty] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const errors = validateDraft(draft);
   const save = useMutation({
     mutationFn: () => saveEvent(eventId, toContent(draft)),
     onSuccess: () => void notificationAsync(NotificationFeedbackType.Success).catch(console.warn),
   });
 
-  usePreventRemove(isDirty && !save.isSuccess, ({ data }) => setBlockedAction(data.action));
-  // Navigating in an effect lets the guard above see the save first.
+  // Navigating in an effect lets DiscardGuard see the save first.
   const savedDate = save.isSuccess ? toIsoDate(draft.start) : undefined;
   useEffect(() => {
     if (savedDate) router.dismissTo(`/calendar?date=${savedDate}`);
@@ -96,15 +101,9 @@ export function PlanForm({ title, eventId, initialDraft }: Props) {
         onChangeText={(note) => changeDraft({ ...draft, note })}
       />
       <Notice icon="lock-outline" message={t('event.private')} />
-      <ConfirmSheet
-        isVisible={!!blockedAction}
-        title={t('form.discard.title')}
-        message={t('form.discard.message')}
-        confirmLabel={t('form.discard.confirm')}
-        cancelLabel={t('form.discard.cancel')}
-        isDestructive
-        onClose={() => setBlockedAction(undefined)}
-        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      <DiscardGuard
+        hasUnsavedChanges={isDirty && !save.isSuccess}
+        message={t('form.discardMessage')}
       />
     </Screen>
   );
@@ -128,11 +127,7 @@ function InstantFields({ name, value, error, onChange }: InstantFieldsProps) {
         <PickerField mode="date" label={t(`form.${name}.date`)} {...shared} />
         <PickerField mode="time" label={t(`form.${name}.time`)} {...shared} />
       </View>
-      {!!error && (
-        <Text role="alert" variant="captionStrong" color="danger">
-          {error}
-        </Text>
-      )}
+      {!!error && <ErrorText message={error} />}
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +11,7 @@ import {
 import { READING_FIELDS, VALID_RANGES, type ReadingField } from '../../utils/readingRules';
 import {
   Button,
-  ConfirmSheet,
+  DiscardGuard,
   Heading,
   navigateBack,
   Notice,
@@ -25,17 +24,14 @@ const MAX_DIGIT_COUNT = 3;
 
 export function ManualReadingScreen() {
   const { t } = useTranslation(['condition', 'common']);
-  const navigation = useNavigation();
   const saveReading = useSaveReading();
   const inputs = useRef<Partial<Record<ReadingField, TextInput | null>>>({});
   const scrollView = useRef<ScrollView>(null);
   const [texts, setTexts] = useState<ReadingTexts>({ systolic: '', diastolic: '', pulse: '' });
   const [errors, setErrors] = useState<ParsedReadingForm['errors']>({});
   const [status, setStatus] = useState<'editing' | 'saving' | 'saved' | 'storageFailed'>('editing');
-  const [leaveAction, setLeaveAction] = useState<NavigationAction>();
 
   const hasUnsavedText = status !== 'saved' && Object.values(texts).some((text) => text !== '');
-  usePreventRemove(hasUnsavedText, ({ data }) => setLeaveAction(data.action));
   useEffect(() => {
     if (status === 'saved') navigateBack();
   }, [status]);
@@ -110,16 +106,7 @@ export function ManualReadingScreen() {
           />
         );
       })}
-      <ConfirmSheet
-        isVisible={!!leaveAction}
-        title={t('manual.discardTitle')}
-        message={t('manual.discardMessage')}
-        confirmLabel={t('manual.discard')}
-        cancelLabel={t('manual.keepEditing')}
-        isDestructive
-        onConfirm={() => leaveAction && navigation.dispatch(leaveAction)}
-        onClose={() => setLeaveAction(undefined)}
-      />
+      <DiscardGuard hasUnsavedChanges={hasUnsavedText} message={t('manual.discardMessage')} />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { ContactButton } from '../help/ContactList';
 import {
   Button,
   ConfirmSheet,
+  DiscardGuard,
   EmptyState,
   Heading,
   Notice,
@@ -72,6 +73,10 @@ export function WithdrawalScreen() {
           {requesting.isError && <Notice tone="danger" message={t('common:errors.storage')} />}
         </>
       )}
+      <DiscardGuard
+        hasUnsavedChanges={!isRequested && note.trim() !== ''}
+        message={t('withdrawal.discardMessage')}
+      />
       <ConfirmSheet
         isVisible={isConfirming}
         title={t('withdrawal.confirmTitle')}

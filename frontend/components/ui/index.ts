@@ -1,6 +1,7 @@
 export * from './Button';
 export * from './Card';
 export * from './Choice';
+export * from './DiscardGuard';
 export * from './EmptyState';
 export * from './ErrorText';
 export * from './Flower';
