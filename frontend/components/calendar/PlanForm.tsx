@@ -1,12 +1,12 @@
 import { toIsoDate } from '@calendula/common';
 import { useMutation } from '@tanstack/react-query';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { createStyles } from '../../hooks/useTheme';
 import { usePersonalEventWrites } from '../../services/calendar/events';
+import { playSuccessHaptic } from '../../services/haptics';
 import {
   MAX_NOTE_LENGTH,
   MAX_TITLE_LENGTH,
@@ -43,7 +43,7 @@ export function PlanForm({ title, eventId, initialDraft }: Props) {
   const errors = validateDraft(draft);
   const save = useMutation({
     mutationFn: () => saveEvent(eventId, toContent(draft)),
-    onSuccess: () => void notificationAsync(NotificationFeedbackType.Success).catch(console.warn),
+    onSuccess: playSuccessHaptic,
   });
 
   // Navigating in an effect lets DiscardGuard see the save first.

@@ -1,8 +1,8 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView, type TextInput } from 'react-native';
 import { useSaveReading } from '../../services/condition/useSaveReading';
+import { playSuccessHaptic } from '../../services/haptics';
 import {
   parseReadingForm,
   type ParsedReadingForm,
@@ -52,8 +52,7 @@ export function ManualReadingScreen() {
     setStatus('saving');
     const outcome = await saveReading(form.values, { source: 'manual' });
     setStatus(outcome === 'invalid' ? 'editing' : outcome);
-    if (outcome === 'saved')
-      notificationAsync(NotificationFeedbackType.Success).catch(console.warn);
+    if (outcome === 'saved') playSuccessHaptic();
   };
 
   const getErrorText = (field: ReadingField) =>

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { playSuccessHaptic } from '../../services/haptics';
 import { useEnqueueWrite } from '../../services/sync/hooks';
 import type { Mission } from '../../utils/missions';
 
@@ -19,7 +19,7 @@ export function useFinishMission({ date, guidance, status }: Mission) {
         title: t('title'),
         summary: guidance.content.title,
       });
-      notificationAsync(NotificationFeedbackType.Success).catch(console.warn);
+      playSuccessHaptic();
     },
     onSuccess: () => router.dismissTo('/mission'),
   });

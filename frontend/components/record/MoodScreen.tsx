@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useCycleLabel } from '../../hooks/useCycleLabel';
+import { playSuccessHaptic } from '../../services/haptics';
 import { Button, Heading, Notice, Screen, StackHeader, Text } from '../ui';
 import { MoodScale } from './MoodScale';
 import { useRecordForm } from './RecordFormContext';
@@ -13,7 +13,7 @@ export function MoodScreen() {
   const saving = useMutation({
     mutationFn: () => saveRevision(false),
     onSuccess: () => {
-      notificationAsync(NotificationFeedbackType.Success).catch(console.warn);
+      playSuccessHaptic();
       router.replace('/mission');
     },
   });

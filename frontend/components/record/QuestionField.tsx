@@ -6,8 +6,9 @@ import { createStyles } from '../../hooks/useTheme';
 import { useTemperatureUnit } from '../../services/preferences';
 import type { AnswerError } from '../../utils/recordDraft';
 import { parseTemperature } from '../../utils/temperature';
-import { Choice, SegmentedControl, Text, TextField } from '../ui';
+import { Choice, Text, TextField } from '../ui';
 import { ScaleSteps } from './ScaleSteps';
+import { TemperatureUnitControl } from './TemperatureUnitControl';
 
 const MAX_TEXT_LENGTH = 2000;
 /** Two options with labels up to this length, such as Yes and No, share a row. */
@@ -127,12 +128,7 @@ function TemperatureField({ question, answer, error, onChange }: Props) {
         error={error && t(error === 'invalid' ? `temperatureInvalid.${unit}` : 'answerMissing')}
         onChangeText={(newText) => updateAnswer(newText, unit)}
       />
-      <SegmentedControl
-        label={t('temperatureUnit')}
-        options={[
-          { value: 'C', label: '°C' },
-          { value: 'F', label: '°F' },
-        ]}
+      <TemperatureUnitControl
         value={unit}
         onChange={(newUnit) => {
           updateAnswer(text, newUnit);

@@ -7,6 +7,7 @@ import { useSession } from '../../context/SessionContext';
 import { createStyles } from '../../hooks/useTheme';
 import { useTemperatureUnit } from '../../services/preferences';
 import { ConditionSettings } from '../condition/ConditionSettings';
+import { TemperatureUnitControl } from '../record/TemperatureUnitControl';
 import { useSyncSummary } from '../sync/useSyncSummary';
 import {
   Button,
@@ -16,7 +17,6 @@ import {
   ListRow,
   Notice,
   Screen,
-  SegmentedControl,
   StackHeader,
   Text,
   type IconName,
@@ -70,12 +70,7 @@ export function SettingsScreen() {
       {renderLink('permissions', 'shield-check-outline')}
       <Card>
         <Text variant="label">{t('temperatureUnit')}</Text>
-        <SegmentedControl
-          label={t('temperatureUnit')}
-          options={[
-            { value: 'C', label: '°C' },
-            { value: 'F', label: '°F' },
-          ]}
+        <TemperatureUnitControl
           value={unit}
           onChange={(newUnit) => void setUnit(newUnit).catch(console.warn)}
         />

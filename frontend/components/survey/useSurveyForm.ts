@@ -1,6 +1,6 @@
 import type { Schema } from '@calendula/common';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { playSuccessHaptic } from '../../services/haptics';
 import type { SurveyContent } from '../../services/survey/draft';
 import { useEnqueueSurvey } from '../../services/survey/writes';
 import { setAnswer, type LocalSurvey } from '../../utils/survey';
@@ -37,13 +37,10 @@ export function useSurveyForm({ survey, content, saveAnswers }: SurveyFormProps)
   const submitAnswers = () => {
     hasUnqueuedAnswers.current = false;
     setIsSubmitting(true);
-    enqueueSurvey(content, { isSubmitted: true }).then(
-      () => notificationAsync(NotificationFeedbackType.Success).catch(console.warn),
-      () => {
-        setHasStorageFailed(true);
-        setIsSubmitting(false);
-      },
-    );
+    enqueueSurvey(content, { isSubmitted: true }).then(playSuccessHaptic, () => {
+      setHasStorageFailed(true);
+      setIsSubmitting(false);
+    });
   };
 
   return { answerQuestion, submitAnswers, isSubmitting, hasStorageFailed };
