@@ -7,7 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, useTheme } from '../../hooks/useTheme';
 import { openSystemSettings } from '../../services/permissions';
-import { Heading, Notice, Text } from '../ui';
+import { Heading, LiveText, Notice, Text } from '../ui';
 import { CallControls, IncomingControls } from './CallControls';
 import { CallStage } from './CallStage';
 
@@ -35,9 +35,9 @@ export function LiveCallView({ current }: { current: CurrentCall }) {
           {phase === 'active' && connectedAt !== undefined ? (
             <CallDuration label={t(`mode.${mode}`)} since={connectedAt} />
           ) : (
-            <Text color="onHero" isCentered aria-live="polite">
+            <LiveText color="onHero" isCentered>
               {phase === 'incoming' ? t(`incoming.${mode}`) : t(`phases.${phase}`)}
-            </Text>
+            </LiveText>
           )}
         </View>
         <CallStage current={current} />

@@ -1,5 +1,6 @@
 import type { ComponentProps } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStyles, useTheme } from '../../hooks/useTheme';
 import { Heading, Text } from '../ui';
 import { MonitorPicture } from './MonitorPicture';
@@ -12,6 +13,7 @@ interface Props extends Pick<ComponentProps<typeof MonitorPicture>, 'display'> {
 /** Shown while the phone scans for the monitor or talks to it. */
 export function MonitorActivity({ title, message, display }: Props) {
   const { colors } = useTheme();
+  useAnnouncement(title);
   return (
     <View aria-live="polite" style={useStyles().container}>
       <MonitorPicture display={display} emphasis="radio" />

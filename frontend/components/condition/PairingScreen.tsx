@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../context/AdaptersContext';
 import { getMonitorCode } from '../../services/condition/monitorProtocol';
 import { useMonitorPairing } from '../../services/condition/useMonitorPairing';
-import { Button, Heading, ListRow, Notice, Screen, StackHeader, Text } from '../ui';
+import { Button, Heading, ListRow, LiveText, Notice, Screen, StackHeader, Text } from '../ui';
 import { InstructionList } from './InstructionList';
 import { MonitorActivity } from './MonitorActivity';
 import { MonitorPicture } from './MonitorPicture';
@@ -69,9 +69,9 @@ export function PairingScreen() {
           }
         >
           <MonitorPicture display="Pr" emphasis="radio" />
-          <Heading isCentered aria-live="polite">
+          <LiveText role="heading" variant="heading" isCentered>
             {t('pairing.foundTitle')}
-          </Heading>
+          </LiveText>
           {state.devices.map((device) => (
             <ListRow
               key={device.id}

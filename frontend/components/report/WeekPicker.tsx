@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStyles } from '../../hooks/useTheme';
-import { IconButton, SegmentedControl, Text } from '../ui';
+import { IconButton, LiveText, SegmentedControl } from '../ui';
 
 const MAX_SEGMENT_COUNT = 3;
 
@@ -37,9 +37,9 @@ export function WeekPicker({ weekCount, weekIndex, onChange }: Props) {
         isDisabled={weekIndex === 0}
         onPress={() => onChange(weekIndex - 1)}
       />
-      <Text variant="label" isCentered aria-live="polite" style={styles.label}>
+      <LiveText variant="label" isCentered style={styles.label}>
         {t('grid.weekOf', { number: weekIndex + 1, total: weekCount })}
-      </Text>
+      </LiveText>
       <IconButton
         label={t('grid.nextWeek')}
         icon="chevron-right"

@@ -8,6 +8,7 @@ export * from './Flower';
 export * from './GradeBadge';
 export * from './Icon';
 export * from './ListRow';
+export * from './LiveText';
 export * from './Notice';
 export * from './ProgressBar';
 export * from './QueryView';
