@@ -2,7 +2,7 @@ import type { Schema } from '@calendula/common';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { getLocales } from 'expo-localization';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { useAccount } from '../context/AccountContext';
 import { parseStored } from '../utils/json';
 
@@ -11,7 +11,7 @@ import { parseStored } from '../utils/json';
  * `value` is undefined while it loads, and null if nothing valid is stored. `setValue` shows the
  * new value at once, and rejects if it could not be written to disk.
  */
-export function useStoredValue<Value>(name: string, schema: z.ZodMiniType<Value>) {
+export function useStoredValue<Value>(name: string, schema: v.GenericSchema<unknown, Value>) {
   const storageKey = `account/${useAccount().id}/values/${name}`;
   const queryClient = useQueryClient();
   const queryKey = ['stored', storageKey];
@@ -30,7 +30,7 @@ export function useStoredValue<Value>(name: string, schema: z.ZodMiniType<Value>
   return [value, setValue] as const;
 }
 
-const temperatureUnitSchema = z.enum(['C', 'F']);
+const temperatureUnitSchema = v.picklist(['C', 'F']);
 
 export function useTemperatureUnit() {
   const [chosenUnit, setUnit] = useStoredValue('temperatureUnit', temperatureUnitSchema);

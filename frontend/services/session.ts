@@ -1,6 +1,6 @@
 import { createApiClient, type ApiClient, type ApiError, type Schema } from '@calendula/common';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { isClosedStatus } from '../utils/destination';
 import { parseStored } from '../utils/json';
 import { Store } from '../utils/store';
@@ -11,20 +11,20 @@ const SESSION_KEY = 'session';
 
 export type Account = Schema<'Account'>;
 
-const endReasonSchema = z.enum(['expired', 'suspended', 'withdrawn', 'completed']);
-export type EndReason = z.infer<typeof endReasonSchema>;
+const endReasonSchema = v.picklist(['expired', 'suspended', 'withdrawn', 'completed']);
+export type EndReason = v.InferOutput<typeof endReasonSchema>;
 
-const storedSchema = z.object({
-  account: z.optional(
-    z.custom<Account>((value) => z.object({ id: z.string() }).safeParse(value).success),
-  ),
+const storedSchema = v.object({
+  account: v.optional(v.custom<Account>((value) => v.is(v.object({ id: v.string() }), value))),
   /** Kept after sign-out, so that every screen can show the site's phone numbers. */
-  contacts: z.optional(z.custom<Schema<'SiteContacts'>>()),
+  contacts: v.optional(
+    v.custom<Schema<'SiteContacts'>>((value) => v.is(v.object({ urgentPhone: v.string() }), value)),
+  ),
   /** Why the server ended the last session. */
-  endReason: z.optional(endReasonSchema),
+  endReason: v.optional(endReasonSchema),
 });
 
-export type SessionState = z.infer<typeof storedSchema> & { token?: string };
+export type SessionState = v.InferOutput<typeof storedSchema> & { token?: string };
 
 export function getCacheKey(accountId: string) {
   return `account/${accountId}/cache`;

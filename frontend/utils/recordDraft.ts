@@ -1,5 +1,5 @@
 import type { IsoDate, Schema } from '@calendula/common';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { DiaryEntry } from './diary';
 import { isBodyTemperature } from './temperature';
 
@@ -7,33 +7,33 @@ type Symptom = Schema<'Symptom'>;
 type Question = Schema<'Question'>;
 type Answer = Schema<'Answer'>;
 
-const draftItemSchema = z.object({
-  grade: z.optional(z.number()),
-  answers: z.array(
-    z.object({
-      questionId: z.string(),
-      optionIds: z.optional(z.array(z.string())),
-      number: z.optional(z.number()),
-      unit: z.optional(z.enum(['C', 'F'])),
-      text: z.optional(z.string()),
+const draftItemSchema = v.object({
+  grade: v.optional(v.number()),
+  answers: v.array(
+    v.object({
+      questionId: v.string(),
+      optionIds: v.optional(v.array(v.string())),
+      number: v.optional(v.number()),
+      unit: v.optional(v.picklist(['C', 'F'])),
+      text: v.optional(v.string()),
     }),
   ),
-  photoIds: z.array(z.string()),
+  photoIds: v.array(v.string()),
 });
 
-export const draftSchema = z.object({
-  date: z.string(),
-  baseRevisionId: z.optional(z.string()),
+export const draftSchema = v.object({
+  date: v.string(),
+  baseRevisionId: v.optional(v.string()),
   /** The ticked symptoms, by id. */
-  items: z.record(z.string(), draftItemSchema),
-  emotionTemp: z.optional(z.number()),
+  items: v.record(v.string(), draftItemSchema),
+  emotionTemp: v.optional(v.number()),
   /** Photos that are on the phone and not yet in the upload queue. */
-  newPhotoIds: z.array(z.string()),
+  newPhotoIds: v.array(v.string()),
 });
 
 /** An unfinished record form. */
-export type RecordDraft = z.infer<typeof draftSchema>;
-export type DraftItem = z.infer<typeof draftItemSchema>;
+export type RecordDraft = v.InferOutput<typeof draftSchema>;
+export type DraftItem = v.InferOutput<typeof draftItemSchema>;
 
 export const MAX_PHOTOS_PER_SYMPTOM = 3;
 

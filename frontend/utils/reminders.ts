@@ -1,23 +1,23 @@
 import { listDates, parseIso, shiftDate, type IsoDate, type Schema } from '@calendula/common';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { createZoneClock } from './clockTime';
 
 export const REMINDER_KINDS = ['record', 'survey', 'visit'] as const;
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
 
-const settingSchema = z.object({
-  isOn: z.boolean(),
-  time: z.string().check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/)),
+const settingSchema = v.object({
+  isOn: v.boolean(),
+  time: v.pipe(v.string(), v.regex(/^([01]\d|2[0-3]):[0-5]\d$/)),
 });
 
-export const reminderSettingsSchema = z.object({
+export const reminderSettingsSchema = v.object({
   record: settingSchema,
   survey: settingSchema,
   /** Its time is on the day before a trial or visit event. */
   visit: settingSchema,
 });
 
-export type ReminderSettings = z.infer<typeof reminderSettingsSchema>;
+export type ReminderSettings = v.InferOutput<typeof reminderSettingsSchema>;
 
 export function createReminderSettings(isOn: boolean): ReminderSettings {
   return {

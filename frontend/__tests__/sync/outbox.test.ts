@@ -1,6 +1,6 @@
 import { ApiError } from '@calendula/common';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { Outbox, type OutboxOptions } from '../../services/sync/outbox';
 
 type Send = OutboxOptions<string>['send'];
@@ -10,7 +10,7 @@ const failWith = (status: number, code: string) => () =>
   Promise.reject(new ApiError(status, code, code));
 
 async function openOutbox(send: Send, onSent = () => Promise.resolve()) {
-  const outbox = new Outbox({ keyPrefix: 'queue/', payloadSchema: z.string(), send, onSent });
+  const outbox = new Outbox({ keyPrefix: 'queue/', payloadSchema: v.string(), send, onSent });
   await outbox.load();
   outbox.start();
   return outbox;

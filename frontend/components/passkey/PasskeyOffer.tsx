@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { useAdapters } from '../../context/AdaptersContext';
 import { createStyles } from '../../hooks/useTheme';
 import { useAddPasskey, usePasskeys } from '../../services/passkey/hooks';
@@ -8,7 +8,7 @@ import { useStoredValue } from '../../services/preferences';
 import { Button, Card, IconCircle, Notice, Text } from '../ui';
 import { usePasskeyErrorMessage } from './usePasskeyErrorMessage';
 
-const isDismissedSchema = z.boolean();
+const isDismissedSchema = v.boolean();
 
 /** Offers a passkey to an account that has none, until the patient dismisses it on this phone. */
 export function PasskeyOffer() {

@@ -1,23 +1,23 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { useStoredValue } from '../preferences';
 
-const monitorSchema = z.object({
-  name: z.string(),
-  serial: z.string(),
-  syncedAt: z.optional(z.string()),
+const monitorSchema = v.object({
+  name: v.string(),
+  serial: v.string(),
+  syncedAt: v.optional(v.string()),
 });
 
 export function usePairedMonitor() {
   return useStoredValue('monitor', monitorSchema);
 }
 
-const urgentReadingSchema = z.object({
-  values: z.object({ systolic: z.number(), diastolic: z.number(), pulse: z.nullable(z.number()) }),
+const urgentReadingSchema = v.object({
+  values: v.object({ systolic: v.number(), diastolic: v.number(), pulse: v.nullable(v.number()) }),
   /** Absent if the reading was not saved. */
-  writeId: z.optional(z.string()),
+  writeId: v.optional(v.string()),
 });
 
-export type UrgentReading = z.infer<typeof urgentReadingSchema>;
+export type UrgentReading = v.InferOutput<typeof urgentReadingSchema>;
 
 /** The reading whose urgent advice the patient has not closed. It outlives a screen and a restart. */
 export function useUrgentReading() {

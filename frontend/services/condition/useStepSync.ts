@@ -8,7 +8,7 @@ import {
   type Schema,
 } from '@calendula/common';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useStoredValue } from '../preferences';
 import { useEnqueueWrite } from '../sync/hooks';
@@ -17,16 +17,16 @@ import type { StepSource } from './ports';
 const SYNCED_DAY_COUNT = 7;
 const MAX_DAILY_STEPS = 100_000;
 
-const stateSchema = z.object({
-  firstSignInDate: z.string(),
+const stateSchema = v.object({
+  firstSignInDate: v.string(),
   /** The health store's permission, or `failed` if the last sync did not finish. */
-  status: z.enum(['granted', 'denied', 'undetermined', 'unavailable', 'failed']),
-  syncedAt: z.optional(z.string()),
+  status: v.picklist(['granted', 'denied', 'undetermined', 'unavailable', 'failed']),
+  syncedAt: v.optional(v.string()),
   /** The totals that the last sync read and queued. An unchanged total is not queued again. */
-  totals: z.array(z.object({ date: z.string(), steps: z.number() })),
+  totals: v.array(v.object({ date: v.string(), steps: v.number() })),
 });
 
-export type StepSyncState = z.infer<typeof stateSchema>;
+export type StepSyncState = v.InferOutput<typeof stateSchema>;
 
 /** Leaves out days with no data, and totals that the server would refuse. */
 async function readRecentTotals(

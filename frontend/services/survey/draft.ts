@@ -1,28 +1,28 @@
 import { parseIso, type Schema } from '@calendula/common';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { LocalSurvey } from '../../utils/survey';
 import { useStoredValue } from '../preferences';
 import { useSurveys } from './queries';
 
-const questionSchema = z.object({
-  id: z.string(),
-  text: z.string(),
-  domain: z.enum(['physical', 'emotional', 'social', 'daily']),
-  labels: z.array(z.string()),
-  isReversed: z.boolean(),
+const questionSchema = v.object({
+  id: v.string(),
+  text: v.string(),
+  domain: v.picklist(['physical', 'emotional', 'social', 'daily']),
+  labels: v.array(v.string()),
+  isReversed: v.boolean(),
 });
 
 // A draft holds its own questions, since a coordinator may replace them before it is submitted.
-const draftSchema = z.object({
-  savedAtMs: z.number(),
-  answers: z.array(z.object({ questionId: z.string(), value: z.number() })),
-  questionSet: z.object({
-    version: z.number(),
-    title: z.string(),
-    introduction: z.string(),
-    attribution: z.string(),
-    isValidated: z.boolean(),
-    questions: z.array(questionSchema),
+const draftSchema = v.object({
+  savedAtMs: v.number(),
+  answers: v.array(v.object({ questionId: v.string(), value: v.number() })),
+  questionSet: v.object({
+    version: v.number(),
+    title: v.string(),
+    introduction: v.string(),
+    attribution: v.string(),
+    isValidated: v.boolean(),
+    questions: v.array(questionSchema),
   }),
 });
 
@@ -55,7 +55,7 @@ function getRecordedAtMs({ recordedAt }: LocalSurvey): number {
 function chooseContent(
   survey: LocalSurvey,
   questionSets: Schema<'SurveyQuestionSet'>[],
-  draft: z.infer<typeof draftSchema> | null,
+  draft: v.InferOutput<typeof draftSchema> | null,
 ): SurveyContent | undefined {
   if (draft && survey.status !== 'submitted' && draft.savedAtMs >= getRecordedAtMs(survey))
     return draft;

@@ -1,6 +1,6 @@
 import { ApiError } from '@calendula/common';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { parseStored } from '../../utils/json';
 import { Store } from '../../utils/store';
 
@@ -23,7 +23,7 @@ export interface OutboxItem<Payload> {
 export interface OutboxOptions<Payload> {
   /** The prefix of this outbox's AsyncStorage keys. Each item has a key of its own. */
   keyPrefix: string;
-  payloadSchema: z.ZodMiniType<Payload>;
+  payloadSchema: v.GenericSchema<unknown, Payload>;
   /** Resolves with the server's response, which must echo the item's id. */
   send: (item: OutboxItem<Payload>) => Promise<{ id: string }>;
   /** Runs after the server has stored the item. It is retried until it resolves. */
@@ -47,12 +47,12 @@ export class Outbox<Payload> extends Store<OutboxItem<Payload>[]> {
 
   /** Reads the stored items. A corrupt one is skipped and left on disk. */
   async load() {
-    const itemSchema = z.object({
-      id: z.string(),
-      sequence: z.number(),
-      resourceKey: z.string(),
-      status: z.enum(['waiting', 'sent', 'refused']),
-      refusalCode: z.optional(z.string()),
+    const itemSchema = v.object({
+      id: v.string(),
+      sequence: v.number(),
+      resourceKey: v.string(),
+      status: v.picklist(['waiting', 'sent', 'refused']),
+      refusalCode: v.optional(v.string()),
       payload: this.options.payloadSchema,
     });
     const allKeys = await AsyncStorage.getAllKeys();

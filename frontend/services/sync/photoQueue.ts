@@ -1,14 +1,14 @@
 import { ApiError, type ApiClient } from '@calendula/common';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { PhotoFiles } from '../record/ports';
 import { Outbox, type OutboxItem } from './outbox';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-const photoSchema = z.object({ queuedAt: z.string() });
+const photoSchema = v.object({ queuedAt: v.string() });
 
-export type QueuedPhoto = OutboxItem<z.infer<typeof photoSchema>>;
-export type PhotoQueue = Outbox<z.infer<typeof photoSchema>>;
+export type QueuedPhoto = OutboxItem<v.InferOutput<typeof photoSchema>>;
+export type PhotoQueue = Outbox<v.InferOutput<typeof photoSchema>>;
 
 /** Photos have their own queue, so that a slow upload never delays an entry. */
 export function createPhotoQueue(accountId: string, api: ApiClient, files: PhotoFiles): PhotoQueue {

@@ -1,6 +1,6 @@
 import type { ApiClient, PathWith, RequestBody, Schema } from '@calendula/common';
 import { formatISO } from 'date-fns/formatISO';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { Outbox, type OutboxItem } from './outbox';
 
 type Envelope = Schema<'WriteEnvelope'>;
@@ -17,17 +17,17 @@ export type WritePath = {
 /** A write's body as stored. `sentAt` is added at each attempt. */
 export type WriteBody<P extends WritePath> = Omit<RequestBody<'post', P>, 'sentAt'>;
 
-const writeSchema = z.object({
-  path: z.string(),
-  body: z.looseObject({ id: z.string(), recordedAt: z.string(), timeZone: z.string() }),
+const writeSchema = v.object({
+  path: v.string(),
+  body: v.looseObject({ id: v.string(), recordedAt: v.string(), timeZone: v.string() }),
   /** Names the write in the patient's words, such as "Daily record". */
-  title: z.string(),
+  title: v.string(),
   /** Its content in the patient's words, shown if the server refuses it. */
-  summary: z.string(),
-  isAlerting: z.boolean(),
+  summary: v.string(),
+  isAlerting: v.boolean(),
 });
 
-export type Write = z.infer<typeof writeSchema>;
+export type Write = v.InferOutput<typeof writeSchema>;
 export type QueuedWrite = OutboxItem<Write>;
 export type SyncQueue = Outbox<Write>;
 
