@@ -23,6 +23,8 @@ type Source struct {
 	EntryID       *uuid.UUID
 	ReadingID     *uuid.UUID
 	MaxGrade      int
+	// PreviousCauses are those that the entry had before this save.
+	PreviousCauses []api.AlertCause
 }
 
 // Raise alerts the care team if causes hold one that is new or worse for source. It upgrades the
@@ -58,9 +60,10 @@ func Raise(ctx context.Context, tx service.Tx, source Source, causes []api.Alert
 
 // history is what staff have already been told about one source.
 type history struct {
-	open       *db.Alert
-	openCauses []api.AlertCause
-	allCauses  []api.AlertCause
+	open           *db.Alert
+	openCauses     []api.AlertCause
+	allCauses      []api.AlertCause
+	previousCauses []api.AlertCause
 }
 
 func loadHistory(ctx context.Context, tx service.Tx, source Source) (history, error) {
@@ -68,7 +71,7 @@ func loadHistory(ctx context.Context, tx service.Tx, source Source) (history, er
 	if err != nil {
 		return history{}, fmt.Errorf("lock alerts: %w", err)
 	}
-	var result history
+	result := history{previousCauses: source.PreviousCauses}
 	for _, alert := range alerts {
 		var causes []api.AlertCause
 		if err := json.Unmarshal(alert.Causes, &causes); err != nil {
@@ -82,8 +85,16 @@ func loadHistory(ctx context.Context, tx service.Tx, source Source) (history, er
 	return result, nil
 }
 
+// isNewOrWorse counts an acknowledged cause as known only while the entry still holds it. Otherwise a
+// fever that was entered by mistake and corrected would silence a real one later that day.
 func (h history) isNewOrWorse(cause api.AlertCause) bool {
-	return !slices.ContainsFunc(h.allCauses, func(known api.AlertCause) bool {
+	isKnown := isCovered(cause, h.openCauses) || (isCovered(cause, h.allCauses) && isCovered(cause, h.previousCauses))
+	return !isKnown
+}
+
+// isCovered reports whether causes hold cause, or a worse one with its key.
+func isCovered(cause api.AlertCause, causes []api.AlertCause) bool {
+	return slices.ContainsFunc(causes, func(known api.AlertCause) bool {
 		return known.Key == cause.Key && !isWorse(cause, known)
 	})
 }

@@ -134,6 +134,19 @@ func TestRaiseOpensAnotherAlertForWorseCauseAfterAcknowledgement(t *testing.T) {
 	assert.NotEqual(t, first.ID, getOnlyOpenAlert(t, s).ID)
 }
 
+func TestRaiseOpensAnotherAlertForFeverThatReturnsAfterCorrection(t *testing.T) {
+	t.Parallel()
+	s := servertest.Start(t)
+	patient := s.CreatePatient()
+	saveItems(s, patient, fixture.BuildItem("fever", 1, fixture.BuildTemperature(38.6)))
+	acknowledgeAlert(s.Clinician, getOnlyOpenAlert(t, s)).RequireSuccess()
+	saveItems(s, patient)
+
+	saveItems(s, patient, fixture.BuildItem("fever", 1, fixture.BuildTemperature(38.3)))
+
+	assert.Contains(t, listSummaries(getOnlyOpenAlert(t, s)), "Temperature 38.3 °C")
+}
+
 func TestRaiseOpensAlertForReading(t *testing.T) {
 	t.Parallel()
 	s := servertest.Start(t)

@@ -24,7 +24,8 @@ type revision struct {
 	isMerge bool
 	causes  []api.AlertCause
 	// previous is the entry as it was before this save, or nil for a new entry.
-	previous *api.Entry
+	previous       *api.Entry
+	previousCauses []api.AlertCause
 }
 
 // auditedContent is the part of a revision that the audit trail shows.
@@ -61,7 +62,8 @@ func (r revision) store(ctx context.Context, tx service.Tx, participantID uuid.U
 	if err := audit.Record(ctx, tx, r.buildAuditEvent(participantID)); err != nil {
 		return err
 	}
-	return alert.Raise(ctx, tx, alert.Source{ParticipantID: participantID, EntryID: &r.entryID, MaxGrade: maxGrade}, r.causes)
+	source := alert.Source{ParticipantID: participantID, EntryID: &r.entryID, MaxGrade: maxGrade, PreviousCauses: r.previousCauses}
+	return alert.Raise(ctx, tx, source, r.causes)
 }
 
 func (r revision) buildAuditEvent(participantID uuid.UUID) audit.Event {

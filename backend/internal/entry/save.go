@@ -122,6 +122,13 @@ func planRevisions(ctx context.Context, queries *db.Queries, principal access.Pr
 			return nil, err
 		}
 		revisions[index].causes = urgency.FindCauses(symptoms, limits, r.write.Items)
+		if r.previous == nil {
+			continue
+		}
+		if symptoms, err = catalogue.Load(ctx, queries, principal.SiteID, r.previous.CatalogueVersion); err != nil {
+			return nil, err
+		}
+		revisions[index].previousCauses = urgency.FindCauses(symptoms, limits, r.previous.Items)
 	}
 	return revisions, nil
 }
