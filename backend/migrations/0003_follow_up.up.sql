@@ -41,7 +41,7 @@ BEGIN
     FOR diary IN SELECT participant_id, max(received_at) AS updated_at FROM changed_entry GROUP BY participant_id LOOP
         UPDATE participant
         SET latest_entry_date = latest.date,
-            latest_max_grade = latest.max_grade,
+            latest_max_grade = coalesce(latest.max_grade, 0),
             diary_updated_at = greatest(diary_updated_at, diary.updated_at),
             grade_rises = (
                 SELECT jsonb_agg(jsonb_build_object(
@@ -52,10 +52,14 @@ BEGIN
                     USING ("symptomId")
                 WHERE latest.previous_items IS NOT NULL AND item.grade - coalesce(earlier.grade, 0) >= 2
             )
-        FROM (
+        FROM (SELECT) AS one_row LEFT JOIN (
             SELECT date, max_grade, items, lead(items) OVER (ORDER BY date DESC) AS previous_items
-            FROM entry WHERE participant_id = diary.participant_id ORDER BY date DESC LIMIT 1
-        ) latest
+            FROM entry
+            -- No zone is over a day ahead of UTC. A later date comes from a wrong phone clock, and
+            -- would stay the latest entry until that date.
+            WHERE participant_id = diary.participant_id AND date <= (received_at AT TIME ZONE 'UTC')::date + 1
+            ORDER BY date DESC LIMIT 1
+        ) latest ON true
         WHERE participant.id = diary.participant_id;
     END LOOP;
     RETURN NULL;

@@ -87,6 +87,17 @@ func TestRowFlagsDaysWithoutRecord(t *testing.T) {
 	}
 }
 
+func TestRowFlagsDaysWithoutRecordDespiteEntryFromWrongClock(t *testing.T) {
+	t.Parallel()
+	s := servertest.Start(t)
+	patient := createPatient(s, "Anita")
+	saveEntry(s, patient, 3)
+
+	patient.Post("/entries", fixture.BuildEntry(s.Now().AddDate(1, 0, 0))).RequireSuccess()
+
+	assert.Equal(t, new(3), getOnlyRow(t, s).DaysWithoutRecord)
+}
+
 func TestRowCountsDaysWithoutRecordFromApproval(t *testing.T) {
 	t.Parallel()
 	s := servertest.Start(t)
