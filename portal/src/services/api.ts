@@ -36,6 +36,7 @@ export function handleSessionEnd() {
   notifications.show({
     id: SESSION_TOAST_ID,
     color: 'red',
+    position: 'top-center',
     title,
     message,
     autoClose: false,

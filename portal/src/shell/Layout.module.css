@@ -3,6 +3,13 @@
   color: var(--color-onHero);
 }
 
+/* Below Mantine's md breakpoint the closed menu is off screen, so its links must not take focus. */
+@media (width < 62em) {
+  .bar[data-collapsed='true'] {
+    visibility: hidden;
+  }
+}
+
 .navigation {
   overflow-y: auto;
 }

@@ -1,8 +1,8 @@
-import { Alert, AppShell, Burger, Group, Stack } from '@mantine/core';
+import { Alert, AppShell, Box, Burger, Group, Stack } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { mdiCloudOffOutline } from '@mdi/js';
+import { mdiBellOutline, mdiCloudOffOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { Outlet, ScrollRestoration } from 'react-router';
+import { Link, Outlet, ScrollRestoration } from 'react-router';
 import { AlertCountBadge } from '../features/alerts/AlertCountBadge';
 import { AlertEffects } from '../features/alerts/AlertEffects';
 import { CallOverlay } from '../features/call/CallOverlay';
@@ -18,27 +18,33 @@ export function Layout() {
   const [isMenuOpen, menu] = useDisclosure();
   return (
     <AppShell
-      header={{ height: { base: 56, sm: 0 } }}
-      navbar={{ width: 228, breakpoint: 'sm', collapsed: { mobile: !isMenuOpen } }}
+      header={{ height: { base: 56, md: 0 } }}
+      navbar={{ width: 228, breakpoint: 'md', collapsed: { mobile: !isMenuOpen } }}
       padding={{ base: 16, md: 32 }}
       withBorder={false}
     >
       <a href="#content" className={classes.skipLink}>
         {t('nav.skip')}
       </a>
-      <AppShell.Header hiddenFrom="sm" className={classes.bar} data-print="hidden">
+      <AppShell.Header hiddenFrom="md" className={classes.bar} data-print="hidden">
         <Group h="100%" px="md">
           <Burger
             opened={isMenuOpen}
             onClick={menu.toggle}
             aria-label={t('nav.menu')}
+            aria-expanded={isMenuOpen}
             color="var(--color-onHero)"
           />
           <Brand />
-          <AlertCountBadge />
+          <Box flex={1} />
+          <Link to="/alerts" className={classes.link} onClick={menu.close}>
+            <Icon path={mdiBellOutline} />
+            <span>{t('nav.alerts')}</span>
+            <AlertCountBadge />
+          </Link>
         </Group>
       </AppShell.Header>
-      <AppShell.Navbar className={classes.bar} data-print="hidden">
+      <AppShell.Navbar className={classes.bar} data-collapsed={!isMenuOpen} data-print="hidden">
         <Navigation onNavigate={menu.close} />
       </AppShell.Navbar>
       <AppShell.Main id="content" className={classes.main}>

@@ -55,7 +55,7 @@ export function Navigation({ onNavigate }: { onNavigate: () => void }) {
   });
   return (
     <Stack gap={4} p={14} h="100%" className={classes.navigation}>
-      <Box visibleFrom="sm" px={8} pt={10} pb={22}>
+      <Box visibleFrom="md" px={8} pt={10} pb={22}>
         <Brand />
       </Box>
       {(staff.isCoordinator ? COORDINATOR_LINKS : STAFF_LINKS).map(({ page, icon }) => (

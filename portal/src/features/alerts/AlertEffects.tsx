@@ -60,6 +60,8 @@ function useAlertAnnouncement(openCount: number | undefined) {
     notifications.show({
       id: TOAST_ID,
       color: 'red',
+      // The bottom corner holds a call's controls.
+      position: 'top-center',
       title,
       autoClose: false,
       closeButtonProps: { 'aria-label': t('common:actions.close') },
