@@ -1,4 +1,4 @@
-export interface ChartPoint {
+interface ChartPoint {
   /** Names the point in the table, such as "Tue 12 Jan". */
   label: string;
   /** The text on the x axis, if the point has any. */

@@ -4,13 +4,13 @@ export function getNotificationPermission(): PermissionState {
   return 'Notification' in window ? Notification.permission : 'unsupported';
 }
 
-/** Shows a system notification, if it is allowed, that stays until it is dismissed. */
+/** Shows and returns a system notification that stays until it is dismissed, if that is allowed. */
 export function showBrowserNotification(
   title: string,
   options: NotificationOptions,
   onClick?: () => void,
-) {
-  if (getNotificationPermission() !== 'granted') return;
+): Notification | undefined {
+  if (getNotificationPermission() !== 'granted') return undefined;
   try {
     const notification = new Notification(title, { ...options, requireInteraction: true });
     notification.onclick = () => {
@@ -18,7 +18,9 @@ export function showBrowserNotification(
       notification.close();
       onClick?.();
     };
+    return notification;
   } catch {
     // Chrome on Android grants the permission, but allows notifications only from a service worker.
+    return undefined;
   }
 }

@@ -1,7 +1,7 @@
 import { Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 
-export interface Detail {
+interface Detail {
   label: string;
   value: string | undefined;
   hint?: string;

@@ -6,16 +6,21 @@ import { Dialog } from './Dialog';
 /** The navigation state with which an editor leaves after saving. */
 export const SAVED_STATE = 'saved';
 
-/** Asks before a navigation or a reload discards unsaved changes. */
-export function LeaveGuard({ isDirty }: { isDirty: boolean }) {
-  const { t } = useTranslation();
-  const blocker = useBlocker(
-    ({ nextLocation, historyAction }) =>
-      isDirty && (nextLocation.state !== SAVED_STATE || String(historyAction) === 'POP'),
-  );
+/** Blocks a navigation, and has the browser ask before a reload, while `isDirty` is true. */
+export function useLeaveBlocker(isDirty: boolean) {
   useBeforeUnload((event) => {
     if (isDirty) event.preventDefault();
   });
+  return useBlocker(
+    ({ nextLocation, historyAction }) =>
+      isDirty && (nextLocation.state !== SAVED_STATE || String(historyAction) === 'POP'),
+  );
+}
+
+/** Asks before a navigation or a reload discards unsaved changes. */
+export function LeaveGuard({ isDirty }: { isDirty: boolean }) {
+  const { t } = useTranslation();
+  const blocker = useLeaveBlocker(isDirty);
   if (blocker.state !== 'blocked') return null;
   return (
     <Dialog title={t('leave.title')} withCloseButton={false} onClose={blocker.reset}>

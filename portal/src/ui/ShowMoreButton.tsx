@@ -13,8 +13,7 @@ export function ShowMoreButton({ query, label }: Props) {
   return (
     <Button
       variant="default"
-      display="block"
-      mx="auto"
+      style={{ alignSelf: 'center' }}
       loading={query.isFetchingNextPage}
       onClick={() => void query.fetchNextPage()}
     >

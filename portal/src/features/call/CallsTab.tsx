@@ -1,8 +1,8 @@
 import { formatCallDuration, formatDate, type Call } from '@calendula/common';
-import { Badge, Button, Center, Group, Table, Text } from '@mantine/core';
+import { Badge, Group, Table, Text } from '@mantine/core';
 import { mdiPhoneOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Icon, Panel, QueryView } from '../../ui';
+import { EmptyState, Icon, Panel, QueryView, ShowMoreButton, TableHead } from '../../ui';
 import { MODE_ICONS } from './CallButtons';
 import { useCallHistory } from './hooks';
 
@@ -10,25 +10,16 @@ const COLUMNS = ['when', 'call', 'staff', 'result', 'duration'] as const;
 const STATUS_COLORS = { ringing: 'blue', active: 'blue', ended: 'green', missed: 'yellow' };
 
 export function CallsTab({ participantId }: { participantId: string }) {
-  const { t } = useTranslation(['call', 'common']);
   const query = useCallHistory(participantId);
   return (
     <QueryView query={query} skeletonHeights={[240]}>
       {({ pages }) => (
-        <Panel p={0}>
-          <CallTable calls={pages.flatMap((page) => page.calls)} />
-          {query.hasNextPage && (
-            <Center p="sm">
-              <Button
-                variant="subtle"
-                loading={query.isFetchingNextPage}
-                onClick={() => void query.fetchNextPage()}
-              >
-                {t('common:actions.showMore')}
-              </Button>
-            </Center>
-          )}
-        </Panel>
+        <>
+          <Panel p={0}>
+            <CallTable calls={pages.flatMap((page) => page.calls)} />
+          </Panel>
+          <ShowMoreButton query={query} />
+        </>
       )}
     </QueryView>
   );
@@ -47,13 +38,7 @@ function CallTable({ calls }: { calls: Call[] }) {
   }
   return (
     <Table aria-label={t('history.title')} verticalSpacing="sm" horizontalSpacing="md">
-      <Table.Thead>
-        <Table.Tr>
-          {COLUMNS.map((column) => (
-            <Table.Th key={column}>{t(`history.columns.${column}`)}</Table.Th>
-          ))}
-        </Table.Tr>
-      </Table.Thead>
+      <TableHead columns={COLUMNS.map((column) => t(`history.columns.${column}`))} />
       <Table.Tbody>
         {calls.map((call) => (
           <CallRow key={call.id} call={call} />
@@ -78,7 +63,7 @@ function CallRow({ call }: { call: Call }) {
       </Table.Td>
       <Table.Td>{call.staffName}</Table.Td>
       <Table.Td>
-        <Badge variant="light" color={STATUS_COLORS[call.status]} miw="max-content">
+        <Badge variant="light" color={STATUS_COLORS[call.status]}>
           {call.missReason
             ? t(`history.missReasons.${call.missReason}`)
             : t(`history.statuses.${call.status}`)}

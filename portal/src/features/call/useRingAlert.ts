@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { showBrowserNotification } from '../../services/browserNotification';
 
 const RING_INTERVAL_MS = 3_000;
 const NOTE_FREQUENCIES_HZ = [659, 523, 659, 523];
@@ -21,25 +22,14 @@ function playRing(audio: AudioContext) {
   });
 }
 
-function showNotification(title: string) {
-  const isAllowed = typeof Notification !== 'undefined' && Notification.permission === 'granted';
-  if (!isAllowed || document.hasFocus()) return undefined;
-  try {
-    const notification = new Notification(title, { tag: 'call', requireInteraction: true });
-    notification.onclick = () => focus();
-    return notification;
-  } catch {
-    // Chrome on Android allows notifications only from a service worker.
-    return undefined;
-  }
-}
-
 /** Plays a ringtone and, if the tab is in the background, shows a notification that names nobody. */
 export function useRingAlert(isRinging: boolean) {
   const { t } = useTranslation('call');
   useEffect(() => {
     if (!isRinging) return;
-    const notification = showNotification(t('notification'));
+    const notification = document.hasFocus()
+      ? undefined
+      : showBrowserNotification(t('notification'), { tag: 'call' });
     const audio = new AudioContext();
     audio.onstatechange = () => audio.state === 'running' && playRing(audio);
     const timer = setInterval(() => playRing(audio), RING_INTERVAL_MS);

@@ -6,7 +6,7 @@ type Symptom = Schema<'Symptom'>;
 type Purpose = Schema<'GuidancePurpose'>;
 
 /** The number of published items of a purpose that a grade needs. Zero is a gap. */
-export interface Coverage {
+interface Coverage {
   purpose: Purpose;
   count: number;
 }

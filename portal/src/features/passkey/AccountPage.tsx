@@ -1,11 +1,11 @@
 import { formatDate, type Schema } from '@calendula/common';
-import { Button, Group, SimpleGrid, Stack, Text, ThemeIcon } from '@mantine/core';
+import { Button, Group, Stack, Text, ThemeIcon } from '@mantine/core';
 import { mdiFingerprint, mdiKeyVariant, mdiPlus } from '@mdi/js';
 import { browserSupportsWebAuthn } from '@simplewebauthn/browser';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStaff } from '../../services/account';
-import { EmptyState, FormModal, Icon, PageHeader, Panel, QueryView } from '../../ui';
+import { DetailList, EmptyState, FormModal, Icon, PageHeader, Panel, QueryView } from '../../ui';
 import { useAddPasskey, usePasskeys, useRemovePasskey } from './hooks';
 import { PasskeyError } from './PasskeyError';
 
@@ -25,18 +25,7 @@ export function AccountPage() {
     <Stack maw={760}>
       <PageHeader title={t('account.title')} subtitle={t('account.subtitle')} />
       <Panel title={t('account.details')}>
-        <SimpleGrid component="dl" cols={{ base: 1, xs: 2 }} m={0}>
-          {details.map(({ label, value }) => (
-            <div key={label}>
-              <Text component="dt" size="xs" c="dimmed">
-                {label}
-              </Text>
-              <Text component="dd" fw={600} style={{ overflowWrap: 'anywhere' }}>
-                {value}
-              </Text>
-            </div>
-          ))}
-        </SimpleGrid>
+        <DetailList details={details} />
       </Panel>
       <PasskeysPanel />
     </Stack>

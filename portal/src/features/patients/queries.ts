@@ -13,7 +13,7 @@ const LIST_EVENTS = [
   'call:changed',
 ];
 
-export interface PatientFilters {
+interface PatientFilters {
   search: string;
   isUnreviewed: boolean;
   hasTreatmentThisWeek: boolean;

@@ -14,7 +14,7 @@ const TYPE_STYLES = {
   trial: { color: 'blue', icon: mdiFlask },
 };
 
-export interface EventRow {
+interface EventRow {
   event: Schema<'ScheduledEvent'>;
   participantName?: string;
   /** The first cell: the date or the participant, whichever the table's heading does not give. */

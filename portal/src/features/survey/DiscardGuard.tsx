@@ -1,14 +1,12 @@
 import { Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { useBeforeUnload, useBlocker } from 'react-router';
-import { FormModal } from '../../ui';
+import { FormModal, useLeaveBlocker } from '../../ui';
 
 const NO_REQUEST = { isPending: false, error: null };
 
 /** While mounted, asks before the page is left. */
 export function DiscardGuard() {
-  const blocker = useBlocker(true);
-  useBeforeUnload((event) => event.preventDefault());
+  const blocker = useLeaveBlocker(true);
   return (
     blocker.state === 'blocked' && (
       <DiscardModal onDiscard={blocker.proceed} onClose={blocker.reset} />

@@ -1,16 +1,8 @@
-import {
-  ActionIcon,
-  Checkbox,
-  Group,
-  NativeSelect,
-  SimpleGrid,
-  Stack,
-  Textarea,
-} from '@mantine/core';
+import { Checkbox, Group, NativeSelect, SimpleGrid, Stack, Textarea } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import { mdiArrowDown, mdiArrowUp, mdiTrashCanOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { Icon, Panel } from '../../ui';
+import { IconButton, Panel } from '../../ui';
 import { DOMAINS, LIMITS, type QuestionSetValues } from './questionSetForm';
 
 interface Props {
@@ -23,40 +15,27 @@ export function QuestionFields({ form, index }: Props) {
   const questionCount = form.getValues().questions.length;
   const number = index + 1;
   const moveQuestion = (to: number) => form.reorderListItem('questions', { from: index, to });
-  const actions = [
-    {
-      name: 'moveUp',
-      icon: mdiArrowUp,
-      isDisabled: index === 0,
-      run: () => moveQuestion(index - 1),
-    },
-    {
-      name: 'moveDown',
-      icon: mdiArrowDown,
-      isDisabled: number === questionCount,
-      run: () => moveQuestion(index + 1),
-    },
-    {
-      name: 'remove',
-      icon: mdiTrashCanOutline,
-      isDisabled: questionCount === 1,
-      run: () => form.removeListItem('questions', index),
-    },
-  ] as const;
   const buttons = (
-    <Group gap={4}>
-      {actions.map(({ name, icon, isDisabled, run }) => (
-        <ActionIcon
-          key={name}
-          variant="subtle"
-          size="lg"
-          aria-label={t(`editor.${name}`, { number })}
-          disabled={isDisabled}
-          onClick={run}
-        >
-          <Icon path={icon} />
-        </ActionIcon>
-      ))}
+    <Group gap={0}>
+      <IconButton
+        label={t('editor.moveUp', { number })}
+        icon={mdiArrowUp}
+        isDisabled={index === 0}
+        onClick={() => moveQuestion(index - 1)}
+      />
+      <IconButton
+        label={t('editor.moveDown', { number })}
+        icon={mdiArrowDown}
+        isDisabled={number === questionCount}
+        onClick={() => moveQuestion(index + 1)}
+      />
+      <IconButton
+        label={t('editor.remove', { number })}
+        icon={mdiTrashCanOutline}
+        isDestructive
+        isDisabled={questionCount === 1}
+        onClick={() => form.removeListItem('questions', index)}
+      />
     </Group>
   );
   const path = `questions.${index}`;

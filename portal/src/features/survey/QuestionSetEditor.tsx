@@ -1,10 +1,10 @@
 import type { Schema } from '@calendula/common';
 import { Alert, Button, Checkbox, Group, Stack, Text, Textarea, TextInput } from '@mantine/core';
 import { isNotEmpty, useForm } from '@mantine/form';
-import { notifications } from '@mantine/notifications';
 import { mdiPlus } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { showSuccessToast } from '../../services/toast';
 import { FormModal, Icon, PageHeader, Panel } from '../../ui';
 import { DiscardGuard, DiscardModal } from './DiscardGuard';
 import { usePublishQuestionSet } from './queries';
@@ -56,7 +56,7 @@ export function QuestionSetEditor({ source, latestVersion, onClose }: Props) {
   const publishSet = () =>
     publication.mutate(buildWrite(form.getValues(), latestVersion), {
       onSuccess: ({ version }) => {
-        notifications.show({ color: 'green', message: t('publish.done', { version }) });
+        showSuccessToast(t('publish.done', { version }));
         onClose();
       },
     });

@@ -3,7 +3,7 @@ import { Button, Group, NativeSelect, Text } from '@mantine/core';
 import { mdiPencilOutline, mdiPlus } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon, PageHeader, QueryView } from '../../ui';
+import { Icon, PageHeader, QueryView, ShowMoreButton } from '../../ui';
 import { useQuestionSets } from './queries';
 import { QuestionSetEditor } from './QuestionSetEditor';
 import { QuestionSetView } from './QuestionSetView';
@@ -66,15 +66,7 @@ export function SurveyPage() {
                 }))}
                 onChange={(event) => setChosenVersion(Number(event.currentTarget.value))}
               />
-              {query.hasNextPage && (
-                <Button
-                  variant="subtle"
-                  loading={query.isFetchingNextPage}
-                  onClick={() => void query.fetchNextPage()}
-                >
-                  {t('page.olderVersions')}
-                </Button>
-              )}
+              <ShowMoreButton query={query} label={t('page.olderVersions')} />
             </Group>
             {chosen && <QuestionSetView questionSet={chosen} />}
             <Text size="sm" c="dimmed">

@@ -4,12 +4,13 @@ import { mdiClipboardTextOutline } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TrendChart } from '../../chart/TrendChart';
-import { EmptyState, Panel, QueryView } from '../../ui';
+import { EmptyState, Panel, QueryView, TableHead } from '../../ui';
 import { useParticipantSurveys } from './queries';
 import { SurveyAnswers } from './SurveyAnswers';
 
 type Survey = Schema<'Survey'>;
 
+const COLUMNS = ['cycle', 'window', 'status', 'score'] as const;
 const STATUS_COLORS = {
   scheduled: 'gray',
   due: 'yellow',
@@ -26,11 +27,13 @@ export function SurveysTab({ participantId }: { participantId: string }) {
       {({ surveys, questionSets }) => {
         if (surveys.length === 0) {
           return (
-            <EmptyState
-              icon={mdiClipboardTextOutline}
-              title={t('empty.title')}
-              message={t('empty.message')}
-            />
+            <Panel>
+              <EmptyState
+                icon={mdiClipboardTextOutline}
+                title={t('empty.title')}
+                message={t('empty.message')}
+              />
+            </Panel>
           );
         }
         const submitted = surveys.filter(({ result }) => result);
@@ -66,13 +69,7 @@ function SurveyTable({ surveys, chosen, onChoose }: SurveyTableProps) {
   return (
     <Panel title={t('list.title')}>
       <Table horizontalSpacing={6}>
-        <Table.Thead>
-          <Table.Tr>
-            {(['cycle', 'window', 'status', 'score'] as const).map((column) => (
-              <Table.Th key={column}>{t(`columns.${column}`)}</Table.Th>
-            ))}
-          </Table.Tr>
-        </Table.Thead>
+        <TableHead columns={COLUMNS.map((column) => t(`columns.${column}`))} />
         <Table.Tbody>
           {surveys.map((survey) => {
             const { cycleId, cycleNumber, dueDate, lastDate, status, result } = survey;

@@ -19,7 +19,7 @@ export const LIMITS = {
   labelLength: 60,
 };
 
-export interface QuestionValues extends Omit<Schema<'SurveyQuestion'>, 'labels'> {
+interface QuestionValues extends Omit<Schema<'SurveyQuestion'>, 'labels'> {
   /** One label a line. */
   labelLines: string;
 }
@@ -54,7 +54,7 @@ export function buildValues(source: Schema<'SurveyQuestionSet'> | null): Questio
   return { title, introduction, attribution, isValidated: false, questions };
 }
 
-export function splitLabels(labelLines: string): string[] {
+function splitLabels(labelLines: string): string[] {
   return labelLines
     .split('\n')
     .map((line) => line.trim())
