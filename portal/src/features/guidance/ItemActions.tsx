@@ -9,7 +9,7 @@ import { useErrorMessage } from '../../services/errors';
 import { showErrorToast } from '../../services/toast';
 import { FormModal, Icon, IconButton } from '../../ui';
 import { ApprovalModal } from './ApprovalModal';
-import { PreviewModal } from './PhonePreview';
+import { PreviewModal } from './PreviewModal';
 import { useLibraryMutation } from './queries';
 
 interface Props {

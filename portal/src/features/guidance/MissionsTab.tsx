@@ -6,8 +6,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
 import { EmptyState, Icon, Panel, QueryView, ShowMoreButton } from '../../ui';
-import { PreviewModal } from './PhonePreview';
 import { Picture } from './Picture';
+import { PreviewModal } from './PreviewModal';
 
 export function MissionsTab({ participantId }: { participantId: string }) {
   const { t } = useTranslation('guidance');

@@ -3,7 +3,6 @@ import { Box, Button, Group, Paper, Stack, Text } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStaff } from '../../services/account';
-import { Dialog } from '../../ui';
 import { Picture } from './Picture';
 import { getMediaUrl } from './queries';
 
@@ -136,18 +135,5 @@ function VideoPreview({ video }: { video: Schema<'GuidanceVideo'> }) {
         ))}
       </Paper>
     </>
-  );
-}
-
-export function PreviewModal({
-  onClose,
-  ...preview
-}: Pick<Props, 'content' | 'symptomName'> & { onClose: () => void }) {
-  const { t } = useTranslation('guidance');
-  const [cardIndex, setCardIndex] = useState(0);
-  return (
-    <Dialog title={t('preview.title')} size={400} yOffset={8} onClose={onClose}>
-      <PhonePreview {...preview} cardIndex={cardIndex} onCardChange={setCardIndex} />
-    </Dialog>
   );
 }

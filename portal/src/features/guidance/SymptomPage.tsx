@@ -9,7 +9,7 @@ import { NotFoundPage } from '../../shell/ErrorPages';
 import { EmptyState, ErrorAlert, GradeCell, Icon, MoveButtons, PageHeader, Panel } from '../../ui';
 import { BackLink } from './BackLink';
 import { countGaps } from './coverage';
-import { CoverageBadges } from './CoverageGrid';
+import { CoverageBadges } from './CoverageBadges';
 import { ItemRow } from './ItemRow';
 import { useLibraryMutation, type Library } from './queries';
 import { ReviewNotice } from './ReviewNotice';
