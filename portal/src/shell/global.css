@@ -42,6 +42,11 @@ body {
   color: var(--color-text);
 }
 
+.mantine-Notification-title,
+.mantine-Notification-description {
+  color: var(--color-text);
+}
+
 @media print {
   body {
     background: none;

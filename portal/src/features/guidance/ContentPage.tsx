@@ -1,7 +1,8 @@
 import { Stack } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
 import { Route, Routes } from 'react-router';
 import { NotFoundPage } from '../../shell/ErrorPages';
-import { QueryView } from '../../ui';
+import { PageHeader, QueryView } from '../../ui';
 import { ItemEditorPage } from './item/ItemEditorPage';
 import { OverviewPage } from './OverviewPage';
 import { useLibrary } from './queries';
@@ -9,9 +10,12 @@ import { SymptomEditorPage } from './symptom/SymptomEditorPage';
 import { SymptomPage } from './SymptomPage';
 
 export function ContentPage() {
+  const { t } = useTranslation('guidance');
+  const query = useLibrary();
   return (
     <Stack>
-      <QueryView query={useLibrary()} skeletonHeights={[56, 84, 420]}>
+      {!query.data && <PageHeader title={t('title')} subtitle={t('subtitle')} />}
+      <QueryView query={query} skeletonHeights={[84, 420]}>
         {(library) => (
           <Routes>
             <Route index element={<OverviewPage library={library} />} />
