@@ -1,11 +1,19 @@
-import { Button, Group, Text } from '@mantine/core';
+import { Button, Text } from '@mantine/core';
 import { mdiHistory, mdiRefresh, mdiTrayArrowDown } from '@mdi/js';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStaff } from '../../services/account';
 import { api } from '../../services/api';
-import { EmptyState, ErrorAlert, Icon, PageHeader, Panel, QueryView } from '../../ui';
+import {
+  EmptyState,
+  ErrorAlert,
+  Icon,
+  PageHeader,
+  Panel,
+  QueryView,
+  ShowMoreButton,
+} from '../../ui';
 import { DownloadStatus } from '../export/DownloadStatus';
 import { hasReversedDates } from '../export/scope';
 import { useDownload } from '../export/useDownload';
@@ -70,7 +78,7 @@ export function AuditPage() {
 }
 
 function EventList({ query }: { query: EventsQuery }) {
-  const { t } = useTranslation(['audit', 'common']);
+  const { t } = useTranslation('audit');
   // A failed next page is reported beside its button, where the reader is.
   const nextPageError = query.isFetchNextPageError ? query.error : null;
   return (
@@ -91,21 +99,12 @@ function EventList({ query }: { query: EventsQuery }) {
           <>
             <AuditTable events={events} />
             <ErrorAlert error={nextPageError} />
-            <Group justify="center">
-              {query.hasNextPage ? (
-                <Button
-                  variant="default"
-                  loading={query.isFetchingNextPage}
-                  onClick={() => void query.fetchNextPage()}
-                >
-                  {t('common:actions.showMore')}
-                </Button>
-              ) : (
-                <Text size="sm" c="dimmed">
-                  {t('end', { count: events.length })}
-                </Text>
-              )}
-            </Group>
+            <ShowMoreButton query={query} />
+            {!query.hasNextPage && (
+              <Text size="sm" c="dimmed" ta="center">
+                {t('end', { count: events.length })}
+              </Text>
+            )}
           </>
         )
       }

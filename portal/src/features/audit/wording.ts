@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 /** Turns an identifier such as `survey_question_set` or `birthDate` into a capitalised phrase. */
-export function formatIdentifier(identifier: string): string {
+function formatIdentifier(identifier: string): string {
   const words = identifier
     .replace(/([a-z0-9])([A-Z])/g, '$1 $2')
     .replaceAll('_', ' ')
@@ -14,7 +14,7 @@ export function getResource(action: string): string {
 }
 
 /** Words an action that has no translation: `lab_result.sign_off` is "Lab result: sign off". */
-export function formatUnknownAction(action: string): string {
+function formatUnknownAction(action: string): string {
   return formatIdentifier(action.replaceAll('.', ': '));
 }
 

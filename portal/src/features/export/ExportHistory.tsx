@@ -5,7 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStaff } from '../../services/account';
 import { api } from '../../services/api';
-import { EmptyState, Panel, QueryView } from '../../ui';
+import { EmptyState, Panel, QueryView, TableHead } from '../../ui';
 import { formatSize } from './formatSize';
 import { EXPORT_HISTORY_KEY } from './useDownload';
 
@@ -26,13 +26,7 @@ export function ExportHistory() {
             />
           ) : (
             <Table verticalSpacing="sm">
-              <Table.Thead>
-                <Table.Tr>
-                  {COLUMNS.map((column) => (
-                    <Table.Th key={column}>{t(`history.columns.${column}`)}</Table.Th>
-                  ))}
-                </Table.Tr>
-              </Table.Thead>
+              <TableHead columns={COLUMNS.map((column) => t(`history.columns.${column}`))} />
               <Table.Tbody>
                 {records.map((record) => (
                   <ExportRow key={record.id} record={record} />
@@ -72,7 +66,7 @@ function ExportRow({ record }: { record: Schema<'ExportRecord'> }) {
         )}
       </Table.Td>
       <Table.Td>
-        <Badge variant="light" color={record.isComplete ? 'green' : 'yellow'} miw="max-content">
+        <Badge variant="light" color={record.isComplete ? 'green' : 'yellow'}>
           {record.isComplete
             ? t('history.complete', { size: formatSize(byteCount) })
             : t('history.interrupted')}
