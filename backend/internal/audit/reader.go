@@ -3,7 +3,6 @@ package audit
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/runtime/types"
@@ -50,10 +49,10 @@ func NewReader(ctx context.Context, queries *db.Queries, siteID uuid.UUID, filte
 		params.Actions = *filter.Actions
 	}
 	if filter.From != nil {
-		params.Since = new(getMidnight(filter.From.Time, zoneName))
+		params.Since = new(localtime.GetMidnight(filter.From.Time, zoneName))
 	}
 	if filter.To != nil {
-		params.Until = new(getMidnight(filter.To.AddDate(0, 0, 1), zoneName))
+		params.Until = new(localtime.GetMidnight(filter.To.AddDate(0, 0, 1), zoneName))
 	}
 	if filter.ParticipantCode != nil {
 		params.ParticipantIds, err = queries.ListAuditParticipantIDs(ctx, db.ListAuditParticipantIDsParams{SiteID: siteID, ParticipantCode: *filter.ParticipantCode})
@@ -104,12 +103,4 @@ func buildEvent(row db.ListAuditEventsRow) api.AuditEvent {
 		event.Actor = &api.AuditActor{ID: *row.ActorID, Role: api.Role(*row.ActorRole), Name: row.ActorName}
 	}
 	return event
-}
-
-func getMidnight(date time.Time, zoneName string) time.Time {
-	zone, exists := localtime.LoadZone(zoneName)
-	if !exists {
-		zone = time.UTC
-	}
-	return time.Date(date.Year(), date.Month(), date.Day(), 0, 0, 0, 0, zone)
 }

@@ -81,11 +81,7 @@ func (h *Handler) buildDays(ctx context.Context, participantID uuid.UUID, partic
 }
 
 func getEndOfDate(date time.Time, zoneName string) time.Time {
-	zone, exists := localtime.LoadZone(zoneName)
-	if !exists {
-		zone = time.UTC
-	}
-	return time.Date(date.Year(), date.Month(), date.Day()+1, 0, 0, 0, 0, zone)
+	return localtime.GetMidnight(date.AddDate(0, 0, 1), zoneName)
 }
 
 func listPublications(ctx context.Context, queries *db.Queries, siteID uuid.UUID, since time.Time) ([]publication, error) {
