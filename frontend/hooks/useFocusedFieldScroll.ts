@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, type RefObject } from 'react';
 import {
   Keyboard,
   TextInput,
@@ -14,9 +14,10 @@ const MARGIN_BELOW_FIELD = 48;
  * Returns the props with which a scroll view keeps its focused field in view. When the keyboard
  * opens, a screen's footer rises with it and can cover the field, and iOS does not scroll for that.
  */
-export function useFocusedFieldScroll() {
-  const scrollViewRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null!);
+export function useFocusedFieldScroll(
+  scrollViewRef: RefObject<ScrollView | null>,
+): ScrollViewProps {
+  const contentRef = useRef<View>(null);
   const viewport = useRef({ offset: 0, height: 0 });
 
   useEffect(() => {
@@ -32,13 +33,12 @@ export function useFocusedFieldScroll() {
       );
     });
     return () => subscription.remove();
-  }, []);
+  }, [scrollViewRef]);
 
-  const scrollViewProps: ScrollViewProps = {
-    innerViewRef: contentRef,
+  return {
+    innerViewRef: contentRef as RefObject<View>,
     scrollEventThrottle: 100,
     onLayout: ({ nativeEvent }) => (viewport.current.height = nativeEvent.layout.height),
     onScroll: ({ nativeEvent }) => (viewport.current.offset = nativeEvent.contentOffset.y),
   };
-  return { scrollViewRef, scrollViewProps };
 }

@@ -117,6 +117,17 @@ it('asks before "No symptoms today" erases unsaved answers', async () => {
   expect(await screen.findByText('Was it entered by mistake?')).toBeOnTheScreen();
 });
 
+it('keeps the urgent sheet open after a tap outside it', async () => {
+  await renderForm();
+  await openSymptom('Fever or chills', /^Mild,/);
+  await pressControl('button', 'Tell my care team');
+
+  fireEvent(await screen.findByText('Contact your care team now'), 'backdropPress');
+  await act(() => jest.advanceTimersByTimeAsync(1_000));
+
+  expect(screen.getByText('Contact your care team now')).toBeOnTheScreen();
+});
+
 it('dials the crisis line after a thought of self-harm', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await renderForm();

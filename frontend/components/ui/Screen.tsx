@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,7 +18,7 @@ interface ScreenProps {
   /** True above the tab bar, which already clears the home bar. */
   isTab?: boolean;
   onRefresh?: () => Promise<unknown>;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
@@ -28,8 +28,9 @@ export function Screen(props: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
-  const { scrollViewRef, scrollViewProps } = useFocusedFieldScroll();
-  useImperativeHandle(scrollRef, () => scrollViewRef.current!);
+  const defaultScrollRef = useRef<ScrollView>(null);
+  const scrollViewRef = scrollRef ?? defaultScrollRef;
+  const scrollViewProps = useFocusedFieldScroll(scrollViewRef);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const refreshContent = () => {
     setIsRefreshing(true);

@@ -44,7 +44,7 @@ export function createSyncQueue({ accountId, api, onSent }: SyncQueueOptions): S
     payloadSchema: writeSchema,
     send: ({ payload }) =>
       api.post(payload.path as WritePath, {
-        body: { ...payload.body, sentAt: formatISO(new Date()) } as RequestBody<'post', WritePath>,
+        body: { ...payload.body, sentAt: formatISO(new Date()) },
       }),
     onSent,
   });
