@@ -116,7 +116,7 @@ func createSite(cmd *cobra.Command, newSite site.NewSite, getTrialID func(contex
 		if err := guidance.LoadStarterLibrary(ctx, deps, siteID); err != nil {
 			return fmt.Errorf("the site was created without its content; fix the cause and run load-content: %w", err)
 		}
-		cmd.Printf("Created %s. %s can now sign in to the portal.\n", newSite.Name, newSite.CoordinatorEmail)
+		cmd.Printf("Created %s. %s can now sign in at the server's /portal/.\n", newSite.Name, newSite.CoordinatorEmail)
 		return nil
 	})
 }
