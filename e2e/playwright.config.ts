@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { TIME_ZONE } from './support/site';
 
@@ -20,7 +21,7 @@ export default defineConfig({
   testDir: 'tests',
   outputDir: 'test-results',
   // Each worker runs a server and a database of its own.
-  workers: 2,
+  workers: availableParallelism() > 2 ? 3 : 2,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),

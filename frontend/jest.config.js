@@ -6,7 +6,8 @@ const shared = {
 
 // Screen tests (.tsx) run under both platforms' presets; logic tests (.ts) need only one.
 module.exports = {
-  testTimeout: 120_000,
+  // A file's first test also compiles the modules that it loads, when Jest's cache is empty.
+  testTimeout: 300_000,
   projects: [
     { ...shared, preset: 'jest-expo/ios', testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'] },
     { ...shared, preset: 'jest-expo/android', testMatch: ['<rootDir>/__tests__/**/*.test.tsx'] },

@@ -1,4 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import { colorsByScheme, type ColorScheme } from '@calendula/common';
 import { expect, test, type Page } from '@playwright/test';
 import path from 'node:path';
 import { ROOT_DIRECTORY } from './paths';
@@ -17,6 +18,34 @@ async function waitForPaint(page: Page) {
   });
   // A screenshot forces a frame even while a test has paused the page's clock.
   await page.screenshot({ clip: { x: 0, y: 0, width: 1, height: 1 } });
+}
+
+/** Whether any element has that CSS colour as its background. It runs in the page. */
+function hasBackground(color: string): boolean {
+  const probe = new Option().style;
+  probe.color = color;
+  return [...document.querySelectorAll('body, div')].some(
+    (element) => getComputedStyle(element).backgroundColor === probe.color,
+  );
+}
+
+/** Chromium drops the change event if the page reads the media query first, so a retry toggles it. */
+async function applyColorScheme(page: Page, colorScheme: ColorScheme) {
+  let isRetry = false;
+  await expect(async () => {
+    if (isRetry) {
+      await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+      await waitForPaint(page);
+    }
+    isRetry = true;
+    await page.emulateMedia({ colorScheme });
+    await waitForPaint(page);
+    await expect
+      .poll(() => page.evaluate(hasBackground, colorsByScheme[colorScheme].background), {
+        timeout: 3_000,
+      })
+      .toBe(true);
+  }).toPass({ timeout: 30_000 });
 }
 
 async function listViolations(page: Page) {
@@ -48,8 +77,7 @@ export async function checkScreen(page: Page, name: string) {
     });
 
   for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await waitForPaint(page);
+    await applyColorScheme(page, colorScheme);
     expect.soft(await listViolations(page), `${name}, ${colorScheme} theme`).toEqual([]);
     if (shouldSave) await saveScreenshot(colorScheme === 'dark' ? '.dark' : '');
   }

@@ -71,7 +71,7 @@ test('a patient sets up a passkey on Today and uses it from Welcome', async ({
 }) => {
   const patient = await site.createPatient();
   const app = await openApp(patient, { prepare: addVirtualAuthenticator });
-  await app.getByRole('button', { name: 'No, thank you' }).scrollIntoViewIfNeeded();
+  await app.getByRole('button', { name: 'Keep using codes' }).scrollIntoViewIfNeeded();
   await checkScreen(app, 'passkey-offer');
   await pressButton(app, 'Set up a passkey');
   await expect(app.getByText(/Your passkey is ready/)).toBeVisible();

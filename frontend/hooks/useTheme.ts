@@ -1,8 +1,24 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet, type ColorSchemeName } from 'react-native';
 import { themes, type Theme } from '../constants/theme';
+import { Store } from '../utils/store';
+
+function selectTheme(scheme: ColorSchemeName | null | undefined): Theme {
+  return scheme === 'dark' ? themes.dark : themes.light;
+}
+
+/** Follows the system's appearance with one listener, however many components read the theme. */
+class ThemeStore extends Store<Theme> {
+  constructor() {
+    super(selectTheme(Appearance.getColorScheme()));
+    Appearance.addChangeListener(({ colorScheme }) => this.setState(selectTheme(colorScheme)));
+  }
+}
+
+const themeStore = new ThemeStore();
 
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? themes.dark : themes.light;
+  return useSyncExternalStore(themeStore.subscribe, themeStore.getState);
 }
 
 /** Returns a hook that gives the current theme's style sheet. */

@@ -28,7 +28,7 @@ async function pressButton(name: string) {
 it('removes the offer once it is dismissed', async () => {
   await renderScreen(PasskeyOffer, { adapters: buildAdapters(), api: { 'GET /passkeys': [] } });
 
-  await pressButton('No, thank you');
+  await pressButton('Keep using codes');
 
   expect(screen.queryByText('Sign in without a code')).toBeNull();
 });
