@@ -72,18 +72,20 @@ CREATE TRIGGER summarise_updates AFTER UPDATE ON entry REFERENCING NEW TABLE AS 
 
 -- The days up to and including today since an active participant's latest entry, activation or
 -- absence, whichever is last.
-CREATE FUNCTION count_days_without_record(target_participant_id uuid, instant timestamptz)
+CREATE FUNCTION count_days_without_record(target participant, instant timestamptz)
 RETURNS integer LANGUAGE plpgsql STABLE AS $$
+DECLARE
+    today date := get_local_date(instant, target.time_zone);
+    absent_until date;
 BEGIN
-    RETURN coalesce((
-        SELECT greatest(0, today - greatest(
-            latest_entry_date,
-            get_local_date(status_changed_at, time_zone),
-            (SELECT max(end_date) FROM absence WHERE participant_id = participant.id AND start_date <= today)
-        ))
-        FROM participant, get_local_date(instant, time_zone) AS today
-        WHERE participant.id = target_participant_id AND status = 'active'
-    ), 0);
+    IF target.status <> 'active' THEN
+        RETURN 0;
+    END IF;
+    SELECT end_date INTO absent_until FROM absence
+    WHERE participant_id = target.id AND start_date <= today ORDER BY end_date DESC LIMIT 1;
+    RETURN greatest(0, today - greatest(
+        target.latest_entry_date, get_local_date(target.status_changed_at, target.time_zone), absent_until
+    ));
 END;
 $$;
 

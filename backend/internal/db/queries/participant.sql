@@ -39,7 +39,7 @@ WITH listed AS NOT MATERIALIZED (
     (SELECT id, 4, row_number() OVER (ORDER BY recorded_until, latest_max_grade, id)
      FROM listed
      WHERE status = 'active' AND recorded_until <= sqlc.arg(now)::timestamptz - interval '23 hours'
-       AND count_days_without_record(id, @now::timestamptz) >= @flagged_day_count::integer
+       AND count_days_without_record(listed::participant, @now::timestamptz) >= @flagged_day_count::integer
      ORDER BY recorded_until, latest_max_grade, id LIMIT @tier_limit::integer)
     UNION ALL
     (SELECT id, 5, row_number() OVER (ORDER BY withdrawal_requested_at, id)
@@ -64,7 +64,7 @@ SELECT sqlc.embed(participant), cycle.number AS cycle_number, cycle.start_date A
        latest.recorded_at AS latest_recorded_at, latest.received_at AS latest_received_at,
        latest.catalogue_version AS latest_catalogue_version,
        earliest.date AS first_entry_date, review.reviewed_through,
-       count_days_without_record(participant.id, @now::timestamptz)::integer AS days_without_record,
+       count_days_without_record(participant, @now::timestamptz)::integer AS days_without_record,
        (SELECT count(*) FROM entry WHERE entry.participant_id = participant.id)::integer AS recorded_day_count
 FROM participant
 LEFT JOIN cycle ON cycle.id = (
@@ -104,7 +104,7 @@ SELECT count(*)::integer AS active_count,
        (count(*) FILTER (WHERE recorded_until > @now::timestamptz))::integer AS recorded_today_count,
        (count(*) FILTER (
            WHERE recorded_until <= sqlc.arg(now)::timestamptz - interval '23 hours'
-             AND count_days_without_record(id, @now::timestamptz) >= @flagged_day_count::integer
+             AND count_days_without_record(participant, @now::timestamptz) >= @flagged_day_count::integer
        ))::integer AS without_record_count
 FROM participant
 WHERE participant.site_id = @site_id AND status = 'active'
