@@ -4,7 +4,7 @@ import { mdiFlask, mdiHospitalBuilding } from '@mdi/js';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStaff } from '../../services/account';
-import { Dialog, Icon, RowButtons } from '../../ui';
+import { Icon, RowButtons } from '../../ui';
 import { formatDay, formatRange } from './dates';
 import { DeleteEventModal, EditEventModal } from './EventModals';
 
