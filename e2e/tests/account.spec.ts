@@ -42,9 +42,16 @@ test('a code that is not on the roster gets one generic message', async ({ stack
   await checkScreen(app, 'enrolment-mismatch');
 });
 
-test('a rejected applicant sees the reason and may apply again', async ({ stack, site, openApp }) => {
+test('a rejected applicant sees the reason and may apply again', async ({
+  stack,
+  site,
+  openApp,
+}) => {
   const applicant = await site.createPatient({ status: 'rejected' });
-  await stack.runSql("UPDATE participant SET status_reason = 'Your consent form is not signed yet.' WHERE id = $1", [applicant.participantId]);
+  await stack.runSql(
+    "UPDATE participant SET status_reason = 'Your consent form is not signed yet.' WHERE id = $1",
+    [applicant.participantId],
+  );
   const app = await openApp(applicant);
   await expect(app.getByText('Your consent form is not signed yet.')).toBeVisible();
   await checkScreen(app, 'rejected');

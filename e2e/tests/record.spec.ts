@@ -1,6 +1,14 @@
 import { checkScreen } from '../support/checkScreen';
 import { expect, test } from '../support/fixtures';
-import { chooseAnswer, chooseGrade, closeSheet, confirmAlertingPage, confirmPage, finishRecord, startRecord } from '../support/record';
+import {
+  chooseAnswer,
+  chooseGrade,
+  closeSheet,
+  confirmAlertingPage,
+  confirmPage,
+  finishRecord,
+  startRecord,
+} from '../support/record';
 import { signInToDemo } from '../support/site';
 import { buildItem, saveEntry } from '../support/writes';
 
@@ -14,7 +22,9 @@ test('a symptom-free day takes four taps from Today', async ({ site, openApp }) 
   await checkScreen(app, 'record-mood');
   await app.getByRole('button', { name: "Save today's record" }).click();
 
-  await expect.poll(() => patient.api.get('/entries')).toMatchObject([{ items: [], emotionTemp: 75 }]);
+  await expect
+    .poll(() => patient.api.get('/entries'))
+    .toMatchObject([{ items: [], emotionTemp: 75 }]);
 });
 
 test('going back from Mission leads to Today', async ({ site, openApp }) => {
@@ -25,7 +35,9 @@ test('going back from Mission leads to Today', async ({ site, openApp }) => {
 
   await app.getByRole('button', { name: 'Back', exact: true }).click();
 
-  await expect(app.getByRole('button', { name: 'Record, Sent. Tap to add or change' })).toBeVisible();
+  await expect(
+    app.getByRole('button', { name: 'Record, Sent. Tap to add or change' }),
+  ).toBeVisible();
 });
 
 test("yesterday's symptoms are listed first, unselected", async ({ stack, openApp }) => {
@@ -57,10 +69,21 @@ test("an evening edit that adds a symptom keeps the morning's", async ({ site, o
 
   await expect
     .poll(() => patient.api.get('/entries'))
-    .toMatchObject([{ items: [{ symptomId: 'fatigue', grade: 1 }, { symptomId: 'hair_loss', grade: 2 }] }]);
+    .toMatchObject([
+      {
+        items: [
+          { symptomId: 'fatigue', grade: 1 },
+          { symptomId: 'hair_loss', grade: 2 },
+        ],
+      },
+    ]);
 });
 
-test('38.0 °C at grade 1 shows the sheet offline, and alerts though she leaves the form', async ({ stack, site, openApp }) => {
+test('38.0 °C at grade 1 shows the sheet offline, and alerts though she leaves the form', async ({
+  stack,
+  site,
+  openApp,
+}) => {
   const patient = await site.createPatient();
   const app = await openApp(patient);
   await startRecord(app, 'Fever or chills');
@@ -80,11 +103,16 @@ test('38.0 °C at grade 1 shows the sheet offline, and alerts though she leaves 
   await app.context().setOffline(false);
   await expect(app.getByText('Your team has this record')).toBeVisible();
   await app.close();
-  const alerts = await stack.runSql('SELECT status, urgency FROM alert WHERE participant_id = $1', [patient.participantId]);
+  const alerts = await stack.runSql('SELECT status, urgency FROM alert WHERE participant_id = $1', [
+    patient.participantId,
+  ]);
   expect(alerts).toEqual([{ status: 'open', urgency: 'urgent' }]);
 });
 
-test('chest pain shows the emergency number, and Today keeps the reminder', async ({ site, openApp }) => {
+test('chest pain shows the emergency number, and Today keeps the reminder', async ({
+  site,
+  openApp,
+}) => {
   const app = await openApp(await site.createPatient());
   await startRecord(app, 'Chest pain');
   await chooseGrade(app, 'Mild');
@@ -115,20 +143,28 @@ test('an unfinished form survives a restart', async ({ site, openApp }) => {
 test('a photo is resized to 1600 px and uploaded as JPEG', async ({ stack, site, openApp }) => {
   const patient = await site.createPatient();
   const app = await openApp(patient);
-  const original = await (await openApp(undefined, { viewport: { width: 2400, height: 1800 } })).screenshot();
+  const original = await (
+    await openApp(undefined, { viewport: { width: 2400, height: 1800 } })
+  ).screenshot();
   await startRecord(app, 'Hair loss');
   await chooseGrade(app, 'Mild');
 
   const fileChooser = app.waitForEvent('filechooser');
   await app.getByRole('button', { name: 'Choose a photo' }).click();
-  await (await fileChooser).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer: original });
+  await (
+    await fileChooser
+  ).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer: original });
   await app.getByRole('button', { name: 'Remove photo 1' }).scrollIntoViewIfNeeded();
   await checkScreen(app, 'record-photo');
   await confirmPage(app);
   await finishRecord(app);
 
   await expect
-    .poll(() => stack.runSql('SELECT width, height FROM photo WHERE participant_id = $1', [patient.participantId]))
+    .poll(() =>
+      stack.runSql('SELECT width, height FROM photo WHERE participant_id = $1', [
+        patient.participantId,
+      ]),
+    )
     .toEqual([{ width: 1600, height: 1200 }]);
 });
 
@@ -147,7 +183,10 @@ test('an earlier day is read-only', async ({ stack, openApp }) => {
 });
 
 test('the diary tells loading, failure and emptiness apart', async ({ site, openApp }) => {
-  const app = await openApp(await site.createPatient(), { path: '/diary', prepare: (page) => page.route('**/entries?*', () => undefined) });
+  const app = await openApp(await site.createPatient(), {
+    path: '/diary',
+    prepare: (page) => page.route('**/entries?*', () => undefined),
+  });
   await expect(app.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await checkScreen(app, 'diary-loading');
 

@@ -3,13 +3,23 @@ import type { Page } from '@playwright/test';
 import { signInToApp } from '../support/account';
 import { checkScreen } from '../support/checkScreen';
 import { expect, test } from '../support/fixtures';
-import { chooseGrade, closeSheet, confirmAlertingPage, confirmPage, finishRecord, recordModerateNausea, startRecord } from '../support/record';
+import {
+  chooseGrade,
+  closeSheet,
+  confirmAlertingPage,
+  confirmPage,
+  finishRecord,
+  recordModerateNausea,
+  startRecord,
+} from '../support/record';
 import type { Person } from '../support/site';
 import type { Stack } from '../support/stack';
 
 /** Waits until the catalogue is on the phone, as it is a moment after the first sign-in. */
 async function waitForCatalogue(app: Page) {
-  await app.waitForFunction(() => Object.values<string>(localStorage).some((value) => value.includes('gradeAnchors')));
+  await app.waitForFunction(() =>
+    Object.values<string>(localStorage).some((value) => value.includes('gradeAnchors')),
+  );
 }
 
 async function returnToToday(app: Page) {
@@ -17,7 +27,8 @@ async function returnToToday(app: Page) {
 }
 
 async function countRevisions(stack: Stack, patient: Person) {
-  const sql = 'SELECT FROM entry_revision JOIN entry ON entry.id = entry_id WHERE participant_id = $1';
+  const sql =
+    'SELECT FROM entry_revision JOIN entry ON entry.id = entry_id WHERE participant_id = $1';
   return (await stack.runSql(sql, [patient.participantId])).length;
 }
 
@@ -35,7 +46,9 @@ test('AC05 an entry saved offline waits, then syncs', async ({ site, openApp }) 
 
   await app.context().setOffline(false);
   await expect(app.getByText('Waiting to sync')).toHaveCount(0);
-  expect(await patient.api.get('/entries')).toMatchObject([{ items: [{ symptomId: 'nausea', grade: 2 }] }]);
+  expect(await patient.api.get('/entries')).toMatchObject([
+    { items: [{ symptomId: 'nausea', grade: 2 }] },
+  ]);
 });
 
 test('the app starts and records with the server unreachable', async ({ stack, site, openApp }) => {
@@ -51,10 +64,16 @@ test('the app starts and records with the server unreachable', async ({ stack, s
   await checkScreen(app, 'sync-waiting');
 });
 
-test('an entry saved offline at 23:50 and uploaded next morning keeps its date and alert', async ({ stack, site, openApp }) => {
+test('an entry saved offline at 23:50 and uploaded next morning keeps its date and alert', async ({
+  stack,
+  site,
+  openApp,
+}) => {
   const patient = await site.createPatient();
   const yesterday = shiftDate(toIsoDate(new Date()), -1);
-  const app = await openApp(patient, { prepare: (page) => page.clock.install({ time: parseIso(`${yesterday}T23:50`) }) });
+  const app = await openApp(patient, {
+    prepare: (page) => page.clock.install({ time: parseIso(`${yesterday}T23:50`) }),
+  });
   await waitForCatalogue(app);
   await app.context().setOffline(true);
   await startRecord(app, 'Tiredness');
@@ -69,12 +88,19 @@ test('an entry saved offline at 23:50 and uploaded next morning keeps its date a
   await app.clock.setSystemTime(new Date());
   await app.context().setOffline(false);
 
-  await expect.poll(() => patient.api.get('/entries')).toMatchObject([{ date: yesterday, emotionTemp: 75, alertStatus: 'open' }]);
-  const sql = 'SELECT DISTINCT is_late FROM entry_revision JOIN entry ON entry.id = entry_id WHERE participant_id = $1';
+  await expect
+    .poll(() => patient.api.get('/entries'))
+    .toMatchObject([{ date: yesterday, emotionTemp: 75, alertStatus: 'open' }]);
+  const sql =
+    'SELECT DISTINCT is_late FROM entry_revision JOIN entry ON entry.id = entry_id WHERE participant_id = $1';
   expect(await stack.runSql(sql, [patient.participantId])).toEqual([{ is_late: true }]);
 });
 
-test('a lost response and its retry store one revision, and an edit a second', async ({ stack, site, openApp }) => {
+test('a lost response and its retry store one revision, and an edit a second', async ({
+  stack,
+  site,
+  openApp,
+}) => {
   const patient = await site.createPatient();
   const app = await openApp(patient);
   let attemptCount = 0;
@@ -113,7 +139,9 @@ test('a 401 keeps queued items for their own account only', async ({ stack, site
   await expect(app.getByText('Everything is sent')).toBeVisible();
   await app.getByRole('button', { name: 'Sign out' }).click();
   await app.getByRole('button', { name: 'Yes, sign out' }).click();
-  expect([await countRevisions(stack, patient), await countRevisions(stack, otherPatient)]).toEqual([0, 0]);
+  expect([await countRevisions(stack, patient), await countRevisions(stack, otherPatient)]).toEqual(
+    [0, 0],
+  );
 
   await signInToApp(app, stack, patient.email);
   await expect.poll(() => countRevisions(stack, patient)).toBe(1);
@@ -121,7 +149,11 @@ test('a 401 keeps queued items for their own account only', async ({ stack, site
 
 test('a refused entry is kept under "Not sent" with its content', async ({ site, openApp }) => {
   const app = await openApp(await site.createPatient());
-  await app.route('**/entries', (route) => route.continue({ postData: { ...(route.request().postDataJSON() as object), date: '2020-01-01' } }));
+  await app.route('**/entries', (route) =>
+    route.continue({
+      postData: { ...(route.request().postDataJSON() as object), date: '2020-01-01' },
+    }),
+  );
 
   await recordModerateNausea(app);
   await returnToToday(app);
