@@ -1,5 +1,6 @@
 export * from './apiClient';
 export * from './call';
+export * from './chart';
 export * from './cycleDay';
 export * from './dates';
 export * from './realtime';

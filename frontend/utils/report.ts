@@ -1,6 +1,5 @@
-import { formatDate, formatNumber, shiftDate, type Schema } from '@calendula/common';
+import { formatDate, formatNumber, shiftDate, type ChartData, type Schema } from '@calendula/common';
 import type { TFunction } from 'i18next';
-import type { ChartData } from '../components/chart/types';
 
 export type Report = Schema<'CycleReport'>;
 export type ReportDay = Schema<'ReportDay'>;

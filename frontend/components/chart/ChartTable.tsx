@@ -1,9 +1,8 @@
-import { formatNumber } from '@calendula/common';
+import { formatNumber, type ChartData } from '@calendula/common';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { createStyles } from '../../hooks/useTheme';
 import { Text } from '../ui';
-import type { ChartData } from './types';
 
 /** A chart's values as text, one row for each point. */
 export function ChartTable({ points, series, unit }: ChartData) {

@@ -1,11 +1,10 @@
-import { formatNumber } from '@calendula/common';
+import { formatNumber, type ChartData } from '@calendula/common';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { BarChart, LineChart } from 'react-native-gifted-charts';
 import { createStyles, useTheme } from '../../hooks/useTheme';
 import type { Axis } from '../../utils/chartAxis';
 import { Text } from '../ui';
-import type { ChartData } from './types';
 
 /** The colour and the point shape of each series. The shape tells them apart without colour. */
 export const SERIES_STYLES = [

@@ -1,4 +1,4 @@
-import { formatNumber } from '@calendula/common';
+import { formatNumber, type ChartData, type ChartSeries } from '@calendula/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +7,6 @@ import { divideAxis, fitAxis } from '../../utils/chartAxis';
 import { Icon, Text, Touchable } from '../ui';
 import { ChartTable } from './ChartTable';
 import { Plot, SERIES_STYLES } from './Plot';
-import type { ChartData, ChartSeries } from './types';
 
 interface Props extends ChartData {
   kind: 'line' | 'bar';

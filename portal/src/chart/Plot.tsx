@@ -1,6 +1,5 @@
-import { formatNumber } from '@calendula/common';
+import { formatNumber, type ChartData } from '@calendula/common';
 import { Bar, CartesianGrid, ComposedChart, Legend, Line, Tooltip, XAxis, YAxis } from 'recharts';
-import type { ChartData } from './types';
 
 const SERIES_COLORS = ['var(--color-accentText)', 'var(--color-primary)'];
 /** The second series is dashed, so that colour is not all that tells them apart. */

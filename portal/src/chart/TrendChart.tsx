@@ -1,10 +1,9 @@
-import { formatNumber } from '@calendula/common';
+import { formatNumber, type ChartData, type ChartSeries } from '@calendula/common';
 import { Anchor, Box, Skeleton, Table, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PlotProps } from './Plot';
-import type { ChartData, ChartSeries } from './types';
 
 // recharts is large, and the pages that show alerts must not wait for it.
 const Plot = lazy(async () => ({ default: (await import('./Plot')).Plot }));
