@@ -3067,6 +3067,10 @@ components:
           $ref: "#/components/schemas/OwnParticipant"
         site:
           $ref: "#/components/schemas/SiteProfile"
+        sessionExpiresAt:
+          type: string
+          format: date-time
+          description: For staff only. Use does not extend their sessions.
     OwnParticipant:
       type: object
       required:

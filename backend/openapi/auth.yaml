@@ -78,6 +78,7 @@ components:
         name: { type: string }
         participant: { $ref: '#/components/schemas/OwnParticipant' }
         site: { $ref: '#/components/schemas/SiteProfile' }
+        sessionExpiresAt: { type: string, format: date-time, description: "For staff only. Use does not extend their sessions." }
     OwnParticipant:
       type: object
       required: [id, participantCode, status, enrolledAt, absences]

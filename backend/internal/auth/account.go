@@ -18,7 +18,11 @@ import (
 
 // GetAccount returns the caller's account, whatever her status.
 func (h *Handler) GetAccount(ctx context.Context, _ api.GetAccountRequestObject) (api.GetAccountResponseObject, error) {
-	account, err := LoadAccount(ctx, h.deps.Queries, access.GetPrincipal(ctx).AccountID, h.deps.Now())
+	principal := access.GetPrincipal(ctx)
+	account, err := LoadAccount(ctx, h.deps.Queries, principal.AccountID, h.deps.Now())
+	if principal.IsStaff() {
+		account.SessionExpiresAt = &principal.SessionExpiresAt
+	}
 	return api.GetAccount200JSONResponse(account), err
 }
 

@@ -97,6 +97,16 @@ func TestVerifyGivesPortalAnHTTPOnlyCookieAndNoToken(t *testing.T) {
 	assert.Contains(t, response.Header.Get("Set-Cookie"), "Max-Age=43200; HttpOnly; Secure; SameSite=Strict")
 }
 
+func TestVerifyReportsPortalSessionExpiry(t *testing.T) {
+	t.Parallel()
+	s := servertest.Start(t)
+
+	response := verifyCode(s, s.Clinician.Email, requestCode(t, s, s.Clinician.Email), api.ClientKindPortal)
+
+	expiresAt := servertest.Decode[api.SignInResult](response).Account.SessionExpiresAt
+	assert.Equal(t, time.Date(2027, time.January, 12, 22, 0, 0, 0, time.UTC), expiresAt.UTC())
+}
+
 func TestVerifyRefusesPortalToNonStaffAndCreatesNoAccount(t *testing.T) {
 	t.Parallel()
 	s := servertest.Start(t)

@@ -55,6 +55,7 @@ func SignIn(ctx context.Context, tx service.Tx, cfg config.Config, account db.Ac
 	response := SignInResponse{Result: api.SignInResult{Account: profile}}
 	if client == api.ClientKindPortal {
 		response.Cookie = buildCookie(cfg, session.Token, int(session.Lifetime.Seconds()))
+		response.Result.Account.SessionExpiresAt = new(tx.Now.Add(session.Lifetime))
 	} else {
 		response.Result.Token = &session.Token
 	}

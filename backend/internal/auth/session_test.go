@@ -54,6 +54,16 @@ func TestPortalSessionExpiresAfterTwelveHours(t *testing.T) {
 	s.Clinician.Get("/me").RequireProblem(401, "unauthenticated")
 }
 
+func TestStaffAccountReportsSessionExpiry(t *testing.T) {
+	t.Parallel()
+	s := servertest.Start(t)
+	s.SetTime(s.Now().Add(time.Hour))
+
+	account := servertest.Decode[api.Account](s.Clinician.Get("/me"))
+
+	assert.Equal(t, time.Date(2027, time.January, 12, 22, 0, 0, 0, time.UTC), account.SessionExpiresAt.UTC())
+}
+
 func TestSuspendedAccountReadsItsStatusAndStaffContact(t *testing.T) {
 	t.Parallel()
 	s := servertest.Start(t)
