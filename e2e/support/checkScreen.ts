@@ -1,12 +1,18 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { colorsByScheme, type ColorScheme } from '@calendula/common';
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test, type Page, type ViewportSize } from '@playwright/test';
 import path from 'node:path';
 import { ROOT_DIRECTORY } from './paths';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const SMALL_PHONE = { width: 320, height: 568 };
 const TABLET = { width: 820, height: 1100 };
+const MAX_SCREENSHOT_HEIGHT = 4000;
+const MAX_CAPTURE_COUNT = 5;
+
+function isPortal(page: Page): boolean {
+  return new URL(page.url()).pathname.startsWith('/portal');
+}
 
 async function waitForPaint(page: Page) {
   await page.evaluate(async () => {
@@ -58,33 +64,70 @@ async function listViolations(page: Page) {
   );
 }
 
+/** Captures until two captures agree, because charts and lists take several frames to resize. */
+async function saveScreenshot(page: Page, fileName: string) {
+  const options = {
+    path: path.join(ROOT_DIRECTORY, 'screenshots', isPortal(page) ? 'portal' : 'app', fileName),
+    fullPage: isPortal(page),
+    animations: 'disabled',
+  } as const;
+  await waitForPaint(page);
+  let previous = await page.screenshot(options);
+  for (let attempt = 1; attempt < MAX_CAPTURE_COUNT; attempt++) {
+    const current = await page.screenshot(options);
+    if (current.equals(previous)) return;
+    previous = current;
+  }
+}
+
+async function resizeViewport(page: Page, size: ViewportSize) {
+  await page.setViewportSize(size);
+  await expect
+    .poll(() => page.evaluate(() => ({ width: innerWidth, height: innerHeight })))
+    .toEqual(size);
+  await waitForPaint(page);
+}
+
+/** Returns the most that any scroll view hides, in pixels. It runs in the page. */
+function measureVerticalOverflow(): number {
+  const overflows = [...document.querySelectorAll('div')]
+    .filter((element) => getComputedStyle(element).overflowY === 'auto')
+    .map((element) => element.scrollHeight - element.clientHeight);
+  return Math.max(0, ...overflows);
+}
+
+/** Saves the app's screen at 200% text size and, if it scrolls, its whole length as well. */
+async function saveLargeTextScreenshots(page: Page, name: string, viewport: ViewportSize) {
+  await page.evaluate("calendulaSetTextSize('largest')");
+  await saveScreenshot(page, `${name}.large.png`);
+  const overflow = await page.evaluate(measureVerticalOverflow);
+  if (overflow > 0) {
+    const height = Math.min(viewport.height + overflow, MAX_SCREENSHOT_HEIGHT);
+    await resizeViewport(page, { ...viewport, height });
+    await saveScreenshot(page, `${name}.large-full.png`);
+    await resizeViewport(page, viewport);
+  }
+  await page.evaluate("calendulaSetTextSize('standard')");
+  await waitForPaint(page);
+}
+
 /**
  * Checks what the page shows now against WCAG 2.2 AA, in the light and the dark theme. Under
- * `npm run screenshots` it also saves both, and a narrow layout, as screenshots/app|portal/<name>.
+ * `npm run screenshots` it also saves both, a narrow layout and the app's largest text size, as
+ * screenshots/app|portal/<name>.
  */
 export async function checkScreen(page: Page, name: string) {
-  const isPortal = new URL(page.url()).pathname.startsWith('/portal');
   const shouldSave = test.info().config.metadata.savesScreenshots === true;
-  const saveScreenshot = (suffix: string) =>
-    page.screenshot({
-      path: path.join(
-        ROOT_DIRECTORY,
-        'screenshots',
-        isPortal ? 'portal' : 'app',
-        `${name}${suffix}.png`,
-      ),
-      fullPage: isPortal,
-    });
-
   for (const colorScheme of ['dark', 'light'] as const) {
     await applyColorScheme(page, colorScheme);
     expect.soft(await listViolations(page), `${name}, ${colorScheme} theme`).toEqual([]);
-    if (shouldSave) await saveScreenshot(colorScheme === 'dark' ? '.dark' : '');
+    if (shouldSave)
+      await saveScreenshot(page, colorScheme === 'dark' ? `${name}.dark.png` : `${name}.png`);
   }
   const viewport = page.viewportSize();
   if (!shouldSave || !viewport) return;
-  await page.setViewportSize(isPortal ? TABLET : SMALL_PHONE);
-  await waitForPaint(page);
-  await saveScreenshot('.narrow');
-  await page.setViewportSize(viewport);
+  await resizeViewport(page, isPortal(page) ? TABLET : SMALL_PHONE);
+  await saveScreenshot(page, `${name}.narrow.png`);
+  await resizeViewport(page, viewport);
+  if (!isPortal(page)) await saveLargeTextScreenshots(page, name, viewport);
 }

@@ -10,6 +10,7 @@ test('each Settings page opens', async ({ site, openApp }) => {
 
   for (const [title, screenName] of [
     ['Your care team', 'settings-team'],
+    ['Text size', 'settings-text-size'],
     ['Permissions', 'settings-permissions'],
     ['Privacy and safety', 'settings-privacy'],
     ['Sync', 'sync-all-sent'],
@@ -32,6 +33,15 @@ test('the chosen temperature unit is used in the record', async ({ site, openApp
   await app.getByLabel('What was your highest temperature?').fill('100.4');
 
   await expect(app.getByRole('button', { name: 'Tell my care team' })).toBeVisible();
+});
+
+test('the chosen text size applies after a restart', async ({ site, openApp }) => {
+  const app = await openApp(await site.createPatient(), { path: '/settings/text-size' });
+
+  await app.getByRole('radio', { name: 'Largest' }).click();
+  await app.goto('/settings');
+
+  await expect(app.getByText('Reminders', { exact: true })).toHaveCSS('font-size', '34px');
 });
 
 test('signing out warns about an unsent record, which is sent after signing in', async ({

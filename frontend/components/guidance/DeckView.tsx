@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useAdapters } from '../../context/AdaptersContext';
+import { useFontScale } from '../../hooks/useFontScale';
 import { createStyles } from '../../hooks/useTheme';
 import type { Mission } from '../../utils/missions';
 import { Heading, Text } from '../ui';
@@ -54,7 +55,8 @@ export function DeckView({ mission }: { mission: Mission }) {
 
 function CardPage({ card, isCurrent }: { card: Schema<'GuidanceCard'>; isCurrent: boolean }) {
   const styles = useStyles();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const freeHeight = height - RESERVED_HEIGHT * fontScale;
   const imageHeight = Math.min(Math.max(freeHeight, MIN_IMAGE_HEIGHT), MAX_IMAGE_HEIGHT);
   return (

@@ -1,5 +1,6 @@
 import type { Schema } from '@calendula/common';
 import { useWindowDimensions, View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { createStyles } from '../../hooks/useTheme';
 import { Heading, Icon, Text, Touchable } from '../ui';
 import { getSymptomIcon } from './symptomIcons';
@@ -16,7 +17,8 @@ interface Props {
 
 export function SymptomGrid({ title, symptoms, selectedIds, onToggle }: Props) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const hasTwoColumns = width / fontScale >= MIN_WIDTH_FOR_TWO_COLUMNS && symptoms.length > 1;
   return (
     <View style={styles.section}>

@@ -1,4 +1,5 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { createStyles } from '../../hooks/useTheme';
 import type { Figure } from '../../utils/report';
 import { Text } from '../ui';
@@ -8,7 +9,7 @@ const MAX_FONT_SCALE_FOR_ROW = 1.3;
 /** Large figures side by side, each over its label. */
 export function FigureRow({ figures }: { figures: Figure[] }) {
   const styles = useStyles();
-  const isRow = useWindowDimensions().fontScale <= MAX_FONT_SCALE_FOR_ROW;
+  const isRow = useFontScale() <= MAX_FONT_SCALE_FOR_ROW;
   return (
     <View style={[styles.figures, isRow && styles.row]}>
       {figures.map(({ label, value }) => (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { createStyles } from '../../hooks/useTheme';
 import {
   getGrade,
@@ -51,7 +52,8 @@ export function SymptomGrid({ report }: { report: Report }) {
 function Week({ report, days }: { report: Report; days: ReportDay[] }) {
   const { t } = useTranslation(['report', 'common']);
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const hasNameColumn = width / fontScale >= MIN_WIDTH_FOR_NAME_COLUMN;
   const begunDays = days.filter(({ day }) => day <= report.elapsedDayCount);
   const describeRow = (name: string, symptomId: string) => {

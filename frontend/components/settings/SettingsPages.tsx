@@ -11,8 +11,10 @@ import { PasskeySettings } from '../passkey/PasskeySettings';
 import { Screen, StackHeader, Text } from '../ui';
 import { PermissionRow } from './PermissionRow';
 import { PrivacyNotice } from './PrivacyNotice';
+import { TextSizeSettings } from './TextSizeSettings';
 
-export type SettingsPageName = 'team' | 'reminders' | 'permissions' | 'passkeys' | 'privacy';
+export type SettingsPageName =
+  'team' | 'reminders' | 'text-size' | 'permissions' | 'passkeys' | 'privacy';
 
 function SettingsPage({ name, children }: PropsWithChildren<{ name: SettingsPageName }>) {
   const { t } = useTranslation('settings');
@@ -32,6 +34,14 @@ export function RemindersScreen() {
   return (
     <SettingsPage name="reminders">
       <ReminderSettings />
+    </SettingsPage>
+  );
+}
+
+export function TextSizeScreen() {
+  return (
+    <SettingsPage name="text-size">
+      <TextSizeSettings />
     </SettingsPage>
   );
 }

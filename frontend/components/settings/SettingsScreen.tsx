@@ -66,6 +66,7 @@ export function SettingsScreen() {
       />
       {renderHeading(t('sections.phone'))}
       {renderLink('reminders', 'bell-outline')}
+      {renderLink('text-size', 'format-size')}
       <ConditionSettings />
       {renderLink('permissions', 'shield-check-outline')}
       <Card>

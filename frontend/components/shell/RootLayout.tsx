@@ -1,14 +1,17 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { SessionProvider, useSessionState } from '../../context/SessionContext';
 import { useTheme } from '../../hooks/useTheme';
+import { fontScaleStore } from '../../services/fontScale';
 import { getDestination } from '../../utils/destination';
 
 export function RootLayout() {
   const { scheme, colors } = useTheme();
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  useEffect(() => void fontScaleStore.load().catch(console.warn), []);
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.background } }}>
       <StatusBar style="auto" />

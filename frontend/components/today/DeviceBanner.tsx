@@ -4,6 +4,8 @@ import { createStyles } from '../../hooks/useTheme';
 import { ContactSheet } from '../help/ContactList';
 import { Icon, Text, Touchable } from '../ui';
 
+const MAX_FONT_SCALE = 1.3;
+
 /** The permanent notice that the app is not a medical device. It opens the site's phone numbers. */
 export function DeviceBanner() {
   const { t } = useTranslation('today');
@@ -17,9 +19,9 @@ export function DeviceBanner() {
         style={styles.banner}
       >
         <Icon name="information-outline" size={20} />
-        <Text variant="caption" maxFontSizeMultiplier={1.3} style={styles.text}>
+        <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.text}>
           {`${t('banner.text')} `}
-          <Text variant="captionStrong" style={styles.link}>
+          <Text variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.link}>
             {t('banner.link')}
           </Text>
         </Text>

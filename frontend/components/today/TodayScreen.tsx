@@ -3,7 +3,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { Children, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { createStyles } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { NextEventCard } from '../calendar/NextEventCard';
@@ -75,7 +76,7 @@ export function TodayScreen() {
 
 function TileRow({ children }: PropsWithChildren) {
   const styles = useStyles();
-  const isRow = useWindowDimensions().fontScale <= MAX_FONT_SCALE_FOR_TWO_COLUMNS;
+  const isRow = useFontScale() <= MAX_FONT_SCALE_FOR_TWO_COLUMNS;
   return (
     <View style={[styles.tiles, isRow && styles.row]}>
       {Children.map(children, (tile) => (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { createStyles, useTheme } from '../../hooks/useTheme';
 import { Button } from './Button';
@@ -43,7 +44,8 @@ export function Sheet({
   const { colors, spacing } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const showsIcon = height / fontScale >= MIN_HEIGHT_FOR_ICON;
   const animationMs = useReducedMotion() ? 1 : ANIMATION_MS;
   // A native modal stays above any screen that opens later, such as an incoming call.

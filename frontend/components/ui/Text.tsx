@@ -1,6 +1,7 @@
 import type { Colors } from '@calendula/common';
 import { Text as NativeText, type TextProps } from 'react-native';
 import type { Theme } from '../../constants/theme';
+import { useScaledTextStyle } from '../../hooks/useFontScale';
 import { useTheme } from '../../hooks/useTheme';
 
 interface Props extends TextProps {
@@ -12,12 +13,11 @@ interface Props extends TextProps {
 export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }: Props) {
   const { colors, typography } = useTheme();
   const textAlign = isCentered ? 'center' : undefined;
-  return (
-    <NativeText
-      {...props}
-      style={[typography[variant], { color: colors[color], textAlign }, style]}
-    />
+  const scaledStyle = useScaledTextStyle(
+    [typography[variant], { color: colors[color], textAlign }, style],
+    props,
   );
+  return <NativeText {...props} style={scaledStyle} />;
 }
 
 export function Heading({ variant = 'heading', ...props }: Props) {

@@ -1,5 +1,6 @@
 import { useState, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { useScaledTextStyle } from '../../hooks/useFontScale';
 import { createStyles, useTheme } from '../../hooks/useTheme';
 import { ErrorText } from './ErrorText';
 import { Text } from './Text';
@@ -18,6 +19,17 @@ export function TextField({ label, hint, error, isLarge, containerStyle, style, 
   const { colors } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const inputStyle = useScaledTextStyle(
+    [
+      styles.input,
+      isLarge && styles.large,
+      props.multiline && styles.multiline,
+      isFocused && styles.focused,
+      !!error && styles.invalid,
+      style,
+    ],
+    props,
+  );
   return (
     <View style={[styles.field, containerStyle]}>
       <Text variant="label">{label}</Text>
@@ -39,14 +51,7 @@ export function TextField({ label, hint, error, isLarge, containerStyle, style, 
           setIsFocused(false);
           props.onBlur?.(event);
         }}
-        style={[
-          styles.input,
-          isLarge && styles.large,
-          props.multiline && styles.multiline,
-          isFocused && styles.focused,
-          !!error && styles.invalid,
-          style,
-        ]}
+        style={inputStyle}
       />
       {!!error && <ErrorText message={error} />}
     </View>

@@ -1,0 +1,1 @@
+export { TextSizeScreen as default } from '../../../components/settings/SettingsPages';
