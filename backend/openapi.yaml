@@ -2099,7 +2099,7 @@ paths:
   /site/trial:
     put:
       operationId: updateSiteTrial
-      summary: Set the details of the trial, which its sites share.
+      summary: Set the details of the trial, which its sites share. Only the lead site may.
       x-access: coordinator
       requestBody:
         required: true
@@ -5279,6 +5279,7 @@ components:
       required:
         - details
         - trial
+        - isLeadSite
         - contacts
         - alertSettings
         - missingSteps
@@ -5287,6 +5288,9 @@ components:
           $ref: "#/components/schemas/SiteDetails"
         trial:
           $ref: "#/components/schemas/SiteTrial"
+        isLeadSite:
+          type: boolean
+          description: True for the trial's first site, which alone may edit `trial`.
         contacts:
           $ref: "#/components/schemas/SiteContacts"
         alertSettings:

@@ -25,7 +25,7 @@ paths:
   /site/trial:
     put:
       operationId: updateSiteTrial
-      summary: Set the details of the trial, which its sites share.
+      summary: Set the details of the trial, which its sites share. Only the lead site may.
       x-access: coordinator
       requestBody:
         required: true
@@ -307,10 +307,11 @@ components:
   schemas:
     SiteSettings:
       type: object
-      required: [details, trial, contacts, alertSettings, missingSteps]
+      required: [details, trial, isLeadSite, contacts, alertSettings, missingSteps]
       properties:
         details: { $ref: '#/components/schemas/SiteDetails' }
         trial: { $ref: '#/components/schemas/SiteTrial' }
+        isLeadSite: { type: boolean, description: "True for the trial's first site, which alone may edit `trial`." }
         contacts: { $ref: '#/components/schemas/SiteContacts' }
         alertSettings: { $ref: '#/components/schemas/SiteAlertSettings' }
         contentApproval: { $ref: '#/components/schemas/SiteContentApproval' }

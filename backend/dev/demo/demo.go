@@ -50,7 +50,8 @@ func LoadOnce(ctx context.Context, deps *service.Dependencies) error {
 		return fmt.Errorf("create site: %w", err)
 	}
 	loaders := []func(context.Context) error{
-		s.loadParticipants, s.loadEntries, s.loadGuidance, s.loadReadings, s.loadSchedule, s.loadSurveys, s.loadCalls, s.loadFollowUps,
+		s.loadParticipants, s.loadAbsences, s.loadEntries, s.loadGuidance, s.loadReadings,
+		s.loadSchedule, s.loadSurveys, s.loadCalls, s.loadFollowUps,
 	}
 	for _, load := range loaders {
 		if err := load(ctx); err != nil {

@@ -20,6 +20,8 @@ type profile struct {
 	cycleLength, cycleNumber, cycleDay int
 	// silentDayCount is the number of days, ending today, on which she has no entry.
 	silentDayCount int
+	// absenceReason, if set, explains the silent days with an absence that ends tomorrow.
+	absenceReason string
 	// todayItems, if set, are today's symptoms, recorded minutesAgo.
 	todayItems []api.SymptomItem
 	minutesAgo int
@@ -40,7 +42,7 @@ var profiles = []profile{
 	{code: "LDN-0151", name: "Sofia Marchetti", regimen: "TC", cycleLength: 21, cycleNumber: 1, cycleDay: 6},
 	{code: "LDN-0126", name: "Wendy Cheung", regimen: "Paclitaxel", cycleLength: 21, cycleNumber: 3, cycleDay: 18},
 	{code: "LDN-0133", name: "Fatima Rahman", regimen: "Capecitabine", cycleLength: 21, cycleNumber: 2, cycleDay: 15},
-	{code: "LDN-0099", name: "Doreen Price", regimen: "Capecitabine", cycleLength: 21, cycleNumber: 5, cycleDay: 20},
+	{code: "LDN-0099", name: "Doreen Price", regimen: "Capecitabine", cycleLength: 21, cycleNumber: 5, cycleDay: 20, silentDayCount: 3, absenceReason: "Staying with her daughter, where there is no signal"},
 	{code: "LDN-0160", name: "Katarzyna Nowak", regimen: "AC", cycleLength: 14, cycleNumber: 1, cycleDay: 2},
 	{code: "LDN-0112", name: "Rosalind Fairweather-Jones", regimen: "Paclitaxel", cycleLength: 21, cycleNumber: 4, cycleDay: 1, silentDayCount: 1},
 	{code: "LDN-0138", name: "Yvonne Campbell", regimen: "TC", cycleLength: 21, cycleNumber: 2, cycleDay: 8},

@@ -24,6 +24,9 @@ func NewHandler(deps *service.Dependencies) *Handler { return &Handler{deps: dep
 
 // ListAlerts returns a page of the caller's inbox.
 func (h *Handler) ListAlerts(ctx context.Context, request api.ListAlertsRequestObject) (api.ListAlertsResponseObject, error) {
+	if err := audit.RecordListView(ctx, h.deps, "listAlerts"); err != nil {
+		return nil, err
+	}
 	pageSize := getOrDefault(request.Params.Limit, defaultPageSize)
 	principal := access.GetPrincipal(ctx)
 	params := db.ListOpenAlertIDsParams{

@@ -23,7 +23,7 @@ type Handler struct{ deps *service.Dependencies }
 // NewHandler returns a Handler.
 func NewHandler(deps *service.Dependencies) *Handler { return &Handler{deps: deps} }
 
-// ListAuditEvents returns one page of the site's trail. Reading one participant's trail is itself audited.
+// ListAuditEvents returns one page of the site's trail. Reading it is itself audited.
 func (h *Handler) ListAuditEvents(ctx context.Context, request api.ListAuditEventsRequestObject) (api.ListAuditEventsResponseObject, error) {
 	params := request.Params
 	filter := Filter{ParticipantCode: params.ParticipantCode, From: params.From, To: params.To, Actions: params.Action, StaffID: params.StaffID}
@@ -41,6 +41,9 @@ func (h *Handler) ListAuditEvents(ctx context.Context, request api.ListAuditEven
 		}
 		return Record(ctx, tx, Event{Action: "participant.view", ParticipantID: reader.GetParticipantID(), ResourceID: "listAuditEvents"})
 	})
+	if err == nil && params.ParticipantCode == nil {
+		err = RecordListView(ctx, h.deps, "listAuditEvents")
+	}
 	return api.ListAuditEvents200JSONResponse(page), err
 }
 
@@ -65,6 +68,9 @@ func (h *Handler) GetAuditFilters(ctx context.Context, _ api.GetAuditFiltersRequ
 
 // SearchAuditParticipants suggests participant codes for the filters of the trail and of exports.
 func (h *Handler) SearchAuditParticipants(ctx context.Context, request api.SearchAuditParticipantsRequestObject) (api.SearchAuditParticipantsResponseObject, error) {
+	if err := RecordListView(ctx, h.deps, "searchAuditParticipants"); err != nil {
+		return nil, err
+	}
 	rows, err := h.deps.Queries.SearchAuditParticipants(ctx, db.SearchAuditParticipantsParams{
 		SiteID: access.GetPrincipal(ctx).SiteID, Search: strings.TrimSpace(request.Params.Search), IsApproved: request.Params.IsApproved,
 	})

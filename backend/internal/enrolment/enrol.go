@@ -93,6 +93,10 @@ func claimRosterRow(ctx context.Context, tx service.Tx, principal access.Princip
 	case err != nil:
 		return fmt.Errorf("store applicant: %w", err)
 	}
+	// Earlier releases kept the schedule of a rejected applicant.
+	if err := deleteSchedule(ctx, tx, participantID); err != nil {
+		return err
+	}
 	if err := realtime.PublishToCareTeam(ctx, tx.Queries, "participant:changed", participantID, nil); err != nil {
 		return err
 	}

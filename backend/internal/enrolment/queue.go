@@ -8,6 +8,7 @@ import (
 
 	"calendula/internal/access"
 	"calendula/internal/api"
+	"calendula/internal/audit"
 	"calendula/internal/db"
 	"calendula/internal/freetext"
 )
@@ -16,6 +17,9 @@ const pageSize = 25
 
 // ListEnrolments returns one page of a group of the caller's site.
 func (h *Handler) ListEnrolments(ctx context.Context, request api.ListEnrolmentsRequestObject) (api.ListEnrolmentsResponseObject, error) {
+	if err := audit.RecordListView(ctx, h.deps, "listEnrolments"); err != nil {
+		return nil, err
+	}
 	principal := access.GetPrincipal(ctx)
 	params := db.ListEnrolmentsParams{
 		SiteID: principal.SiteID, GroupName: string(request.Params.Group),

@@ -5,6 +5,8 @@ import (
 	"fmt"
 	"net/http"
 
+	"github.com/google/uuid"
+
 	"calendula/internal/access"
 	"calendula/internal/api"
 	"calendula/internal/audit"
@@ -86,6 +88,11 @@ func applyTransition(ctx context.Context, tx service.Tx, participant db.Particip
 			return fmt.Errorf("close withdrawal request: %w", err)
 		}
 	}
+	if change.nextStatus == api.ParticipantStatusRejected {
+		if err := deleteSchedule(ctx, tx, participant.ID); err != nil {
+			return err
+		}
+	}
 	// A closed account keeps its sessions, so that GET /me still reports its status.
 	if access.CheckAccountOpen(access.Principal{Status: change.nextStatus}) != nil {
 		if err := realtime.Disconnect(ctx, tx.Queries, realtime.AccountRoom(participant.AccountID)); err != nil {
@@ -95,6 +102,22 @@ func applyTransition(ctx context.Context, tx service.Tx, participant db.Particip
 	return audit.Record(ctx, tx, audit.Event{
 		Action: "participant." + string(change.action), ParticipantID: participant.ID, Reason: reason,
 		Before: map[string]any{"status": participant.Status}, After: map[string]any{"status": change.nextStatus},
+	})
+}
+
+// deleteSchedule deletes what staff planned for an applicant. Her next application reuses her
+// participant row, possibly with another roster row at another site.
+func deleteSchedule(ctx context.Context, tx service.Tx, participantID uuid.UUID) error {
+	deleted, err := tx.DeleteApplicantSchedule(ctx, participantID)
+	if err != nil {
+		return fmt.Errorf("delete schedule: %w", err)
+	}
+	if deleted.CycleCount == 0 && deleted.EventCount == 0 {
+		return nil
+	}
+	return audit.Record(ctx, tx, audit.Event{
+		Action: "schedule.delete", ParticipantID: participantID,
+		Before: map[string]int{"cycleCount": deleted.CycleCount, "eventCount": deleted.EventCount},
 	})
 }
 

@@ -4,11 +4,14 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/google/uuid"
+
 	"calendula/internal/access"
 	"calendula/internal/api"
 	"calendula/internal/audit"
 	"calendula/internal/db"
 	"calendula/internal/freetext"
+	"calendula/internal/problem"
 	"calendula/internal/realtime"
 	"calendula/internal/service"
 )
@@ -28,7 +31,7 @@ func (h *Handler) RequestWithdrawal(ctx context.Context, request api.RequestWith
 			return fmt.Errorf("insert withdrawal request: %w", err)
 		}
 		if insertedCount == 0 {
-			return nil
+			return requireOwnRequest(ctx, tx, principal.ParticipantID, write.ID)
 		}
 		if err := tx.OpenWithdrawalRequest(ctx, db.OpenWithdrawalRequestParams{ID: principal.ParticipantID, Note: note, Now: tx.Now}); err != nil {
 			return fmt.Errorf("open withdrawal request: %w", err)
@@ -44,6 +47,17 @@ func (h *Handler) RequestWithdrawal(ctx context.Context, request api.RequestWith
 			After: map[string]any{"recordedAt": write.RecordedAt}, Reason: note,
 		})
 	})
+}
+
+func requireOwnRequest(ctx context.Context, tx service.Tx, participantID, requestID uuid.UUID) error {
+	ownerID, err := tx.GetWithdrawalRequestOwner(ctx, requestID)
+	if err != nil {
+		return fmt.Errorf("read owner of withdrawal request %s: %w", requestID, err)
+	}
+	if ownerID != participantID {
+		return problem.Invalid("id", "id_in_use", "id %s belongs to another participant's request", requestID)
+	}
+	return nil
 }
 
 func dismissWithdrawalRequest(ctx context.Context, tx service.Tx, participant db.Participant, reason string) error {

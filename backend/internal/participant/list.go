@@ -10,6 +10,7 @@ import (
 
 	"calendula/internal/access"
 	"calendula/internal/api"
+	"calendula/internal/audit"
 	"calendula/internal/db"
 	"calendula/internal/freetext"
 	"calendula/internal/localtime"
@@ -20,6 +21,9 @@ const flaggedDayCount = 2
 
 // ListParticipants returns a page of the caller's participants, most urgent first.
 func (h *Handler) ListParticipants(ctx context.Context, request api.ListParticipantsRequestObject) (api.ListParticipantsResponseObject, error) {
+	if err := audit.RecordListView(ctx, h.deps, "listParticipants"); err != nil {
+		return nil, err
+	}
 	now, pageSize := h.deps.Now(), getPageSize(request.Params.Limit)
 	// One more than a page shows whether another page exists.
 	ids, err := h.listIDs(ctx, request.Params, pageSize+1, now)

@@ -37,14 +37,8 @@ func (h *Handler) UploadPhoto(ctx context.Context, request api.UploadPhotoReques
 // Store saves upload for the calling participant. The blob is written first, so a row always has one.
 func Store(ctx context.Context, deps *service.Dependencies, upload Upload) error {
 	participantID := access.GetPrincipal(ctx).ParticipantID
-	existing, err := deps.Queries.GetPhoto(ctx, upload.ID)
-	switch {
-	case err == nil && existing.ParticipantID == participantID:
-		return nil
-	case err == nil:
-		return problem.Invalid("id", "id_in_use", "id %s belongs to another participant's photo", upload.ID)
-	case !errors.Is(err, pgx.ErrNoRows):
-		return fmt.Errorf("read photo %s: %w", upload.ID, err)
+	if isStored, err := isPhotoStored(ctx, deps.Queries, participantID, upload.ID); isStored || err != nil {
+		return err
 	}
 	blobKey := fmt.Sprintf("photos/%s/%s.jpg", participantID, upload.ID)
 	if err := deps.Blobs.WriteAll(ctx, blobKey, upload.JPEG, &blob.WriterOptions{ContentType: "image/jpeg"}); err != nil {
@@ -55,11 +49,31 @@ func Store(ctx context.Context, deps *service.Dependencies, upload Upload) error
 	})
 }
 
+// isPhotoStored returns a 422 problem if photoID is another participant's.
+func isPhotoStored(ctx context.Context, queries *db.Queries, participantID, photoID uuid.UUID) (bool, error) {
+	existing, err := queries.GetPhoto(ctx, photoID)
+	switch {
+	case errors.Is(err, pgx.ErrNoRows):
+		return false, nil
+	case err != nil:
+		return false, fmt.Errorf("read photo %s: %w", photoID, err)
+	case existing.ParticipantID != participantID:
+		return false, problem.Invalid("id", "id_in_use", "id %s belongs to another participant's photo", photoID)
+	default:
+		return true, nil
+	}
+}
+
 func insertPhoto(ctx context.Context, tx service.Tx, participantID uuid.UUID, upload Upload, blobKey string) error {
 	insertedCount, err := tx.InsertPhoto(ctx, db.InsertPhotoParams{
 		ID: upload.ID, ParticipantID: participantID, BlobKey: blobKey, Width: upload.Width, Height: upload.Height, UploadedAt: tx.Now,
 	})
-	if err != nil || insertedCount == 0 {
+	if err != nil {
+		return fmt.Errorf("insert photo %s: %w", upload.ID, err)
+	}
+	if insertedCount == 0 {
+		// A concurrent upload took the id, and it may be another participant's.
+		_, err := isPhotoStored(ctx, tx.Queries, participantID, upload.ID)
 		return err
 	}
 	if err := audit.Record(ctx, tx, audit.Event{Action: "photo.upload", ParticipantID: participantID, ResourceID: upload.ID.String()}); err != nil {

@@ -23,7 +23,7 @@ var messagesByCause = map[api.RosterFaultCause]string{
 	api.RosterFaultCauseTooManyRows:        "the file has more than 50,000 rows",
 	api.RosterFaultCauseMalformedQuotes:    "a quotation mark is unclosed or misplaced",
 	api.RosterFaultCauseExtraCells:         "the row has more cells than the header, from {value}; quote any value that contains the delimiter",
-	api.RosterFaultCauseInvalidEncoding:    "{value} is not valid UTF-8; save the file as CSV UTF-8",
+	api.RosterFaultCauseInvalidEncoding:    "{value} is not valid UTF-8, as when Excel saves an accented letter in a plain CSV file; save the file as CSV UTF-8 or XLSX",
 	api.RosterFaultCauseMissingCode:        "the participant code is missing",
 	api.RosterFaultCauseInvalidCode:        "participant code {value} is invalid; use up to 64 letters, digits, spaces and - _ . /",
 	api.RosterFaultCauseDuplicateCode:      "duplicate participant code {value}, first used in row {otherRow}",

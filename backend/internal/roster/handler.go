@@ -38,6 +38,9 @@ func NewHandler(deps *service.Dependencies) *Handler { return &Handler{deps: dep
 
 // ListRosterRows returns one page of the roster of the caller's site.
 func (h *Handler) ListRosterRows(ctx context.Context, request api.ListRosterRowsRequestObject) (api.ListRosterRowsResponseObject, error) {
+	if err := audit.RecordListView(ctx, h.deps, "listRosterRows"); err != nil {
+		return nil, err
+	}
 	params := db.ListRosterRowsParams{SiteID: access.GetPrincipal(ctx).SiteID, RowLimit: pageSize, RowOffset: (request.Params.Page - 1) * pageSize}
 	if request.Params.Search != nil {
 		params.Search = freetext.Clean(*request.Params.Search)

@@ -23,6 +23,9 @@ const maxListedCount = 100
 
 // PreviewRosterImport reports what ImportRoster would do with a file.
 func (h *Handler) PreviewRosterImport(ctx context.Context, request api.PreviewRosterImportRequestObject) (api.PreviewRosterImportResponseObject, error) {
+	if err := audit.RecordListView(ctx, h.deps, "previewRosterImport"); err != nil {
+		return nil, err
+	}
 	var plan importPlan
 	rows, err := h.parseUpload(request.Body, request.Params.DateOrder)
 	if err == nil {

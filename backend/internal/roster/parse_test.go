@@ -138,6 +138,15 @@ func TestParseReadsNameAndPhone(t *testing.T) {
 	assert.Equal(t, "+44 7700 900123", rows[0].Phone)
 }
 
+func TestParseNamesCauseAndRemedyOfWindows1252Text(t *testing.T) {
+	t.Parallel()
+
+	_, err := roster.Parse([]byte("Code,DOB,Name\r\nA,1961-03-14,Zo\xeb Bell\r\nB,1974-11-23,Joan Ellis\r\n"), options)
+
+	assert.EqualError(t, err, "row 2: \"Zo\ufffd Bell\" is not valid UTF-8, as when Excel saves an accented letter in a plain CSV file; "+
+		"save the file as CSV UTF-8 or XLSX")
+}
+
 func TestParseTakesDateOrderFromLaterRow(t *testing.T) {
 	t.Parallel()
 

@@ -9,9 +9,11 @@ import (
 	"github.com/google/uuid"
 
 	"calendula/internal/access"
+	"calendula/internal/api"
 	"calendula/internal/audit"
 	"calendula/internal/db"
 	"calendula/internal/localtime"
+	"calendula/internal/problem"
 	"calendula/internal/realtime"
 	"calendula/internal/service"
 	"calendula/internal/survey"
@@ -76,10 +78,14 @@ func openEditor(ctx context.Context, tx service.Tx, participantID uuid.UUID, zon
 	if err := access.RequireParticipant(ctx, tx.Queries, participantID); err != nil {
 		return editor{}, err
 	}
-	e = editor{tx: tx, participantID: participantID, zone: zone}
-	if e.participantCode, err = tx.LockSchedule(ctx, participantID); err != nil {
+	participant, err := tx.LockSchedule(ctx, participantID)
+	if err != nil {
 		return editor{}, fmt.Errorf("lock schedule: %w", err)
 	}
+	if participant.Status == string(api.ParticipantStatusRejected) {
+		return editor{}, problem.Conflict("not_approved", "the application of %s was rejected", participant.ParticipantCode)
+	}
+	e = editor{tx: tx, participantID: participantID, participantCode: participant.ParticipantCode, zone: zone}
 	if e.cycles, err = tx.ListCycles(ctx, participantID); err != nil {
 		return editor{}, fmt.Errorf("list cycles: %w", err)
 	}

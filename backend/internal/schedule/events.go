@@ -9,6 +9,7 @@ import (
 
 	"calendula/internal/access"
 	"calendula/internal/api"
+	"calendula/internal/audit"
 	"calendula/internal/db"
 	"calendula/internal/freetext"
 	"calendula/internal/problem"
@@ -31,6 +32,9 @@ func (h *Handler) ListScheduledEvents(ctx context.Context, request api.ListSched
 
 // ListAgenda returns a page of the events of the participants whom the caller may see.
 func (h *Handler) ListAgenda(ctx context.Context, request api.ListAgendaRequestObject) (api.ListAgendaResponseObject, error) {
+	if err := audit.RecordListView(ctx, h.deps, "listAgenda"); err != nil {
+		return nil, err
+	}
 	zone, err := h.loadSiteZone(ctx)
 	if err != nil {
 		return nil, err

@@ -164,6 +164,10 @@ var expectations = map[string]expectation{
 	"listParticipantCalls": {policy: ownStaff},
 
 	// The site and its staff
+	"updateSiteTrial": {
+		policy: anyCoordinator.except(forbidden, otherCoordinator),
+		body:   `{"registryId":"NCT00000000","title":"Diary trial","overallStatus":"RECRUITING"}`,
+	},
 	"updateSiteContacts": {
 		policy: anyCoordinator,
 		body: `{"staffName":"Research team","staffPhone":"020 7946 0456","staffEmail":"","urgentPhone":"020 7946 0123",` +
@@ -176,7 +180,6 @@ var expectations = map[string]expectation{
 	},
 	"getSiteSettings":           {policy: anyCoordinator},
 	"updateSiteDetails":         {policy: anyCoordinator, body: `{"name":"General Hospital","timeZone":"Europe/London"}`},
-	"updateSiteTrial":           {policy: anyCoordinator, body: `{"registryId":"NCT00000000","title":"Diary trial","overallStatus":"RECRUITING"}`},
 	"updateSiteContentApproval": {policy: anyCoordinator, body: approvalBody},
 	"listSiteStaff":             {policy: anyCoordinator},
 	"inviteSiteStaff":           {policy: anyCoordinator, body: `{"name":"Dr Rao","email":"{newEmail}","role":"clinician"}`},

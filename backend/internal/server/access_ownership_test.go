@@ -35,6 +35,17 @@ func (m *matrix) testLists(t *testing.T) {
 			"listEnrolments", "listParticipants", "listRosterRows", "searchAuditParticipants",
 		})
 	})
+	t.Run("each staff read that names her is audited", func(t *testing.T) {
+		reader := m.server.CreateStaff(m.server.SiteID, api.RoleCoordinator)
+		countEvents := func() int { return m.server.CountRows("audit_event WHERE actor_id = $1", reader.AccountID) }
+		for _, operationID := range s.listReadsContaining(coordinator, owner.Code, owner.Name) {
+			previousCount := countEvents()
+
+			s.sendAs(reader, operationID).RequireSuccess()
+
+			assert.Greater(t, countEvents(), previousCount, operationID)
+		}
+	})
 	t.Run("no outsider finds her", func(t *testing.T) {
 		for _, c := range outsiders {
 			assert.Empty(t, s.listReadsContaining(c, identifiers...), c.String())
@@ -106,10 +117,21 @@ func (m *matrix) testForeignIDs(t *testing.T) {
 	})
 	t.Run("another patient's write id is refused", func(t *testing.T) {
 		s := m.newScenario(t)
-		for _, operationID := range []string{"saveEntry", "saveReading", "uploadPhoto"} {
+		for _, operationID := range []string{"saveEntry", "saveReading", "uploadPhoto", "requestWithdrawal"} {
 			s.send(patient, operationID).RequireSuccess()
 
 			assertOutcome(t, "422 id_in_use", s.send(otherPatient, operationID), operationID)
+		}
+	})
+	t.Run("a write that is keyed by participant is stored under another's write id", func(t *testing.T) {
+		for _, operationID := range []string{"saveStepTotals", "completeMission", "savePersonalEvent", "saveSurvey"} {
+			first, second := m.newScenario(t), m.newScenario(t)
+			first.send(patient, operationID).RequireSuccess()
+			second.values["newId"] = first.getValue("newId")
+
+			second.send(patient, operationID).RequireSuccess()
+
+			assert.Equal(t, 1, m.server.CountRows("audit_event WHERE actor_id = $1", second.owner.AccountID), operationID)
 		}
 	})
 	t.Run("another site's guidance cannot be completed", func(t *testing.T) {

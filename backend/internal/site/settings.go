@@ -31,7 +31,7 @@ func (h *Handler) GetSiteSettings(ctx context.Context, _ api.GetSiteSettingsRequ
 	}
 	missingSteps, err := ListMissingSteps(ctx, h.deps.Queries, site.ID)
 	return api.GetSiteSettings200JSONResponse{
-		Details: buildDetails(site), Trial: buildTrial(trial), Contacts: auth.BuildSiteProfile(site).Contacts,
+		Details: buildDetails(site), Trial: buildTrial(trial), IsLeadSite: site.IsLead, Contacts: auth.BuildSiteProfile(site).Contacts,
 		AlertSettings: buildAlertSettings(site), ContentApproval: buildContentApproval(site), MissingSteps: missingSteps,
 	}, err
 }
@@ -121,7 +121,7 @@ func recordSettingsChange(ctx context.Context, tx service.Tx, siteID uuid.UUID, 
 	if err := realtime.Publish(ctx, tx.Queries, "site:changed", nil, realtime.SiteRoom(siteID)); err != nil {
 		return err
 	}
-	return audit.Record(ctx, tx, audit.Event{Action: action, ResourceID: siteID.String(), Before: before, After: after})
+	return audit.Record(ctx, tx, audit.Event{Action: action, SiteID: siteID, ResourceID: siteID.String(), Before: before, After: after})
 }
 
 func normalizeDetails(details api.SiteDetails) (_ api.SiteDetails, err error) {

@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"calendula"
 	"calendula/dev/fixture"
 	"calendula/dev/servertest"
 	"calendula/internal/api"
@@ -70,6 +71,52 @@ func TestUpdateTrialStoresStatus(t *testing.T) {
 	server.Coordinator.Put("/site/trial", api.SiteTrial{RegistryID: "nct07654321", Title: "New title", OverallStatus: "COMPLETED"}).RequireSuccess()
 
 	assert.Equal(t, api.SiteTrial{RegistryID: "NCT07654321", Title: "New title", OverallStatus: "COMPLETED"}, getSettings(server.Coordinator).Trial)
+}
+
+func TestOnlyFirstSiteOfTrialIsLead(t *testing.T) {
+	t.Parallel()
+	server := servertest.Start(t)
+	firstID, err := createTrialAndSite(t, server, "NCT01234567", "ada@example.org")
+	require.NoError(t, err)
+	first, err := server.Deps.Queries.GetSite(t.Context(), firstID)
+	require.NoError(t, err)
+
+	var secondID uuid.UUID
+	require.NoError(t, server.Deps.RunTx(t.Context(), func(tx service.Tx) (err error) {
+		secondID, err = site.CreateSite(t.Context(), tx, site.NewSite{
+			TrialID: first.TrialID, Name: "South Hospital", TimeZone: "Europe/Paris", CoordinatorName: "Bea Rao", CoordinatorEmail: "bea@example.org",
+		})
+		return err
+	}))
+
+	assert.True(t, getSettings(server.CreateStaff(firstID, api.RoleCoordinator)).IsLeadSite)
+	assert.False(t, getSettings(server.CreateStaff(secondID, api.RoleCoordinator)).IsLeadSite)
+}
+
+func TestMigrationMakesEarliestSiteLead(t *testing.T) {
+	t.Parallel()
+	server := servertest.Start(t)
+	earliestID := server.CreateSite()
+	server.Exec("INSERT INTO audit_event (occurred_at, action, site_id) SELECT now(), 'site.create', unnest($1::uuid[])", []uuid.UUID{earliestID, server.SiteID})
+	server.Exec("ALTER TABLE site DROP COLUMN is_lead")
+	migration, err := calendula.Migrations.ReadFile("migrations/0012_lead_site.up.sql")
+	require.NoError(t, err)
+
+	server.Exec(string(migration))
+
+	assert.Equal(t, 1, server.CountRows("site WHERE is_lead AND id = $1", earliestID))
+}
+
+func TestUpdateTrialIsAuditedAtEverySite(t *testing.T) {
+	t.Parallel()
+	server := servertest.Start(t)
+	otherSiteID := server.CreateSite()
+
+	server.Coordinator.Put("/site/trial", api.SiteTrial{RegistryID: "NCT07654321", Title: "New title", OverallStatus: "COMPLETED"}).RequireSuccess()
+
+	for _, siteID := range []uuid.UUID{server.SiteID, otherSiteID} {
+		assert.Equal(t, 1, server.CountRows("audit_event WHERE action = 'trial.update' AND site_id = $1", siteID))
+	}
 }
 
 func TestUpdateDetailsRefusesUnknownTimeZone(t *testing.T) {

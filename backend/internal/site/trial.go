@@ -3,6 +3,7 @@ package site
 import (
 	"context"
 	"fmt"
+	"net/http"
 	"regexp"
 	"strings"
 
@@ -40,13 +41,16 @@ func CreateTrial(ctx context.Context, tx service.Tx, trial api.SiteTrial) (uuid.
 	return trialID, audit.Record(ctx, tx, audit.Event{Action: "trial.create", ResourceID: trialID.String(), After: trial})
 }
 
-// UpdateSiteTrial changes the trial of the caller's site, for all of its sites.
+// UpdateSiteTrial lets the lead site change the trial, and records that in every site's audit trail.
 func (h *Handler) UpdateSiteTrial(ctx context.Context, request api.UpdateSiteTrialRequestObject) (api.UpdateSiteTrialResponseObject, error) {
 	trial, err := normalizeTrial(*request.Body)
 	if err != nil {
 		return nil, err
 	}
 	return api.UpdateSiteTrial204Response{}, RunSiteTx(ctx, h.deps, func(tx service.Tx, site db.Site) error {
+		if !site.IsLead {
+			return problem.New(http.StatusForbidden, "forbidden", "only a coordinator of the lead site may change the trial")
+		}
 		before, err := tx.GetSiteTrial(ctx, site.ID)
 		if err != nil {
 			return fmt.Errorf("read trial: %w", err)
@@ -60,7 +64,16 @@ func (h *Handler) UpdateSiteTrial(ctx context.Context, request api.UpdateSiteTri
 		if err != nil {
 			return fmt.Errorf("update trial: %w", err)
 		}
-		return recordSettingsChange(ctx, tx, site.ID, "trial.update", buildTrial(before), trial)
+		siteIDs, err := tx.ListTrialSiteIDs(ctx, site.TrialID)
+		if err != nil {
+			return fmt.Errorf("list sites of trial %s: %w", site.TrialID, err)
+		}
+		for _, siteID := range siteIDs {
+			if err := recordSettingsChange(ctx, tx, siteID, "trial.update", buildTrial(before), trial); err != nil {
+				return err
+			}
+		}
+		return nil
 	})
 }
 

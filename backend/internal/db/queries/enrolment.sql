@@ -49,10 +49,20 @@ SET status = @status, status_reason = @status_reason, status_changed_at = @now,
     approved_at = coalesce(approved_at, CASE WHEN @status = 'active' THEN @now::timestamptz END)
 WHERE id = @id;
 
+-- name: DeleteApplicantSchedule :one
+WITH deleted_event AS (DELETE FROM scheduled_event WHERE scheduled_event.participant_id = @participant_id RETURNING 1),
+     deleted_series AS (DELETE FROM event_series WHERE event_series.participant_id = @participant_id),
+     deleted_survey AS (DELETE FROM survey WHERE survey.participant_id = @participant_id),
+     deleted_cycle AS (DELETE FROM cycle WHERE cycle.participant_id = @participant_id RETURNING 1)
+SELECT (SELECT count(*) FROM deleted_cycle)::int AS cycle_count, (SELECT count(*) FROM deleted_event)::int AS event_count;
+
 -- name: InsertWithdrawalRequest :execrows
 INSERT INTO withdrawal_request (id, participant_id, note, recorded_at, received_at)
 VALUES (@id, @participant_id, @note, @recorded_at, @received_at)
 ON CONFLICT (id) DO NOTHING;
+
+-- name: GetWithdrawalRequestOwner :one
+SELECT participant_id FROM withdrawal_request WHERE id = @id;
 
 -- name: OpenWithdrawalRequest :exec
 -- A further request keeps the first one's position in the queue.

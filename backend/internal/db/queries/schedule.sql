@@ -1,6 +1,6 @@
 -- name: LockSchedule :one
 -- Takes the same lock as LockDiary, so that no entry is tagged with a cycle that is being changed.
-SELECT participant_code FROM participant WHERE id = @participant_id FOR NO KEY UPDATE;
+SELECT participant_code, status FROM participant WHERE id = @participant_id FOR NO KEY UPDATE;
 
 -- name: GetScheduleTimeZone :one
 SELECT time_zone FROM site WHERE id = @site_id;

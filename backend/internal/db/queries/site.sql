@@ -13,7 +13,12 @@ UPDATE trial SET registry_id = @registry_id, title = @title, overall_status = @o
 WHERE id = @id;
 
 -- name: CreateSite :one
-INSERT INTO site (trial_id, name, time_zone) VALUES (@trial_id, @name, @time_zone) RETURNING id;
+INSERT INTO site (trial_id, name, time_zone, is_lead)
+VALUES (@trial_id, @name, @time_zone, NOT EXISTS (SELECT FROM site WHERE site.trial_id = @trial_id))
+RETURNING id;
+
+-- name: ListTrialSiteIDs :many
+SELECT id FROM site WHERE trial_id = @trial_id ORDER BY id;
 
 -- name: LockSiteSettings :one
 SELECT * FROM site WHERE id = @id FOR NO KEY UPDATE;
