@@ -2,6 +2,8 @@ import { useSyncExternalStore } from 'react';
 import { StyleSheet, type StyleProp, type TextProps, type TextStyle } from 'react-native';
 import { fontScaleStore } from '../services/fontScale';
 
+const MAX_REGULAR_FONT_SCALE = 1.3;
+
 export function useFontScaleState() {
   return useSyncExternalStore(fontScaleStore.subscribe, fontScaleStore.getState);
 }
@@ -9,6 +11,11 @@ export function useFontScaleState() {
 /** Returns how much text is enlarged, by the phone's setting and the app's together. */
 export function useFontScale(): number {
   return useFontScaleState().fontScale;
+}
+
+/** Whether text needs the full width, so that columns stack and decorative icons are left out. */
+export function useIsTextLarge(): boolean {
+  return useFontScale() > MAX_REGULAR_FONT_SCALE;
 }
 
 type ScalingProps = Pick<TextProps, 'allowFontScaling' | 'maxFontSizeMultiplier'>;

@@ -5,6 +5,7 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import { SignedIn } from '../../components/shell/SignedIn';
 import { AdaptersContext } from '../../context/AdaptersContext';
 import { SessionProvider } from '../../context/SessionContext';
+import { SheetQueueProvider } from '../../context/SheetQueueContext';
 import { createStandIns } from '../../dev/standIns';
 import '../../i18n';
 import type { Adapters } from '../../services/ports';
@@ -46,7 +47,9 @@ export async function renderScreen(Screen: ComponentType, options: Options = {})
     <SessionProvider>{account ? <SignedIn>{stack}</SignedIn> : stack}</SessionProvider>
   );
   const wrapper = ({ children }: PropsWithChildren) => (
-    <AdaptersContext value={adapters}>{children}</AdaptersContext>
+    <AdaptersContext value={adapters}>
+      <SheetQueueProvider>{children}</SheetQueueProvider>
+    </AdaptersContext>
   );
   const screens = Object.entries({ _layout: Layout, index: Screen, ...routes });
   const view = renderRouter(

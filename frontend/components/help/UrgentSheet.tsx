@@ -19,6 +19,8 @@ interface Props {
   onHidden?: () => void;
 }
 
+const preventLineBreaks = (text: string) => text.replaceAll(' ', '\u00A0');
+
 /** Tells the patient to phone now. It needs no network. */
 export function UrgentSheet(props: Props) {
   const { isVisible, isEmergency, showsCrisisContact, cause, delivery, onClose, onHidden } = props;
@@ -32,13 +34,13 @@ export function UrgentSheet(props: Props) {
       title={isEmergency ? t('urgent.emergencyTitle', { number }) : t('urgent.title')}
       icon="phone-alert"
       tone="danger"
-      closesOnBackdrop={false}
+      isUrgent
       onClose={onClose}
       onHidden={onHidden}
       footer={
         <>
           <Button
-            label={t('contacts.call', { number })}
+            label={t('contacts.call', { number: preventLineBreaks(number) })}
             variant="danger"
             icon="phone"
             onPress={() => dialNumber(number)}

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { SessionProvider, useSessionState } from '../../context/SessionContext';
+import { SheetQueueProvider } from '../../context/SheetQueueContext';
 import { useTheme } from '../../hooks/useTheme';
 import { fontScaleStore } from '../../services/fontScale';
 import { getDestination } from '../../utils/destination';
@@ -18,7 +19,9 @@ export function RootLayout() {
       {/* This colour shows between the splash screen and the first screen. */}
       <View style={{ flex: 1, backgroundColor: colors.background }}>
         <SessionProvider>
-          <RootStack />
+          <SheetQueueProvider>
+            <RootStack />
+          </SheetQueueProvider>
         </SessionProvider>
       </View>
     </ThemeProvider>

@@ -25,6 +25,12 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { spacing } = useTheme();
   const styles = useStyles();
+  // A stack in the active tab answers this event by returning to its first screen.
+  const selectTab = (name: string) => {
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    if (target !== state.routes[state.index]?.key) navigation.navigate(name);
+  };
   return (
     <View
       role="tablist"
@@ -38,7 +44,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             label={t(`tabs.${label}`)}
             aria-selected={isActive}
-            onPress={() => navigation.navigate(route)}
+            onPress={() => selectTab(route)}
             style={styles.tab}
           >
             <View style={[styles.pill, isActive && styles.activePill]}>

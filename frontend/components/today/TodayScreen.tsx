@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { Children, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useFontScale } from '../../hooks/useFontScale';
+import { useIsTextLarge } from '../../hooks/useFontScale';
 import { createStyles } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { NextEventCard } from '../calendar/NextEventCard';
@@ -21,8 +21,6 @@ import { SyncNotice } from '../sync/SyncNotice';
 import { IconButton, Screen, TabHeader } from '../ui';
 import { CycleHero } from './CycleHero';
 import { DeviceBanner } from './DeviceBanner';
-
-const MAX_FONT_SCALE_FOR_TWO_COLUMNS = 1.3;
 
 function getDayPeriod(hour: number) {
   if (hour >= 5 && hour < 12) return 'morning';
@@ -76,7 +74,7 @@ export function TodayScreen() {
 
 function TileRow({ children }: PropsWithChildren) {
   const styles = useStyles();
-  const isRow = useFontScale() <= MAX_FONT_SCALE_FOR_TWO_COLUMNS;
+  const isRow = !useIsTextLarge();
   return (
     <View style={[styles.tiles, isRow && styles.row]}>
       {Children.map(children, (tile) => (

@@ -1,9 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsTextLarge } from '../../hooks/useFontScale';
 import { createStyles, useTheme } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MIN_HEIGHT = 56;
 
 const FOREGROUNDS = {
   primary: 'onAction',
@@ -27,6 +30,7 @@ export function Button(props: ButtonProps) {
   const { label, onPress, variant = 'primary', icon, trailingIcon, isDisabled, isBusy } = props;
   const { colors } = useTheme();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const color = FOREGROUNDS[variant];
   return (
     <Touchable
@@ -34,7 +38,7 @@ export function Button(props: ButtonProps) {
       onPress={onPress}
       disabled={isDisabled || isBusy}
       aria-busy={isBusy}
-      style={[styles.button, styles[variant], props.style]}
+      style={[styles.button, isTextLarge && styles.compact, styles[variant], props.style]}
     >
       {variant === 'primary' && (
         <LinearGradient
@@ -78,16 +82,17 @@ export function IconButton({ label, icon, onPress, isOutlined, isDisabled }: Ico
 
 const useStyles = createStyles(({ colors, radius, spacing, touchSize }) => ({
   button: {
-    minHeight: 56,
+    minHeight: MIN_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.sm,
-    borderRadius: radius.pill,
+    borderRadius: MIN_HEIGHT / 2,
     overflow: 'hidden',
   },
+  compact: { paddingHorizontal: spacing.md },
   primary: { backgroundColor: colors.actionEnd },
   secondary: { borderWidth: 2, borderColor: colors.text },
   danger: { backgroundColor: colors.danger },

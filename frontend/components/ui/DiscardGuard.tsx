@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
-import { ConfirmSheet } from './Sheet';
+import { ConfirmSheet } from './ConfirmSheet';
 
 interface Props {
   hasUnsavedChanges: boolean;
@@ -15,10 +14,7 @@ export function DiscardGuard({ hasUnsavedChanges, message }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
   return (
     <ConfirmSheet
       isVisible={!!blockedAction}

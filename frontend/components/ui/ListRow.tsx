@@ -1,28 +1,32 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsTextLarge } from '../../hooks/useFontScale';
 import { createStyles } from '../../hooks/useTheme';
-import { Card } from './Card';
 import { Icon, IconCircle, type IconName, type Tone } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface Props {
+const IsGroupedContext = createContext(false);
+
+interface ContentProps {
   title: string;
   subtitle?: string;
+  /** Left out when the text is large and needs its space. */
   icon?: IconName;
   tone?: Tone;
   /** Shown in place of the icon. */
   leading?: ReactNode;
   /** Shown in place of the chevron that a pressable row has. */
   trailing?: ReactNode;
-  onPress?: () => void;
 }
 
-export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPress }: Props) {
+/** A row's icon and text without its frame, as at the top of a card. */
+export function RowContent({ title, subtitle, icon, tone, leading, trailing }: ContentProps) {
   const styles = useStyles();
-  const row = (
-    <Card style={styles.row}>
-      {leading ?? (icon && <IconCircle name={icon} tone={tone} />)}
+  const isTextLarge = useIsTextLarge();
+  return (
+    <View style={styles.content}>
+      {leading ?? (icon && !isTextLarge && <IconCircle name={icon} tone={tone} />)}
       <View style={styles.texts}>
         <Text variant="label">{title}</Text>
         {!!subtitle && (
@@ -31,18 +35,53 @@ export function ListRow({ title, subtitle, icon, tone, leading, trailing, onPres
           </Text>
         )}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-right" />)}
-    </Card>
+      {trailing}
+    </View>
   );
-  if (!onPress) return row;
+}
+
+export function ListRow({ onPress, ...content }: ContentProps & { onPress?: () => void }) {
+  const { title, subtitle, trailing = onPress && <Icon name="chevron-right" /> } = content;
+  const styles = useStyles();
+  const style = [styles.row, use(IsGroupedContext) ? styles.divided : styles.frame];
+  const row = <RowContent {...content} trailing={trailing} />;
+  if (!onPress) return <View style={style}>{row}</View>;
   return (
-    <Touchable label={subtitle ? `${title}, ${subtitle}` : title} onPress={onPress}>
+    <Touchable label={subtitle ? `${title}, ${subtitle}` : title} onPress={onPress} style={style}>
       {row}
     </Touchable>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
-  row: { minHeight: 64, flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
+/** Puts its `ListRow`s in one frame, with a line between them. */
+export function ListGroup({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, styles.group]}>
+      <View style={styles.rows}>
+        <IsGroupedContext value>{children}</IsGroupedContext>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, radius, spacing }) => ({
+  content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, gap: 2 },
+  row: {
+    minHeight: 64,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  frame: {
+    borderRadius: radius.row,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  divided: { borderTopWidth: 1, borderTopColor: colors.border },
+  group: { overflow: 'hidden' },
+  // Hides the line above the first row.
+  rows: { marginTop: -1 },
 }));

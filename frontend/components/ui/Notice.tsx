@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsTextLarge } from '../../hooks/useFontScale';
 import { createStyles, useTheme } from '../../hooks/useTheme';
 import { Icon, TONES, type IconName, type Tone } from './Icon';
 import { Text } from './Text';
@@ -24,6 +25,7 @@ interface Props {
 export function Notice({ tone = 'neutral', icon, title, message, onPress }: Props) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { fill, foreground } = TONES[tone];
   const text = title ? `${title} ${message}` : message;
   useAnnouncement(tone === 'danger' || tone === 'success' ? text : undefined);
@@ -33,7 +35,7 @@ export function Notice({ tone = 'neutral', icon, title, message, onPress }: Prop
       aria-live="polite"
       style={[styles.notice, { backgroundColor: colors[fill] }]}
     >
-      <Icon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
+      {!isTextLarge && <Icon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />}
       <Text style={styles.message}>
         {!!title && <Text variant="label">{`${title} `}</Text>}
         {message}

@@ -1,12 +1,8 @@
-import { router } from 'expo-router';
 import { useRef, useState, type ReactNode, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFocusedFieldScroll } from '../../hooks/useFocusedFieldScroll';
 import { createStyles, useTheme } from '../../hooks/useTheme';
-import { IconButton } from './Button';
-import { Heading, Text } from './Text';
 
 interface ScreenProps {
   /** A `StackHeader` or a `TabHeader`. It stays put while the content scrolls. */
@@ -69,61 +65,7 @@ export function Screen(props: ScreenProps) {
   );
 }
 
-/** Goes back, or to the start if the screen was opened by a link. */
-export function navigateBack() {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
-
-interface HeaderProps {
-  title: string;
-  subtitle?: string;
-  /** An `IconButton` at the trailing edge. */
-  action?: ReactNode;
-}
-
-export function StackHeader(props: HeaderProps & { onBack?: () => void }) {
-  const { title, subtitle, action, onBack = navigateBack } = props;
-  const { t } = useTranslation();
-  const styles = useStyles();
-  return (
-    <View style={styles.stackHeader}>
-      <IconButton label={t('actions.back')} icon="arrow-left" onPress={onBack} />
-      <View style={styles.fill}>
-        <Heading isCentered maxFontSizeMultiplier={1.5}>
-          {title}
-        </Heading>
-        {!!subtitle && (
-          <Text variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.5}>
-            {subtitle}
-          </Text>
-        )}
-      </View>
-      <View style={styles.action}>{action}</View>
-    </View>
-  );
-}
-
-export function TabHeader({ title, subtitle, action }: HeaderProps) {
-  const styles = useStyles();
-  return (
-    <View style={styles.tabHeader}>
-      <View style={styles.fill}>
-        {!!subtitle && (
-          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
-            {subtitle}
-          </Text>
-        )}
-        <Heading variant="title" maxFontSizeMultiplier={1.5}>
-          {title}
-        </Heading>
-      </View>
-      {action}
-    </View>
-  );
-}
-
-const useStyles = createStyles(({ colors, spacing, touchSize }) => ({
+const useStyles = createStyles(({ colors, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.xs },
@@ -134,15 +76,5 @@ const useStyles = createStyles(({ colors, spacing, touchSize }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
-  },
-  stackHeader: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-  action: { minWidth: touchSize },
-  tabHeader: {
-    minHeight: 76,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.md,
   },
 }));

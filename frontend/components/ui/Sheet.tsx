@@ -1,41 +1,41 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSheetQueue } from '../../context/SheetQueueContext';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { createStyles, useTheme } from '../../hooks/useTheme';
-import { Button } from './Button';
 import { IconCircle, type IconName, type Tone } from './Icon';
-import { Heading, Text } from './Text';
+import { Heading } from './Text';
 
 const ANIMATION_MS = 250;
 /** The screen height, in dp at normal text size, below which the text needs the icon's space. */
 const MIN_HEIGHT_FOR_ICON = 640;
 
-interface SheetProps {
+export interface SheetProps {
   isVisible: boolean;
   title: string;
   icon?: IconName;
   tone?: Tone;
-  /** False if a stray tap outside the sheet must not close it. */
-  closesOnBackdrop?: boolean;
+  /** An urgent sheet displaces any other until it closes, and ignores a stray tap outside it. */
+  isUrgent?: boolean;
   onClose: () => void;
-  /** Runs once the sheet has gone. iOS opens another sheet or a picker only after that. */
+  /** Runs once the closed sheet has gone. iOS opens a system picker only after that. */
   onHidden?: () => void;
   /** Actions that stay in view while the content scrolls. */
   footer?: ReactNode;
   children?: ReactNode;
 }
 
+/** A bottom sheet. It waits while another one is open. */
 export function Sheet({
   isVisible,
   title,
   icon,
   tone,
-  closesOnBackdrop = true,
+  isUrgent = false,
   onClose,
   onHidden,
   footer,
@@ -50,13 +50,24 @@ export function Sheet({
   const animationMs = useReducedMotion() ? 1 : ANIMATION_MS;
   // A native modal stays above any screen that opens later, such as an incoming call.
   const isFocused = useIsFocused();
+  const isRequested = isVisible && isFocused;
+  const { isFirst, confirmHidden } = useSheetQueue(isRequested, isUrgent);
+  const [isOnScreen, setIsOnScreen] = useState(false);
+  useOnFallingEdge(isVisible || isOnScreen, () => isFocused && onHidden?.());
   return (
     <Modal
-      isVisible={isVisible && isFocused}
+      isVisible={isRequested && isFirst}
       aria-label={title}
-      onBackdropPress={() => closesOnBackdrop && onClose()}
+      onBackdropPress={() => !isUrgent && onClose()}
       onBackButtonPress={onClose}
-      onModalHide={() => isFocused && onHidden?.()}
+      onModalWillShow={() => {
+        Keyboard.dismiss();
+        setIsOnScreen(true);
+      }}
+      onModalHide={() => {
+        setIsOnScreen(false);
+        confirmHidden();
+      }}
       animationInTiming={animationMs}
       animationOutTiming={animationMs}
       backdropColor={colors.backdrop}
@@ -89,46 +100,14 @@ export function Sheet({
   );
 }
 
-interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  isDestructive?: boolean;
-  isBusy?: boolean;
-  onConfirm: () => void;
-}
-
-export function ConfirmSheet(props: ConfirmSheetProps) {
-  const { t } = useTranslation();
-  const {
-    message,
-    confirmLabel,
-    cancelLabel = t('actions.cancel'),
-    isDestructive,
-    isBusy,
-    onConfirm,
-    children,
-    ...sheet
-  } = props;
-  return (
-    <Sheet
-      {...sheet}
-      footer={
-        <>
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            isBusy={isBusy}
-            onPress={onConfirm}
-          />
-          <Button label={cancelLabel} variant="secondary" onPress={sheet.onClose} />
-        </>
-      }
-    >
-      <Text>{message}</Text>
-      {children}
-    </Sheet>
-  );
+/** Calls `callback` each time `value` changes from true to false. */
+function useOnFallingEdge(value: boolean, callback: () => void) {
+  const previousValue = useRef(value);
+  const onFallingEdge = useEffectEvent(callback);
+  useEffect(() => {
+    if (previousValue.current && !value) onFallingEdge();
+    previousValue.current = value;
+  }, [value]);
 }
 
 const useStyles = createStyles(({ colors, radius, spacing }) => ({

@@ -5,6 +5,8 @@ import { createStyles, useTheme } from '../../hooks/useTheme';
 import { ErrorText } from './ErrorText';
 import { Text } from './Text';
 
+const MAX_LARGE_FONT_SCALE = 1.5;
+
 interface Props extends TextInputProps {
   label: string;
   hint?: string;
@@ -19,6 +21,7 @@ export function TextField({ label, hint, error, isLarge, containerStyle, style, 
   const { colors } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const scaling = { maxFontSizeMultiplier: isLarge ? MAX_LARGE_FONT_SCALE : undefined };
   const inputStyle = useScaledTextStyle(
     [
       styles.input,
@@ -28,7 +31,7 @@ export function TextField({ label, hint, error, isLarge, containerStyle, style, 
       !!error && styles.invalid,
       style,
     ],
-    props,
+    scaling,
   );
   return (
     <View style={[styles.field, containerStyle]}>
@@ -42,6 +45,7 @@ export function TextField({ label, hint, error, isLarge, containerStyle, style, 
         aria-label={label}
         accessibilityHint={error ?? hint}
         placeholderTextColor={colors.textSecondary}
+        {...scaling}
         {...props}
         onFocus={(event) => {
           setIsFocused(true);

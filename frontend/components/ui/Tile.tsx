@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsTextLarge } from '../../hooks/useFontScale';
 import { createStyles } from '../../hooks/useTheme';
 import { IconCircle, type IconName, type Tone } from './Icon';
 import { Text } from './Text';
@@ -16,15 +17,20 @@ interface Props {
 /** One of the four cards on Today. */
 export function Tile({ title, caption, icon, tone = 'neutral', onPress }: Props) {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const isHighlighted = tone === 'highlight';
   return (
     <Touchable
       label={`${title}, ${caption}`}
       onPress={onPress}
-      style={[styles.tile, isHighlighted && styles.highlighted]}
+      style={[
+        styles.tile,
+        isTextLarge ? styles.row : styles.column,
+        isHighlighted && styles.highlighted,
+      ]}
     >
       <IconCircle name={icon} tone={tone} />
-      <View style={styles.texts}>
+      <View style={[styles.texts, isTextLarge && styles.fill]}>
         <Text variant="heading">{title}</Text>
         <Text variant="caption" color={isHighlighted ? 'text' : 'textSecondary'}>
           {caption}
@@ -39,7 +45,6 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: 'auto',
-    minHeight: 140,
     gap: spacing.md,
     padding: spacing.lg,
     borderRadius: radius.tile,
@@ -47,6 +52,8 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  column: { minHeight: 140 },
+  row: { flexDirection: 'row', alignItems: 'center' },
   highlighted: {
     borderWidth: 2,
     padding: spacing.lg - 1,
@@ -54,4 +61,5 @@ const useStyles = createStyles(({ colors, radius, spacing }) => ({
     backgroundColor: colors.accentSoft,
   },
   texts: { gap: 2 },
+  fill: { flex: 1 },
 }));
