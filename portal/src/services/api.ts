@@ -1,4 +1,4 @@
-import { ApiError, createApiClient, createSocket, type Schema } from '@calendula/common';
+import { ApiError, createApiClient, createSocket, isAffectedBy, type Schema } from '@calendula/common';
 import { notifications } from '@mantine/notifications';
 import { QueryClient } from '@tanstack/react-query';
 import { t } from 'i18next';
@@ -18,6 +18,11 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+/** Refetches the queries that `event` makes stale, without waiting for the socket to deliver it. */
+export function refetchAfterEvent(event: string) {
+  return queryClient.invalidateQueries({ predicate: (query) => isAffectedBy(query, event) });
+}
 
 /** Switches to another account, or to none, and drops all data that the last one loaded. */
 export function setAccount(account: Schema<'Account'> | null) {

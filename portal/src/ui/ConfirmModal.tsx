@@ -1,5 +1,6 @@
 import { Text } from '@mantine/core';
 import type { FlatNamespace } from 'i18next';
+import type { ReactNode } from 'react';
 import { FormModal } from './FormModal';
 import { useSaveForm } from './useSaveForm';
 
@@ -13,6 +14,8 @@ interface Props<Result> {
   event: string;
   save: () => Promise<Result>;
   onClose: () => void;
+  /** Shown under the message. */
+  children?: ReactNode;
 }
 
 export function ConfirmModal<Result>({
@@ -20,6 +23,7 @@ export function ConfirmModal<Result>({
   message,
   submitLabel,
   isDestructive,
+  children,
   ...options
 }: Props<Result>) {
   const { modalProps } = useSaveForm({ ...options, initialValues: {} });
@@ -31,6 +35,7 @@ export function ConfirmModal<Result>({
       {...modalProps}
     >
       <Text>{message}</Text>
+      {children}
     </FormModal>
   );
 }

@@ -1,8 +1,10 @@
-import { ApiError, isAffectedBy } from '@calendula/common';
-import { useForm, type UseFormInput } from '@mantine/form';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { ApiError } from '@calendula/common';
+import { useForm, type UseFormInput, type UseFormReturnType } from '@mantine/form';
+import { useMutation } from '@tanstack/react-query';
 import type { FlatNamespace } from 'i18next';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { refetchAfterEvent } from '../services/api';
 import { useErrorMessage } from '../services/errors';
 import { showSuccessToast } from '../services/toast';
 
@@ -13,43 +15,49 @@ export interface SaveFormOptions<Values extends object, Result> {
   save: (values: Values) => Promise<Result>;
   /** The socket event that the write publishes. Its queries refetch even while the page is not live. */
   event: string;
-  successMessage: string | ((result: Result) => string);
+  successMessage: string | ((result: Result, values: Values) => string);
   onClose: () => void;
 }
 
-/** Joins a form to its request. A problem that names one of its fields is shown beside that field. */
+/** Returns whether `form` is valid. If it is not, its first invalid field takes the focus. */
+export function validateAndFocus(form: Pick<UseFormReturnType<object>, 'validate' | 'getInputNode'>) {
+  const [firstInvalidPath] = Object.keys(form.validate().errors);
+  if (firstInvalidPath) form.getInputNode(firstInvalidPath)?.focus();
+  return !firstInvalidPath;
+}
+
+/** Joins a form to its request. A problem that names a field on screen is shown beside that field. */
 export function useSaveForm<Values extends Record<string, unknown>, Result>(
   options: SaveFormOptions<Values, Result>,
 ) {
   const { namespace, initialValues, validate, save, event, successMessage, onClose } = options;
-  const queryClient = useQueryClient();
   const getErrorMessage = useErrorMessage(namespace);
   const form = useForm<Values>({ initialValues, validate });
-  const findField = (error: Error | null) =>
-    Object.keys(initialValues).find((field) => error instanceof ApiError && error.field === field);
+  const [formError, setFormError] = useState<Error | null>(null);
 
   const mutation = useMutation({
     mutationFn: save,
-    onSuccess: (result) => {
-      void queryClient.invalidateQueries({ predicate: (query) => isAffectedBy(query, event) });
-      const message = typeof successMessage === 'string' ? successMessage : successMessage(result);
-      showSuccessToast(message);
+    onMutate: () => setFormError(null),
+    onSuccess: (result, values) => {
+      void refetchAfterEvent(event);
+      showSuccessToast(typeof successMessage === 'string' ? successMessage : successMessage(result, values));
       onClose();
     },
     onError: (error) => {
-      const field = findField(error);
-      if (field) form.setErrors({ [field]: getErrorMessage(error) });
+      const field = error instanceof ApiError ? error.field : undefined;
+      if (field && form.getInputNode(field)) form.setErrors({ [field]: getErrorMessage(error) });
+      else setFormError(error);
     },
   });
 
   const modalProps = {
     namespace,
-    onClose,
-    onSubmit: form.onSubmit((values) => mutation.mutate(values)),
-    mutation: {
-      isPending: mutation.isPending,
-      error: findField(mutation.error) ? null : mutation.error,
+    isDirty: form.isDirty(),
+    mutation: { isPending: mutation.isPending, error: formError },
+    onSubmit: () => {
+      if (validateAndFocus(form)) mutation.mutate(form.getValues());
     },
+    onClose,
   };
   return { form, modalProps };
 }

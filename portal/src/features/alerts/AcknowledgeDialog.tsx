@@ -60,6 +60,7 @@ export function AcknowledgeDialog({ initialAlert, onClose }: Props) {
       title={t('dialog.title')}
       submitLabel={t('acknowledge')}
       size="lg"
+      isDirty={form.isDirty('note')}
       mutation={acknowledge}
       namespace="alerts"
       onSubmit={form.onSubmit(({ outcome, note }) => {

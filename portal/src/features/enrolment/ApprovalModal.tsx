@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
 import { FormModal, useRequiredRule, useSaveForm } from '../../ui';
 import { CareTeamField, useCareTeamRule } from '../site/CareTeamField';
+import { ContactFields } from '../site/ContactFields';
 import { MissingSteps } from '../site/SetupNotice';
 
 interface Props {
@@ -12,7 +13,7 @@ interface Props {
 }
 
 export function ApprovalModal({ enrolment, onClose }: Props) {
-  const { t } = useTranslation(['enrolment', 'site']);
+  const { t } = useTranslation('enrolment');
   const { participantId, participantCode: code, name, phone, email, birthDate } = enrolment;
   const requireText = useRequiredRule();
   const validateCareTeam = useCareTeamRule();
@@ -36,21 +37,7 @@ export function ApprovalModal({ enrolment, onClose }: Props) {
       <Text size="sm">
         {t('actions.approve.check', { email, date: formatDate(birthDate, 'date') })}
       </Text>
-      <TextInput
-        label={t('site:contact.name')}
-        maxLength={120}
-        autoComplete="off"
-        data-autofocus
-        {...form.getInputProps('name')}
-      />
-      <TextInput
-        label={t('site:contact.phone')}
-        description={t('site:contact.phoneHint')}
-        type="tel"
-        maxLength={32}
-        autoComplete="off"
-        {...form.getInputProps('phone')}
-      />
+      <ContactFields getInputProps={form.getInputProps} />
       <CareTeamField {...form.getInputProps('careTeamIds')} />
       <TextInput
         label={t('actions.approve.note')}

@@ -1,11 +1,9 @@
-import { type Schema } from '@calendula/common';
+import type { Schema } from '@calendula/common';
 import { Text, TextInput } from '@mantine/core';
-import { isNotEmpty, useForm } from '@mantine/form';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
 import { useSiteToday } from '../../services/time';
-import { FormModal } from '../../ui';
-import { useLibraryMutation } from './queries';
+import { FormModal, useRequiredRule, useSaveForm } from '../../ui';
 
 interface Props {
   items: Schema<'GuidanceReference'>[];
@@ -13,31 +11,23 @@ interface Props {
 }
 
 export function ApprovalModal({ items, onClose }: Props) {
-  const { t } = useTranslation(['guidance', 'common']);
+  const { t } = useTranslation('guidance');
   const today = useSiteToday();
-  const form = useForm({
+  const requireText = useRequiredRule();
+  const { form, modalProps } = useSaveForm({
+    namespace: 'guidance',
     initialValues: { approverName: '', approvedOn: today },
-    validate: {
-      approverName: isNotEmpty(t('common:required')),
-      approvedOn: isNotEmpty(t('common:required')),
-    },
-  });
-  const approving = useLibraryMutation(
-    (approval: Schema<'GuidanceApproval'>) =>
+    validate: { approverName: requireText, approvedOn: requireText },
+    save: (approval) =>
       api.post('/guidance/approvals', {
         body: { approval, items: items.map(({ id, version }) => ({ id, version })) },
       }),
-    () => t('review.saved'),
-  );
+    event: 'guidance:changed',
+    successMessage: t('review.saved'),
+    onClose,
+  });
   return (
-    <FormModal
-      title={t('review.action')}
-      submitLabel={t('review.action')}
-      mutation={approving}
-      namespace="guidance"
-      onSubmit={form.onSubmit((approval) => approving.mutate(approval, { onSuccess: onClose }))}
-      onClose={onClose}
-    >
+    <FormModal title={t('review.action')} submitLabel={t('review.action')} {...modalProps}>
       <Text size="sm">{t('review.modalText', { count: items.length })}</Text>
       <TextInput
         data-autofocus

@@ -1,5 +1,5 @@
 import type { Schema } from '@calendula/common';
-import { ActionIcon, Alert, Menu, Text } from '@mantine/core';
+import { ActionIcon, Alert, Menu } from '@mantine/core';
 import { mdiCellphone, mdiDotsVertical } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { Link } from 'react-router';
 import { api } from '../../services/api';
 import { useErrorMessage } from '../../services/errors';
 import { showErrorToast } from '../../services/toast';
-import { FormModal, Icon, IconButton } from '../../ui';
+import { ConfirmModal, Icon, IconButton } from '../../ui';
 import { ApprovalModal } from './ApprovalModal';
 import { PreviewModal } from './PreviewModal';
 import { useLibraryMutation } from './queries';
@@ -94,22 +94,19 @@ function RetirementModal({
   onClose: () => void;
 }) {
   const { t } = useTranslation('guidance');
-  const retiring = useLibraryMutation(
-    () => api.post('/guidance/items/{guidanceId}/retirement', { path: { guidanceId: item.id } }),
-    () => t('item.retired'),
-  );
   return (
-    <FormModal
+    <ConfirmModal
       title={t('item.retireTitle', { title: item.content.title })}
+      message={t('item.retireText')}
       submitLabel={t('item.retire')}
+      successMessage={t('item.retired')}
       isDestructive
-      mutation={retiring}
       namespace="guidance"
-      onSubmit={() => retiring.mutate(undefined, { onSuccess: onClose })}
+      event="guidance:changed"
+      save={() => api.post('/guidance/items/{guidanceId}/retirement', { path: { guidanceId: item.id } })}
       onClose={onClose}
     >
-      <Text size="sm">{t('item.retireText')}</Text>
       {leavesGap && <Alert color="yellow">{t('item.retireGap')}</Alert>}
-    </FormModal>
+    </ConfirmModal>
   );
 }

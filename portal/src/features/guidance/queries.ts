@@ -30,7 +30,7 @@ export function useLibrary() {
   });
 }
 
-/** A change to the library. It stays pending until the library has been refetched. */
+/** A change made outside a dialog. It stays pending until the library has been refetched. */
 export function useLibraryMutation<Variables, Result>(
   sendRequest: (variables: Variables) => Promise<Result>,
   getMessage?: (result: Result, variables: Variables) => string,

@@ -3,9 +3,8 @@ import { Autocomplete, Group, MultiSelect, Radio, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
 import { FormModal } from '../../ui';
-import { EventFields, useEventForm, type EventForm, type EventValues } from './EventFields';
+import { EventFields, useEventForm, type EventForm } from './EventFields';
 import { ParticipantSelect } from './ParticipantSelect';
-import { useScheduleMutation } from './queries';
 
 const CYCLE_DAYS = Array.from({ length: 42 }, (_, index) => index + 1);
 
@@ -20,27 +19,21 @@ interface Props {
 
 export function AddEventModal({ participantId, regimens = [], initialDate, onClose }: Props) {
   const { t } = useTranslation('schedule');
-  const form = useEventForm({
-    details: { type: 'visit', title: '', note: '', startTime: '09:00', endTime: '10:00' },
-    participantIds: participantId ? [participantId] : [],
-    date: initialDate,
+  const { form, modalProps } = useEventForm({
+    initialValues: {
+      details: { type: 'visit', title: '', note: '', startTime: '09:00', endTime: '10:00' },
+      participantIds: participantId ? [participantId] : [],
+      date: initialDate,
+    },
+    save: ({ participantIds, details, recurrence, date, cycleDays, regimen }) => {
+      const timing = recurrence === 'once' ? { date } : { cycleDays: cycleDays.map(Number), regimen };
+      return api.post('/schedule', { body: { participantIds, details, ...timing } });
+    },
+    successMessage: ({ eventCount }) => t('eventForm.added', { count: eventCount }),
+    onClose,
   });
-  const mutation = useScheduleMutation(async (values: EventValues) => {
-    const { participantIds, details, recurrence, date, cycleDays, regimen } = values;
-    const timing = recurrence === 'once' ? { date } : { cycleDays: cycleDays.map(Number), regimen };
-    const result = await api.post('/schedule', { body: { participantIds, details, ...timing } });
-    return t('eventForm.added', { count: result.eventCount });
-  }, onClose);
   return (
-    <FormModal
-      title={t('events.add')}
-      submitLabel={t('eventForm.submit')}
-      size="lg"
-      namespace="schedule"
-      mutation={mutation}
-      onSubmit={form.onSubmit((values) => mutation.mutate(values))}
-      onClose={onClose}
-    >
+    <FormModal title={t('events.add')} submitLabel={t('eventForm.submit')} size="lg" {...modalProps}>
       {!participantId && (
         <ParticipantSelect
           error={form.errors.participantIds}

@@ -1,12 +1,12 @@
 import { shiftDate, type Schema } from '@calendula/common';
 import { Alert, Group, NumberInput, Text, TextInput } from '@mantine/core';
-import { isInRange, isNotEmpty, useForm, type UseFormReturnType } from '@mantine/form';
+import { isInRange, isNotEmpty, type UseFormReturnType } from '@mantine/form';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
 import { useSiteToday } from '../../services/time';
 import { FormModal } from '../../ui';
 import { formatDay, getLastDate, isValidDate, MAX_DATE, MIN_DATE } from './dates';
-import { useScheduleMutation } from './queries';
+import { useScheduleForm } from './useScheduleForm';
 
 // The limits of CycleBlock in the API.
 const LENGTH_RANGE = { min: 7, max: 42 };
@@ -22,17 +22,14 @@ export interface CycleModalProps {
   onClose: () => void;
 }
 
-function useBlockForm(initialValues: Block) {
+function useBlockRules() {
   const { t } = useTranslation('schedule');
-  return useForm<Block>({
-    initialValues,
-    validate: {
-      regimen: isNotEmpty(t('cycleForm.regimenMissing')),
-      startDate: (value) => (isValidDate(value) ? null : t('invalidDate')),
-      lengthDays: isInRange(LENGTH_RANGE, t('cycleForm.outOfRange', LENGTH_RANGE)),
-      cycleCount: isInRange(COUNT_RANGE, t('cycleForm.outOfRange', COUNT_RANGE)),
-    },
-  });
+  return {
+    regimen: isNotEmpty(t('cycleForm.regimenMissing')),
+    startDate: (value: string) => (isValidDate(value) ? null : t('invalidDate')),
+    lengthDays: isInRange(LENGTH_RANGE, t('cycleForm.outOfRange', LENGTH_RANGE)),
+    cycleCount: isInRange(COUNT_RANGE, t('cycleForm.outOfRange', COUNT_RANGE)),
+  };
 }
 
 export function PlanCyclesModal({
@@ -43,26 +40,16 @@ export function PlanCyclesModal({
   const { t } = useTranslation('schedule');
   const today = useSiteToday();
   const lastCycle = cycles.at(-1);
-  const form = useBlockForm({
-    regimen: '',
-    startDate: lastCycle ? shiftDate(getLastDate(lastCycle), 1) : today,
-    lengthDays: 21,
-    cycleCount: 4,
+  const startDate = lastCycle ? shiftDate(getLastDate(lastCycle), 1) : today;
+  const { form, modalProps } = useScheduleForm({
+    initialValues: { regimen: '', startDate, lengthDays: 21, cycleCount: 4 },
+    validate: useBlockRules(),
+    save: (body) => api.post('/participants/{participantId}/cycles', { path: { participantId }, body }),
+    successMessage: (_, { cycleCount }) => t('cycleForm.planned', { count: cycleCount }),
+    onClose,
   });
-  const mutation = useScheduleMutation(async (body: Block) => {
-    await api.post('/participants/{participantId}/cycles', { path: { participantId }, body });
-    return t('cycleForm.planned', { count: body.cycleCount });
-  }, onClose);
   return (
-    <FormModal
-      title={t('cycles.plan')}
-      submitLabel={t('cycleForm.add')}
-      size="lg"
-      namespace="schedule"
-      mutation={mutation}
-      onSubmit={form.onSubmit((values) => mutation.mutate(values))}
-      onClose={onClose}
-    >
+    <FormModal title={t('cycles.plan')} submitLabel={t('cycleForm.add')} size="lg" {...modalProps}>
       <BlockFields form={form} hasCount />
     </FormModal>
   );
@@ -70,24 +57,17 @@ export function PlanCyclesModal({
 
 export function EditCycleModal({ participantId, cycle, onClose }: CycleModalProps) {
   const { t } = useTranslation(['schedule', 'common']);
-  const form = useBlockForm({ ...cycle, cycleCount: 1 });
-  const mutation = useScheduleMutation(async ({ regimen, startDate, lengthDays }: Block) => {
-    await api.put('/participants/{participantId}/cycles/{cycleId}', {
-      path: { participantId, cycleId: cycle.id },
-      body: { regimen, startDate, lengthDays },
-    });
-    return t('cycleForm.saved');
-  }, onClose);
+  const { regimen, startDate, lengthDays } = cycle;
+  const { form, modalProps } = useScheduleForm({
+    initialValues: { regimen, startDate, lengthDays, cycleCount: 1 },
+    validate: useBlockRules(),
+    save: ({ cycleCount, ...body }) =>
+      api.put('/participants/{participantId}/cycles/{cycleId}', { path: { participantId, cycleId: cycle.id }, body }),
+    successMessage: t('cycleForm.saved'),
+    onClose,
+  });
   return (
-    <FormModal
-      title={t('cycleForm.editTitle', { cycle: cycle.number })}
-      submitLabel={t('common:actions.save')}
-      size="lg"
-      namespace="schedule"
-      mutation={mutation}
-      onSubmit={form.onSubmit((values) => mutation.mutate(values))}
-      onClose={onClose}
-    >
+    <FormModal title={t('cycleForm.editTitle', { cycle: cycle.number })} submitLabel={t('common:actions.save')} size="lg" {...modalProps}>
       <Text size="sm" c="dimmed">
         {t('cycleForm.editHint')}
       </Text>

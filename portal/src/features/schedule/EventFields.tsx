@@ -1,26 +1,34 @@
 import type { IsoDate, Schema } from '@calendula/common';
 import { Group, Radio, Text, Textarea, TextInput } from '@mantine/core';
-import { isNotEmpty, useForm, type UseFormReturnType } from '@mantine/form';
+import { isNotEmpty, type UseFormReturnType } from '@mantine/form';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStaff } from '../../services/account';
+import type { SaveFormOptions } from '../../ui';
 import { formatDay, isValidDate, MAX_DATE, MIN_DATE } from './dates';
+import { useScheduleForm } from './useScheduleForm';
 
-export interface EventValues {
+export type EventValues = {
   details: Schema<'ScheduledEventDetails'>;
   participantIds: string[];
   recurrence: 'once' | 'everyCycle';
   date: IsoDate;
   cycleDays: string[];
   regimen: string;
-}
+  includesLater: boolean;
+};
 
 export type EventForm = UseFormReturnType<EventValues>;
 
-export function useEventForm(initial: Pick<EventValues, 'details' | 'participantIds' | 'date'>) {
+interface EventFormOptions<Result> extends Pick<SaveFormOptions<EventValues, Result>, 'save' | 'successMessage' | 'onClose'> {
+  initialValues: Pick<EventValues, 'details' | 'participantIds' | 'date'>;
+}
+
+export function useEventForm<Result>({ initialValues, ...options }: EventFormOptions<Result>) {
   const { t } = useTranslation('schedule');
-  return useForm<EventValues>({
-    initialValues: { recurrence: 'once', cycleDays: ['1'], regimen: '', ...initial },
+  return useScheduleForm<EventValues, Result>({
+    ...options,
+    initialValues: { recurrence: 'once', cycleDays: ['1'], regimen: '', includesLater: false, ...initialValues },
     validate: {
       details: {
         title: isNotEmpty(t('eventForm.titleMissing')),

@@ -1,12 +1,11 @@
 import type { Schema } from '@calendula/common';
 import { Checkbox, Text } from '@mantine/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
 import { FormModal } from '../../ui';
 import { formatDay } from './dates';
-import { EventFields, useEventForm, type EventValues } from './EventFields';
-import { useScheduleMutation } from './queries';
+import { EventFields, useEventForm } from './EventFields';
+import { useScheduleForm } from './useScheduleForm';
 
 const EVENT_PATH = '/participants/{participantId}/events/{eventId}';
 
@@ -20,37 +19,22 @@ interface Props {
 export function EditEventModal({ event, participantName, onClose }: Props) {
   const { t } = useTranslation(['schedule', 'common']);
   const { id: eventId, participantId } = event;
-  const [includesLater, setIncludesLater] = useState(false);
-  const form = useEventForm({
-    details: event.details,
-    date: event.date,
-    participantIds: [participantId],
+  const { form, modalProps } = useEventForm({
+    initialValues: { details: event.details, date: event.date, participantIds: [participantId] },
+    save: ({ details, date, includesLater }) =>
+      api.put(EVENT_PATH, { path: { participantId, eventId }, body: { details, date, includesLater } }),
+    successMessage: t('eventForm.saved'),
+    onClose,
   });
-  const mutation = useScheduleMutation(async ({ details, date }: EventValues) => {
-    await api.put(EVENT_PATH, {
-      path: { participantId, eventId },
-      body: { details, date, includesLater },
-    });
-    return t('eventForm.saved');
-  }, onClose);
   return (
-    <FormModal
-      title={t('eventForm.editTitle')}
-      submitLabel={t('common:actions.save')}
-      size="lg"
-      namespace="schedule"
-      mutation={mutation}
-      onSubmit={form.onSubmit((values) => mutation.mutate(values))}
-      onClose={onClose}
-    >
+    <FormModal title={t('eventForm.editTitle')} submitLabel={t('common:actions.save')} size="lg" {...modalProps}>
       {participantName && <Text fw={700}>{participantName}</Text>}
       <EventFields form={form} />
       {event.isRepeating && (
         <Checkbox
           label={t('eventForm.includesLater')}
           description={t('eventForm.includesLaterHint')}
-          checked={includesLater}
-          onChange={() => setIncludesLater(!includesLater)}
+          {...form.getInputProps('includesLater', { type: 'checkbox' })}
         />
       )}
     </FormModal>
@@ -60,21 +44,14 @@ export function EditEventModal({ event, participantName, onClose }: Props) {
 export function DeleteEventModal({ event, participantName, onClose }: Props) {
   const { t } = useTranslation(['schedule', 'common']);
   const { id: eventId, participantId } = event;
-  const [includesLater, setIncludesLater] = useState(false);
-  const mutation = useScheduleMutation<void>(async () => {
-    await api.delete(EVENT_PATH, { path: { participantId, eventId }, query: { includesLater } });
-    return t('deletion.done');
-  }, onClose);
+  const { form, modalProps } = useScheduleForm({
+    initialValues: { includesLater: false },
+    save: (query) => api.delete(EVENT_PATH, { path: { participantId, eventId }, query }),
+    successMessage: t('deletion.done'),
+    onClose,
+  });
   return (
-    <FormModal
-      title={t('deletion.title')}
-      submitLabel={t('common:actions.delete')}
-      isDestructive
-      namespace="schedule"
-      mutation={mutation}
-      onSubmit={() => mutation.mutate()}
-      onClose={onClose}
-    >
+    <FormModal title={t('deletion.title')} submitLabel={t('common:actions.delete')} isDestructive {...modalProps} isDirty={false}>
       {participantName && <Text fw={700}>{participantName}</Text>}
       <Text style={{ overflowWrap: 'anywhere' }}>
         {t('deletion.message', { title: event.details.title, date: formatDay(event.date) })}
@@ -82,8 +59,7 @@ export function DeleteEventModal({ event, participantName, onClose }: Props) {
       {event.isRepeating && (
         <Checkbox
           label={t('deletion.includesLater')}
-          checked={includesLater}
-          onChange={() => setIncludesLater(!includesLater)}
+          {...form.getInputProps('includesLater', { type: 'checkbox' })}
         />
       )}
     </FormModal>

@@ -1,4 +1,4 @@
-import { countDays, shiftDate, type Schema } from '@calendula/common';
+import { countDays, shiftDate, type IsoDate, type Schema } from '@calendula/common';
 import { Alert, Checkbox, Group, Table, Text, TextInput } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,8 @@ import { api } from '../../services/api';
 import { FormModal, QueryView, TableHead } from '../../ui';
 import type { CycleModalProps } from './CycleFormModals';
 import { formatDay, isValidDate } from './dates';
-import { usePostponementPreview, useScheduleMutation } from './queries';
+import { usePostponementPreview } from './queries';
+import { useScheduleForm } from './useScheduleForm';
 
 const DEFAULT_DAY_COUNT = 7;
 const MAX_DAY_COUNT = 365;
@@ -15,33 +16,37 @@ type ScheduledEvent = Schema<'ScheduledEvent'>;
 
 export function PostponeModal({ participantId, cycle, onClose }: CycleModalProps) {
   const { t } = useTranslation('schedule');
-  const [startDate, setStartDate] = useState(shiftDate(cycle.startDate, DEFAULT_DAY_COUNT));
-  const [reason, setReason] = useState('');
+  const validateStartDate = (date: IsoDate) =>
+    isValidDate(date) && date > cycle.startDate && date <= shiftDate(cycle.startDate, MAX_DAY_COUNT)
+      ? null
+      : t('postpone.invalidDate', { date: formatDay(cycle.startDate) });
   const [isMovedById, setIsMovedById] = useState<Record<string, boolean>>({});
-  const dayCount = isValidDate(startDate) ? countDays(cycle.startDate, startDate) : 0;
-  const isValid = dayCount >= 1 && dayCount <= MAX_DAY_COUNT;
-  const query = usePostponementPreview(participantId, cycle.id, isValid ? startDate : undefined);
   // A single trial event, such as an information evening, does not depend on her treatment dates.
   const isMoved = ({ id, isRepeating, details }: ScheduledEvent) =>
     isMovedById[id] ?? (isRepeating || details.type === 'visit');
-
-  const mutation = useScheduleMutation(async (events: ScheduledEvent[]) => {
-    const fixedEventIds = events.filter((event) => !isMoved(event)).map(({ id }) => id);
-    await api.post('/participants/{participantId}/cycles/{cycleId}/postponement', {
-      path: { participantId, cycleId: cycle.id },
-      body: { startDate, reason, fixedEventIds },
-    });
-    return t('postpone.done', { cycle: cycle.number, date: formatDay(startDate) });
-  }, onClose);
+  const { form, modalProps } = useScheduleForm({
+    initialValues: { startDate: shiftDate(cycle.startDate, DEFAULT_DAY_COUNT), reason: '' },
+    save: (values): Promise<unknown> =>
+      api.post('/participants/{participantId}/cycles/{cycleId}/postponement', {
+        path: { participantId, cycleId: cycle.id },
+        body: { ...values, fixedEventIds },
+      }),
+    successMessage: (_, { startDate }) => t('postpone.done', { cycle: cycle.number, date: formatDay(startDate) }),
+    onClose,
+  });
+  const { startDate } = form.values;
+  const dateError = validateStartDate(startDate);
+  const query = usePostponementPreview(participantId, cycle.id, dateError ? undefined : startDate);
+  const fixedEventIds = (query.data?.events ?? []).filter((event) => !isMoved(event)).map(({ id }) => id);
   return (
     <FormModal
       title={t('postpone.title', { cycle: cycle.number })}
-      submitLabel={isValid ? t('postpone.submit', { count: dayCount }) : t('postpone.action')}
+      submitLabel={dateError ? t('postpone.action') : t('postpone.submit', { count: countDays(cycle.startDate, startDate) })}
       size="xl"
-      namespace="schedule"
-      mutation={{ isPending: mutation.isPending || query.isLoading, error: mutation.error }}
-      onSubmit={() => query.data && mutation.mutate(query.data.events)}
-      onClose={onClose}
+      {...modalProps}
+      mutation={{ ...modalProps.mutation, isPending: modalProps.mutation.isPending || query.isLoading }}
+      // Nothing moves before the preview has shown what would.
+      onSubmit={() => query.data && modalProps.onSubmit()}
     >
       <Group align="flex-start">
         <TextInput
@@ -51,19 +56,17 @@ export function PostponeModal({ participantId, cycle, onClose }: CycleModalProps
           label={t('postpone.startDate')}
           min={shiftDate(cycle.startDate, 1)}
           max={shiftDate(cycle.startDate, MAX_DAY_COUNT)}
-          value={startDate}
-          error={!isValid && t('postpone.invalidDate', { date: formatDay(cycle.startDate) })}
-          onChange={(event) => setStartDate(event.currentTarget.value)}
+          {...form.getInputProps('startDate')}
+          error={dateError ?? form.errors.startDate}
         />
         <TextInput
           flex={1}
           label={t('reason')}
           maxLength={500}
-          value={reason}
-          onChange={(event) => setReason(event.currentTarget.value)}
+          {...form.getInputProps('reason')}
         />
       </Group>
-      {isValid && (
+      {!dateError && (
         <QueryView query={query} skeletonHeights={[200]}>
           {(preview) => (
             <Preview

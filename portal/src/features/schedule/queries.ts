@@ -1,7 +1,6 @@
 import type { IsoDate } from '@calendula/common';
-import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { api, queryClient } from '../../services/api';
-import { showSuccessToast } from '../../services/toast';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { api } from '../../services/api';
 
 const SCHEDULE_KEY = 'schedule';
 const refetchOn = ['schedule:changed'];
@@ -59,20 +58,5 @@ export function useParticipantSearch(search: string) {
     queryKey: ['scheduleParticipants', search],
     queryFn: () => api.get('/participants', { query: { search } }),
     placeholderData: keepPreviousData,
-  });
-}
-
-/** Runs `write`, then shows the message that it resolves with, calls `onDone` and refetches. */
-export function useScheduleMutation<Values>(
-  write: (values: Values) => Promise<string>,
-  onDone: () => void,
-) {
-  return useMutation({
-    mutationFn: write,
-    onSuccess: (message) => {
-      showSuccessToast(message);
-      onDone();
-      void queryClient.invalidateQueries({ queryKey: [SCHEDULE_KEY] });
-    },
   });
 }

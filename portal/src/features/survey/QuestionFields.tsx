@@ -1,8 +1,7 @@
 import { Checkbox, Group, NativeSelect, SimpleGrid, Stack, Textarea } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
-import { mdiArrowDown, mdiArrowUp, mdiTrashCanOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Panel } from '../../ui';
+import { MoveButtons, Panel, RemoveButton } from '../../ui';
 import { DOMAINS, LIMITS, type QuestionSetValues } from './questionSetForm';
 
 interface Props {
@@ -13,34 +12,16 @@ interface Props {
 export function QuestionFields({ form, index }: Props) {
   const { t } = useTranslation('survey');
   const questionCount = form.getValues().questions.length;
-  const number = index + 1;
-  const moveQuestion = (to: number) => form.reorderListItem('questions', { from: index, to });
+  const name = t('editor.question', { number: index + 1 });
   const buttons = (
     <Group gap={0}>
-      <IconButton
-        label={t('editor.moveUp', { number })}
-        icon={mdiArrowUp}
-        isDisabled={index === 0}
-        onClick={() => moveQuestion(index - 1)}
-      />
-      <IconButton
-        label={t('editor.moveDown', { number })}
-        icon={mdiArrowDown}
-        isDisabled={number === questionCount}
-        onClick={() => moveQuestion(index + 1)}
-      />
-      <IconButton
-        label={t('editor.remove', { number })}
-        icon={mdiTrashCanOutline}
-        isDestructive
-        isDisabled={questionCount === 1}
-        onClick={() => form.removeListItem('questions', index)}
-      />
+      <MoveButtons name={name} index={index} count={questionCount} onMove={(to) => form.reorderListItem('questions', { from: index, to })} />
+      <RemoveButton name={name} isDisabled={questionCount === 1} onClick={() => form.removeListItem('questions', index)} />
     </Group>
   );
   const path = `questions.${index}`;
   return (
-    <Panel title={t('editor.question', { number })} aside={buttons}>
+    <Panel title={name} aside={buttons}>
       <SimpleGrid cols={{ base: 1, md: 2 }}>
         <Stack gap="sm">
           <Textarea

@@ -5,8 +5,7 @@ import { mdiPlus } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showSuccessToast } from '../../services/toast';
-import { FormModal, Icon, PageHeader, Panel } from '../../ui';
-import { DiscardGuard, DiscardModal } from './DiscardGuard';
+import { DiscardDialog, FormModal, Icon, LeaveGuard, PageHeader, Panel, validateAndFocus } from '../../ui';
 import { usePublishQuestionSet } from './queries';
 import { QuestionFields } from './QuestionFields';
 import {
@@ -48,8 +47,7 @@ export function QuestionSetEditor({ source, latestVersion, onClose }: Props) {
   const { questions } = form.getValues();
 
   const reviewForm = () => {
-    const [firstInvalidPath] = Object.keys(form.validate().errors);
-    if (firstInvalidPath) return form.getInputNode(firstInvalidPath)?.focus();
+    if (!validateAndFocus(form)) return;
     publication.reset();
     setDialog('publish');
   };
@@ -109,8 +107,8 @@ export function QuestionSetEditor({ source, latestVersion, onClose }: Props) {
         </Button>
         <Button onClick={reviewForm}>{t('editor.publish')}</Button>
       </Group>
-      {form.isDirty() && <DiscardGuard />}
-      {dialog === 'discard' && <DiscardModal onDiscard={onClose} onClose={() => setDialog(null)} />}
+      {form.isDirty() && <LeaveGuard />}
+      {dialog === 'discard' && <DiscardDialog onDiscard={onClose} onClose={() => setDialog(null)} />}
       {dialog === 'publish' && (
         <FormModal
           title={t('publish.title')}

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useNavigate, useParams, useSearchParams } from 'react-router';
 import { api } from '../../../services/api';
 import { NotFoundPage } from '../../../shell/ErrorPages';
-import { ErrorAlert, LeaveGuard, PageHeader, SAVED_STATE } from '../../../ui';
+import { ErrorAlert, LeaveGuard, PageHeader, SAVED_STATE, validateAndFocus } from '../../../ui';
 import { BackLink } from '../BackLink';
 import { PhonePreview } from '../PhonePreview';
 import { UPLOAD_KEY, useLibraryMutation, type Library } from '../queries';
@@ -57,7 +57,7 @@ function ItemEditor({ library, item }: { library: Library; item?: Schema<'Guidan
     (_, shouldPublish) => t(shouldPublish ? 'item.published' : 'editor.saved'),
   );
   const saveItem = (shouldPublish: boolean) => {
-    if (form.validate().hasErrors) return;
+    if (!validateAndFocus(form)) return;
     saving.mutate(shouldPublish, {
       onSuccess: () =>
         void navigate(`/content/symptoms/${content.symptomId}`, { state: SAVED_STATE }),
@@ -114,7 +114,7 @@ function ItemEditor({ library, item }: { library: Library; item?: Schema<'Guidan
           </Box>
         </div>
       </Flex>
-      <LeaveGuard isDirty={form.isDirty()} />
+      {form.isDirty() && <LeaveGuard />}
     </>
   );
 }

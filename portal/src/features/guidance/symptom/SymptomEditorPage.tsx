@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useNavigate, useParams } from 'react-router';
 import { api } from '../../../services/api';
 import { NotFoundPage } from '../../../shell/ErrorPages';
-import { ErrorAlert, Icon, LeaveGuard, PageHeader, Panel, SAVED_STATE } from '../../../ui';
+import { ErrorAlert, Icon, LeaveGuard, PageHeader, Panel, SAVED_STATE, validateAndFocus } from '../../../ui';
 import { BackLink } from '../BackLink';
 import { GUIDED_GRADES } from '../coverage';
 import { GradeSelect } from '../GradeSelect';
@@ -82,7 +82,7 @@ function SymptomEditor({ symptom, version }: { symptom: Schema<'Symptom'>; versi
         </Button>
         <Button
           loading={saving.isPending}
-          onClick={() => form.validate().hasErrors || saveSymptom()}
+          onClick={() => validateAndFocus(form) && saveSymptom()}
         >
           {t('symptomEditor.save')}
         </Button>
@@ -95,7 +95,7 @@ function SymptomEditor({ symptom, version }: { symptom: Schema<'Symptom'>; versi
           onClose={() => setWeakenedRules(undefined)}
         />
       )}
-      <LeaveGuard isDirty={form.isDirty()} />
+      {form.isDirty() && <LeaveGuard />}
     </Stack>
   );
 }

@@ -26,6 +26,7 @@ export function WeakeningModal({ rules, mutation, onSubmit, onClose }: Props) {
       title={t('symptomEditor.weakenTitle')}
       submitLabel={t('symptomEditor.weakenConfirm')}
       isDestructive
+      isDirty={form.isDirty()}
       size="lg"
       mutation={mutation}
       namespace="guidance"

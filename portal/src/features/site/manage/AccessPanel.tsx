@@ -3,7 +3,7 @@ import { Button, Group, Text, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../services/api';
-import { FormModal, Panel, ReasonModal, useRequiredRule } from '../../../ui';
+import { FormModal, Panel, ReasonInput, ReasonModal, useRequiredRule } from '../../../ui';
 import { useSiteForm } from '../useSiteForm';
 
 interface Props {
@@ -71,12 +71,7 @@ function EmailModal({ enrolment, onClose }: Props & { onClose: () => void }) {
         data-autofocus
         {...form.getInputProps('email')}
       />
-      <TextInput
-        label={t('reason', { ns: 'common' })}
-        description={t('reasonHint', { ns: 'common' })}
-        maxLength={500}
-        {...form.getInputProps('reason')}
-      />
+      <ReasonInput {...form.getInputProps('reason')} />
     </FormModal>
   );
 }

@@ -1,8 +1,8 @@
 import { formatDate, type Schema } from '@calendula/common';
-import { TextInput } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../services/api';
 import { DetailList, FormModal } from '../../../ui';
+import { ContactFields } from '../ContactFields';
 import { EditablePanel } from '../EditablePanel';
 import { useSiteForm } from '../useSiteForm';
 
@@ -41,21 +41,7 @@ function ContactModal({ enrolment, onClose }: Props & { onClose: () => void }) {
   });
   return (
     <FormModal title={t('contact.title')} {...modalProps}>
-      <TextInput
-        label={t('contact.name')}
-        maxLength={120}
-        autoComplete="off"
-        data-autofocus
-        {...form.getInputProps('name')}
-      />
-      <TextInput
-        label={t('contact.phone')}
-        description={t('contact.phoneHint')}
-        type="tel"
-        maxLength={32}
-        autoComplete="off"
-        {...form.getInputProps('phone')}
-      />
+      <ContactFields getInputProps={form.getInputProps} />
     </FormModal>
   );
 }

@@ -1,8 +1,8 @@
 import type { Schema } from '@calendula/common';
-import { NativeSelect, Radio, Stack, TextInput } from '@mantine/core';
+import { NativeSelect, Radio, Stack } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../services/api';
-import { FormModal, useRequiredRule, useSaveForm } from '../../../ui';
+import { FormModal, ReasonInput, useRequiredRule, useSaveForm } from '../../../ui';
 import { useSiteStaff } from '../queries';
 
 const MODES = ['cover', 'transfer'] as const;
@@ -59,12 +59,7 @@ export function ReassignmentModal({
           ))}
         </Stack>
       </Radio.Group>
-      <TextInput
-        label={t('reason', { ns: 'common' })}
-        description={t('reasonHint', { ns: 'common' })}
-        maxLength={500}
-        {...form.getInputProps('reason')}
-      />
+      <ReasonInput {...form.getInputProps('reason')} />
     </FormModal>
   );
 }
