@@ -74,6 +74,7 @@ test('a last clinician is deactivated only after a hand-over to an invited colle
   await submitDialog(portal, { Reason: 'Left the hospital' }, 'Deactivate');
   await expect(portal.getByText('Reassign their participants first.')).toBeVisible();
   await portal.getByRole('button', { name: 'Cancel' }).click();
+  await portal.getByRole('button', { name: 'Discard' }).click();
 
   await portal.getByRole('button', { name: 'Invite staff' }).click();
   await submitDialog(

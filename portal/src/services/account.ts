@@ -1,8 +1,7 @@
-import { ApiError } from '@calendula/common';
-import { useQuery } from '@tanstack/react-query';
+import { ApiError, type Schema } from '@calendula/common';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
-import type { Schema } from '@calendula/common';
-import { ACCOUNT_KEY, api } from './api';
+import { ACCOUNT_KEY, api, ENDED_SESSION_KEY } from './api';
 
 export const AccountContext = createContext<Schema<'Account'> | null>(null);
 
@@ -20,6 +19,11 @@ export function useAccountQuery() {
     },
     meta: { refetchOn: ['account:changed', 'site:changed'] },
   });
+}
+
+/** Returns the session that the server last ended. It is undefined after the user's own sign-out. */
+export function useEndedSession() {
+  return useQuery<{ email: string }>({ queryKey: ENDED_SESSION_KEY, queryFn: skipToken }).data;
 }
 
 /** Returns the signed-in staff member and her site. */

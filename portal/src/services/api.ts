@@ -1,11 +1,14 @@
-import { ApiError, createApiClient, createSocket, isAffectedBy, type Schema } from '@calendula/common';
-import { notifications } from '@mantine/notifications';
+import {
+  ApiError,
+  createApiClient,
+  createSocket,
+  isAffectedBy,
+  type Schema,
+} from '@calendula/common';
 import { QueryClient } from '@tanstack/react-query';
-import { t } from 'i18next';
-import { showBrowserNotification } from './browserNotification';
 
 export const ACCOUNT_KEY = ['account'];
-const SESSION_TOAST_ID = 'session';
+export const ENDED_SESSION_KEY = ['endedSession'];
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -24,29 +27,24 @@ export function refetchAfterEvent(event: string) {
   return queryClient.invalidateQueries({ predicate: (query) => isAffectedBy(query, event) });
 }
 
-/** Switches to another account, or to none, and drops all data that the last one loaded. */
+function getAccount() {
+  return queryClient.getQueryData<Schema<'Account'> | null>(ACCOUNT_KEY);
+}
+
+/** Stores the signed-in account, or none. A change of account drops all that the last one loaded. */
 export function setAccount(account: Schema<'Account'> | null) {
-  notifications.hide(SESSION_TOAST_ID);
+  const isSameAccount = account?.id === getAccount()?.id;
   queryClient.setQueryData(ACCOUNT_KEY, account);
+  if (isSameAccount) return;
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== ACCOUNT_KEY[0] });
 }
 
-/** Signs out after the server has ended the session, and warns that alerts have stopped. */
+/** Signs out after the server has ended the session, and notes that for the sign-in page. */
 export function handleSessionEnd() {
-  if (!queryClient.getQueryData(ACCOUNT_KEY)) return;
+  const account = getAccount();
+  if (!account) return;
   setAccount(null);
-  const title = t('sessionEnded.title');
-  const message = t('sessionEnded.message');
-  showBrowserNotification(title, { body: message });
-  notifications.show({
-    id: SESSION_TOAST_ID,
-    color: 'red',
-    position: 'top-center',
-    title,
-    message,
-    autoClose: false,
-    withCloseButton: false,
-  });
+  queryClient.setQueryData(ENDED_SESSION_KEY, { email: account.email });
 }
 
 export const api = createApiClient({ baseUrl: '', onSessionEnd: handleSessionEnd });

@@ -38,6 +38,10 @@
   background: var(--color-heroStart);
 }
 
+.link[data-warning='true']:not(:hover) {
+  color: var(--color-accentLight);
+}
+
 .link:focus-visible {
   outline: 2px solid var(--color-accent);
 }
@@ -62,6 +66,27 @@
 .liveStatus[data-live='true']::before {
   border-color: var(--color-live);
   background: var(--color-live);
+}
+
+.notices {
+  position: sticky;
+  /* Above the page's own raised parts, and under Mantine's header and modals. */
+  z-index: 90;
+  top: calc(var(--app-shell-header-offset, 0px) + 8px);
+}
+
+.notices:empty {
+  display: none;
+}
+
+.notices > * {
+  border: 1px solid currentColor;
+  box-shadow: var(--mantine-shadow-sm);
+}
+
+/* A control that takes the focus must not scroll under the notices. */
+html:has(.notices > *) {
+  scroll-padding-top: 200px;
 }
 
 .skipLink {

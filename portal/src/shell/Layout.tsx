@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Link, Outlet, ScrollRestoration } from 'react-router';
 import { AlertCountBadge } from '../features/alerts/AlertCountBadge';
 import { AlertEffects } from '../features/alerts/AlertEffects';
+import { SessionEndingNotice } from '../features/auth/SessionEndingNotice';
 import { CallOverlay } from '../features/call/CallOverlay';
 import { PasskeyOffer } from '../features/passkey/PasskeyOffer';
 import { SetupNotice } from '../features/site/SetupNotice';
@@ -12,6 +13,7 @@ import { useIsInterrupted } from '../services/realtime';
 import { Brand, Icon } from '../ui';
 import classes from './Layout.module.css';
 import { Navigation } from './Navigation';
+import { SoundButton } from './SoundButton';
 
 export function Layout() {
   const { t } = useTranslation();
@@ -37,6 +39,9 @@ export function Layout() {
           />
           <Brand />
           <Box flex={1} />
+          <Box visibleFrom="xs">
+            <SoundButton />
+          </Box>
           <Link to="/alerts" className={classes.link} onClick={menu.close}>
             <Icon path={mdiBellOutline} />
             <span>{t('nav.alerts')}</span>
@@ -49,7 +54,10 @@ export function Layout() {
       </AppShell.Navbar>
       <AppShell.Main id="content" className={classes.main}>
         <Stack maw={1280} mx="auto">
-          <NotLiveWarning />
+          <Stack gap="xs" className={classes.notices} data-print="hidden">
+            <NotLiveWarning />
+            <SessionEndingNotice />
+          </Stack>
           <SetupNotice />
           <PasskeyOffer />
           <Outlet />
@@ -66,12 +74,7 @@ function NotLiveWarning() {
   const { t } = useTranslation();
   if (!useIsInterrupted()) return null;
   return (
-    <Alert
-      color="red"
-      icon={<Icon path={mdiCloudOffOutline} />}
-      title={t('live.warningTitle')}
-      data-print="hidden"
-    >
+    <Alert color="red" icon={<Icon path={mdiCloudOffOutline} />} title={t('live.warningTitle')}>
       {t('live.warning')}
     </Alert>
   );

@@ -25,6 +25,7 @@ import { useIsLive } from '../services/realtime';
 import { showErrorToast } from '../services/toast';
 import { Brand, Icon } from '../ui';
 import classes from './Layout.module.css';
+import { SoundButton } from './SoundButton';
 
 const STAFF_LINKS = [
   { page: 'patients', icon: mdiAccountGroupOutline },
@@ -67,6 +68,7 @@ export function Navigation({ onNavigate }: { onNavigate: () => void }) {
         </NavLink>
       ))}
       <Box flex={1} />
+      <SoundButton />
       <NavLink to="/account" className={classes.link} onClick={onNavigate}>
         <Icon path={mdiAccountCircleOutline} />
         <span>{staff.name}</span>

@@ -10,9 +10,11 @@ import { Layout } from './Layout';
 export function Root() {
   const query = useAccountQuery();
   const accountId = query.data?.id;
+  const sessionExpiresAt = query.data?.sessionExpiresAt;
+  // The server closes a socket when the session that opened it ends, so a new session reconnects.
   useEffect(() => {
     if (accountId) return connectRealtime(socket, queryClient, handleSessionEnd);
-  }, [accountId]);
+  }, [accountId, sessionExpiresAt]);
   if (query.data) {
     return (
       <AccountContext key={query.data.id} value={query.data}>

@@ -25,7 +25,17 @@ interface Props {
 
 /** A dialog around one form. Mount it to open it, so that each opening starts with fresh values. */
 export function FormModal(props: Props) {
-  const { title, submitLabel, isDestructive, isDirty, size, mutation, namespace, onSubmit, onClose } = props;
+  const {
+    title,
+    submitLabel,
+    isDestructive,
+    isDirty,
+    size,
+    mutation,
+    namespace,
+    onSubmit,
+    onClose,
+  } = props;
   const { t } = useTranslation();
   const [isConfirmingDiscard, discardDialog] = useDisclosure();
   const requestClose = isDirty ? discardDialog.open : onClose;

@@ -20,7 +20,9 @@ export interface SaveFormOptions<Values extends object, Result> {
 }
 
 /** Returns whether `form` is valid. If it is not, its first invalid field takes the focus. */
-export function validateAndFocus(form: Pick<UseFormReturnType<object>, 'validate' | 'getInputNode'>) {
+export function validateAndFocus(
+  form: Pick<UseFormReturnType<object>, 'validate' | 'getInputNode'>,
+) {
   const [firstInvalidPath] = Object.keys(form.validate().errors);
   if (firstInvalidPath) form.getInputNode(firstInvalidPath)?.focus();
   return !firstInvalidPath;
@@ -40,7 +42,9 @@ export function useSaveForm<Values extends Record<string, unknown>, Result>(
     onMutate: () => setFormError(null),
     onSuccess: (result, values) => {
       void refetchAfterEvent(event);
-      showSuccessToast(typeof successMessage === 'string' ? successMessage : successMessage(result, values));
+      showSuccessToast(
+        typeof successMessage === 'string' ? successMessage : successMessage(result, values),
+      );
       onClose();
     },
     onError: (error) => {

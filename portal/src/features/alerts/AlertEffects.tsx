@@ -8,6 +8,7 @@ import { showBrowserNotification } from '../../services/browserNotification';
 import { useTitlePart } from '../../services/documentTitle';
 import { useIsInterrupted, useSocketEvent } from '../../services/realtime';
 import { useOpenAlertCount } from './queries';
+import { useAlertChime } from './useAlertChime';
 
 const TOAST_ID = 'alert';
 /** The pages that show every open alert, or their count. */
@@ -39,12 +40,13 @@ export function AlertEffects() {
 }
 
 /**
- * Returns a function that shows a browser notification, and a toast in case the system silences
- * that. The text names nobody, since a locked screen may show it.
+ * Returns a function that chimes, and shows a browser notification and a toast in case the system
+ * silences that. The text names nobody, since a locked screen may show it.
  */
 function useAlertAnnouncement(openCount: number | undefined) {
   const { t } = useTranslation(['alerts', 'common']);
   const navigate = useNavigate();
+  const chimeForAlert = useAlertChime(openCount);
   const { pathname } = useLocation();
   const isOverview = OVERVIEW_PATHS.includes(pathname);
 
@@ -54,7 +56,8 @@ function useAlertAnnouncement(openCount: number | undefined) {
   useEffect(() => () => void notifications.hide(TOAST_ID), []);
 
   const openInbox = () => void navigate('/alerts');
-  return (title: string, { participantId }: EventIds) => {
+  return (title: string, { participantId, alertId }: EventIds) => {
+    chimeForAlert(alertId);
     showBrowserNotification(title, { body: t('notification.body') }, openInbox);
     if (isOverview || pathname.startsWith(`/patients/${participantId}`)) return;
     notifications.show({

@@ -1,111 +1,26 @@
-import { Button, Center, Group, Stack, Text, TextInput } from '@mantine/core';
-import { isEmail, matches, useForm } from '@mantine/form';
-import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { Center, Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { api, setAccount } from '../../services/api';
-import { Brand, ErrorAlert, PageHeader, Panel } from '../../ui';
-import { PasskeySignInButton } from '../passkey/PasskeySignInButton';
-
-const requestCode = (email: string) => api.post('/auth/code', { body: { email } });
+import { useEndedSession } from '../../services/account';
+import { Brand, PageHeader, Panel } from '../../ui';
+import { SessionEndedNotice } from './SessionEndedNotice';
+import { SignInForm } from './SignInForm';
 
 export function SignInPage() {
   const { t } = useTranslation('auth');
-  const [email, setEmail] = useState<string>();
+  const endedSession = useEndedSession();
   return (
     <Center component="main" mih="100vh" p="md">
       <Stack w={420} maw="100%" align="center" gap="lg">
         <Brand />
+        {endedSession && <SessionEndedNotice />}
         <Panel w="100%" p="xl">
-          {email ? (
-            <CodeForm email={email} onBack={() => setEmail(undefined)} />
-          ) : (
-            <EmailForm onSent={setEmail} />
-          )}
+          <PageHeader title={t('title')} />
+          <SignInForm initialEmail={endedSession?.email} />
         </Panel>
         <Text size="sm" c="dimmed" ta="center">
           {t('staffOnly')}
         </Text>
       </Stack>
     </Center>
-  );
-}
-
-function EmailForm({ onSent }: { onSent: (email: string) => void }) {
-  const { t } = useTranslation('auth');
-  const form = useForm({
-    initialValues: { email: '' },
-    validate: { email: (email) => isEmail(t('errors.invalid_email'))(email.trim()) },
-  });
-  const sending = useMutation({ mutationFn: requestCode, onSuccess: (_, email) => onSent(email) });
-  return (
-    <form noValidate onSubmit={form.onSubmit(({ email }) => sending.mutate(email.trim()))}>
-      <Stack>
-        <PageHeader title={t('title')} subtitle={t('subtitle')} />
-        <TextInput
-          label={t('email')}
-          type="email"
-          autoComplete="email"
-          size="md"
-          autoFocus
-          {...form.getInputProps('email')}
-        />
-        <ErrorAlert error={sending.error} namespace="auth" />
-        <Button type="submit" size="md" loading={sending.isPending}>
-          {t('sendCode')}
-        </Button>
-        <PasskeySignInButton />
-      </Stack>
-    </form>
-  );
-}
-
-function CodeForm({ email, onBack }: { email: string; onBack: () => void }) {
-  const { t } = useTranslation('auth');
-  const form = useForm({
-    initialValues: { code: '' },
-    validate: { code: matches(/^\d{6}$/, t('codeFormat')) },
-  });
-  const verifying = useMutation({
-    mutationFn: (code: string) =>
-      api.post('/auth/verify', { body: { email, code, client: 'portal' } }),
-    onSuccess: ({ account }) => setAccount(account),
-  });
-  const resending = useMutation({ mutationFn: requestCode, onMutate: () => verifying.reset() });
-  return (
-    <form noValidate onSubmit={form.onSubmit(({ code }) => verifying.mutate(code))}>
-      <Stack>
-        <PageHeader
-          title={t('codeTitle')}
-          subtitle={t(resending.isSuccess ? 'codeResent' : 'codeSent', { email })}
-        />
-        <TextInput
-          label={t('code')}
-          inputMode="numeric"
-          autoComplete="one-time-code"
-          size="md"
-          autoFocus
-          {...form.getInputProps('code')}
-          onChange={(event) => form.setFieldValue('code', event.target.value.replace(/\D/g, ''))}
-        />
-        <ErrorAlert error={verifying.error ?? resending.error} namespace="auth" />
-        <Button type="submit" size="md" loading={verifying.isPending}>
-          {t('signIn')}
-        </Button>
-        <Group justify="space-between" gap={0}>
-          <Button variant="subtle" px="xs" onClick={onBack}>
-            {t('changeEmail')}
-          </Button>
-          <Button
-            variant="subtle"
-            px="xs"
-            loading={resending.isPending}
-            onClick={() => resending.mutate(email)}
-          >
-            {t('resend')}
-          </Button>
-        </Group>
-      </Stack>
-    </form>
   );
 }

@@ -103,7 +103,9 @@ function RetirementModal({
       isDestructive
       namespace="guidance"
       event="guidance:changed"
-      save={() => api.post('/guidance/items/{guidanceId}/retirement', { path: { guidanceId: item.id } })}
+      save={() =>
+        api.post('/guidance/items/{guidanceId}/retirement', { path: { guidanceId: item.id } })
+      }
       onClose={onClose}
     >
       {leavesGap && <Alert color="yellow">{t('item.retireGap')}</Alert>}

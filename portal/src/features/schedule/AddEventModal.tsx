@@ -26,14 +26,20 @@ export function AddEventModal({ participantId, regimens = [], initialDate, onClo
       date: initialDate,
     },
     save: ({ participantIds, details, recurrence, date, cycleDays, regimen }) => {
-      const timing = recurrence === 'once' ? { date } : { cycleDays: cycleDays.map(Number), regimen };
+      const timing =
+        recurrence === 'once' ? { date } : { cycleDays: cycleDays.map(Number), regimen };
       return api.post('/schedule', { body: { participantIds, details, ...timing } });
     },
     successMessage: ({ eventCount }) => t('eventForm.added', { count: eventCount }),
     onClose,
   });
   return (
-    <FormModal title={t('events.add')} submitLabel={t('eventForm.submit')} size="lg" {...modalProps}>
+    <FormModal
+      title={t('events.add')}
+      submitLabel={t('eventForm.submit')}
+      size="lg"
+      {...modalProps}
+    >
       {!participantId && (
         <ParticipantSelect
           error={form.errors.participantIds}

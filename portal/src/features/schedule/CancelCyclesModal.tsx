@@ -13,12 +13,20 @@ export function CancelCyclesModal({ participantId, cycles, cycle, onClose }: Cyc
   const { form, modalProps } = useScheduleForm({
     initialValues: { reason: '' },
     save: (body) =>
-      api.post('/participants/{participantId}/cycles/{cycleId}/cancellation', { path: { participantId, cycleId: cycle.id }, body }),
+      api.post('/participants/{participantId}/cycles/{cycleId}/cancellation', {
+        path: { participantId, cycleId: cycle.id },
+        body,
+      }),
     successMessage: t('cancel.done', { count }),
     onClose,
   });
   return (
-    <FormModal title={t('cancel.title')} submitLabel={t('cancel.submit', { count })} isDestructive {...modalProps}>
+    <FormModal
+      title={t('cancel.title')}
+      submitLabel={t('cancel.submit', { count })}
+      isDestructive
+      {...modalProps}
+    >
       <List size="sm">
         {cancelled.map(({ id, number, regimen, startDate }) => (
           <List.Item key={id}>
@@ -29,11 +37,7 @@ export function CancelCyclesModal({ participantId, cycles, cycle, onClose }: Cyc
       <Text size="sm" c="dimmed">
         {t('cancel.effect')}
       </Text>
-      <TextInput
-        label={t('reason')}
-        maxLength={500}
-        {...form.getInputProps('reason')}
-      />
+      <TextInput label={t('reason')} maxLength={500} {...form.getInputProps('reason')} />
     </FormModal>
   );
 }

@@ -44,7 +44,8 @@ export function PlanCyclesModal({
   const { form, modalProps } = useScheduleForm({
     initialValues: { regimen: '', startDate, lengthDays: 21, cycleCount: 4 },
     validate: useBlockRules(),
-    save: (body) => api.post('/participants/{participantId}/cycles', { path: { participantId }, body }),
+    save: (body) =>
+      api.post('/participants/{participantId}/cycles', { path: { participantId }, body }),
     successMessage: (_, { cycleCount }) => t('cycleForm.planned', { count: cycleCount }),
     onClose,
   });
@@ -62,12 +63,20 @@ export function EditCycleModal({ participantId, cycle, onClose }: CycleModalProp
     initialValues: { regimen, startDate, lengthDays, cycleCount: 1 },
     validate: useBlockRules(),
     save: ({ cycleCount, ...body }) =>
-      api.put('/participants/{participantId}/cycles/{cycleId}', { path: { participantId, cycleId: cycle.id }, body }),
+      api.put('/participants/{participantId}/cycles/{cycleId}', {
+        path: { participantId, cycleId: cycle.id },
+        body,
+      }),
     successMessage: t('cycleForm.saved'),
     onClose,
   });
   return (
-    <FormModal title={t('cycleForm.editTitle', { cycle: cycle.number })} submitLabel={t('common:actions.save')} size="lg" {...modalProps}>
+    <FormModal
+      title={t('cycleForm.editTitle', { cycle: cycle.number })}
+      submitLabel={t('common:actions.save')}
+      size="lg"
+      {...modalProps}
+    >
       <Text size="sm" c="dimmed">
         {t('cycleForm.editHint')}
       </Text>

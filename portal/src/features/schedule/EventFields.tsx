@@ -20,7 +20,10 @@ export type EventValues = {
 
 export type EventForm = UseFormReturnType<EventValues>;
 
-interface EventFormOptions<Result> extends Pick<SaveFormOptions<EventValues, Result>, 'save' | 'successMessage' | 'onClose'> {
+interface EventFormOptions<Result> extends Pick<
+  SaveFormOptions<EventValues, Result>,
+  'save' | 'successMessage' | 'onClose'
+> {
   initialValues: Pick<EventValues, 'details' | 'participantIds' | 'date'>;
 }
 
@@ -28,7 +31,13 @@ export function useEventForm<Result>({ initialValues, ...options }: EventFormOpt
   const { t } = useTranslation('schedule');
   return useScheduleForm<EventValues, Result>({
     ...options,
-    initialValues: { recurrence: 'once', cycleDays: ['1'], regimen: '', includesLater: false, ...initialValues },
+    initialValues: {
+      recurrence: 'once',
+      cycleDays: ['1'],
+      regimen: '',
+      includesLater: false,
+      ...initialValues,
+    },
     validate: {
       details: {
         title: isNotEmpty(t('eventForm.titleMissing')),

@@ -22,12 +22,20 @@ export function EditEventModal({ event, participantName, onClose }: Props) {
   const { form, modalProps } = useEventForm({
     initialValues: { details: event.details, date: event.date, participantIds: [participantId] },
     save: ({ details, date, includesLater }) =>
-      api.put(EVENT_PATH, { path: { participantId, eventId }, body: { details, date, includesLater } }),
+      api.put(EVENT_PATH, {
+        path: { participantId, eventId },
+        body: { details, date, includesLater },
+      }),
     successMessage: t('eventForm.saved'),
     onClose,
   });
   return (
-    <FormModal title={t('eventForm.editTitle')} submitLabel={t('common:actions.save')} size="lg" {...modalProps}>
+    <FormModal
+      title={t('eventForm.editTitle')}
+      submitLabel={t('common:actions.save')}
+      size="lg"
+      {...modalProps}
+    >
       {participantName && <Text fw={700}>{participantName}</Text>}
       <EventFields form={form} />
       {event.isRepeating && (
@@ -51,7 +59,13 @@ export function DeleteEventModal({ event, participantName, onClose }: Props) {
     onClose,
   });
   return (
-    <FormModal title={t('deletion.title')} submitLabel={t('common:actions.delete')} isDestructive {...modalProps} isDirty={false}>
+    <FormModal
+      title={t('deletion.title')}
+      submitLabel={t('common:actions.delete')}
+      isDestructive
+      {...modalProps}
+      isDirty={false}
+    >
       {participantName && <Text fw={700}>{participantName}</Text>}
       <Text style={{ overflowWrap: 'anywhere' }}>
         {t('deletion.message', { title: event.details.title, date: formatDay(event.date) })}

@@ -31,20 +31,30 @@ export function PostponeModal({ participantId, cycle, onClose }: CycleModalProps
         path: { participantId, cycleId: cycle.id },
         body: { ...values, fixedEventIds },
       }),
-    successMessage: (_, { startDate }) => t('postpone.done', { cycle: cycle.number, date: formatDay(startDate) }),
+    successMessage: (_, { startDate }) =>
+      t('postpone.done', { cycle: cycle.number, date: formatDay(startDate) }),
     onClose,
   });
   const { startDate } = form.values;
   const dateError = validateStartDate(startDate);
   const query = usePostponementPreview(participantId, cycle.id, dateError ? undefined : startDate);
-  const fixedEventIds = (query.data?.events ?? []).filter((event) => !isMoved(event)).map(({ id }) => id);
+  const fixedEventIds = (query.data?.events ?? [])
+    .filter((event) => !isMoved(event))
+    .map(({ id }) => id);
   return (
     <FormModal
       title={t('postpone.title', { cycle: cycle.number })}
-      submitLabel={dateError ? t('postpone.action') : t('postpone.submit', { count: countDays(cycle.startDate, startDate) })}
+      submitLabel={
+        dateError
+          ? t('postpone.action')
+          : t('postpone.submit', { count: countDays(cycle.startDate, startDate) })
+      }
       size="xl"
       {...modalProps}
-      mutation={{ ...modalProps.mutation, isPending: modalProps.mutation.isPending || query.isLoading }}
+      mutation={{
+        ...modalProps.mutation,
+        isPending: modalProps.mutation.isPending || query.isLoading,
+      }}
       // Nothing moves before the preview has shown what would.
       onSubmit={() => query.data && modalProps.onSubmit()}
     >
@@ -59,12 +69,7 @@ export function PostponeModal({ participantId, cycle, onClose }: CycleModalProps
           {...form.getInputProps('startDate')}
           error={dateError ?? form.errors.startDate}
         />
-        <TextInput
-          flex={1}
-          label={t('reason')}
-          maxLength={500}
-          {...form.getInputProps('reason')}
-        />
+        <TextInput flex={1} label={t('reason')} maxLength={500} {...form.getInputProps('reason')} />
       </Group>
       {!dateError && (
         <QueryView query={query} skeletonHeights={[200]}>

@@ -10,8 +10,21 @@ export function ContactFields({ getInputProps }: Props) {
   const { t } = useTranslation('site');
   return (
     <>
-      <TextInput label={t('contact.name')} maxLength={120} autoComplete="off" data-autofocus {...getInputProps('name')} />
-      <TextInput label={t('contact.phone')} description={t('contact.phoneHint')} type="tel" maxLength={32} autoComplete="off" {...getInputProps('phone')} />
+      <TextInput
+        label={t('contact.name')}
+        maxLength={120}
+        autoComplete="off"
+        data-autofocus
+        {...getInputProps('name')}
+      />
+      <TextInput
+        label={t('contact.phone')}
+        description={t('contact.phoneHint')}
+        type="tel"
+        maxLength={32}
+        autoComplete="off"
+        {...getInputProps('phone')}
+      />
     </>
   );
 }

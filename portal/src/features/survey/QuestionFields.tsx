@@ -15,8 +15,17 @@ export function QuestionFields({ form, index }: Props) {
   const name = t('editor.question', { number: index + 1 });
   const buttons = (
     <Group gap={0}>
-      <MoveButtons name={name} index={index} count={questionCount} onMove={(to) => form.reorderListItem('questions', { from: index, to })} />
-      <RemoveButton name={name} isDisabled={questionCount === 1} onClick={() => form.removeListItem('questions', index)} />
+      <MoveButtons
+        name={name}
+        index={index}
+        count={questionCount}
+        onMove={(to) => form.reorderListItem('questions', { from: index, to })}
+      />
+      <RemoveButton
+        name={name}
+        isDisabled={questionCount === 1}
+        onClick={() => form.removeListItem('questions', index)}
+      />
     </Group>
   );
   const path = `questions.${index}`;

@@ -5,7 +5,15 @@ import { mdiPlus } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showSuccessToast } from '../../services/toast';
-import { DiscardDialog, FormModal, Icon, LeaveGuard, PageHeader, Panel, validateAndFocus } from '../../ui';
+import {
+  DiscardDialog,
+  FormModal,
+  Icon,
+  LeaveGuard,
+  PageHeader,
+  Panel,
+  validateAndFocus,
+} from '../../ui';
 import { usePublishQuestionSet } from './queries';
 import { QuestionFields } from './QuestionFields';
 import {
@@ -108,7 +116,9 @@ export function QuestionSetEditor({ source, latestVersion, onClose }: Props) {
         <Button onClick={reviewForm}>{t('editor.publish')}</Button>
       </Group>
       {form.isDirty() && <LeaveGuard />}
-      {dialog === 'discard' && <DiscardDialog onDiscard={onClose} onClose={() => setDialog(null)} />}
+      {dialog === 'discard' && (
+        <DiscardDialog onDiscard={onClose} onClose={() => setDialog(null)} />
+      )}
       {dialog === 'publish' && (
         <FormModal
           title={t('publish.title')}

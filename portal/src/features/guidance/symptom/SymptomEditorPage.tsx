@@ -7,7 +7,15 @@ import { useTranslation } from 'react-i18next';
 import { useNavigate, useParams } from 'react-router';
 import { api } from '../../../services/api';
 import { NotFoundPage } from '../../../shell/ErrorPages';
-import { ErrorAlert, Icon, LeaveGuard, PageHeader, Panel, SAVED_STATE, validateAndFocus } from '../../../ui';
+import {
+  ErrorAlert,
+  Icon,
+  LeaveGuard,
+  PageHeader,
+  Panel,
+  SAVED_STATE,
+  validateAndFocus,
+} from '../../../ui';
 import { BackLink } from '../BackLink';
 import { GUIDED_GRADES } from '../coverage';
 import { GradeSelect } from '../GradeSelect';
@@ -80,10 +88,7 @@ function SymptomEditor({ symptom, version }: { symptom: Schema<'Symptom'>; versi
         >
           {t('questions.add')}
         </Button>
-        <Button
-          loading={saving.isPending}
-          onClick={() => validateAndFocus(form) && saveSymptom()}
-        >
+        <Button loading={saving.isPending} onClick={() => validateAndFocus(form) && saveSymptom()}>
           {t('symptomEditor.save')}
         </Button>
       </Group>
