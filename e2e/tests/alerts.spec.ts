@@ -25,6 +25,7 @@ test('a clinician acknowledges an alert with its outcome', async ({ site, openPo
   const dialog = portal.getByRole('dialog');
   await dialog.getByLabel('Sent to emergency care').check();
   await dialog.getByLabel('Note').fill('Ambulance called.');
+  await checkScreen(portal, 'alerts-acknowledge');
   await dialog.getByRole('button', { name: 'Acknowledge' }).click();
 
   await expect(portal.getByText('No open alerts')).toBeVisible();
@@ -86,6 +87,8 @@ test('without notifications, a message on another page leads to the inbox', asyn
   await expect(portal.getByText('Live', { exact: true })).toBeVisible();
 
   await saveEntry(await site.createPatient(), [buildItem('nausea', 3)]);
+  await expect(portal.getByText('A participant needs attention')).toBeVisible();
+  await checkScreen(portal, 'alerts-message');
   await portal.getByRole('button', { name: 'Open the inbox' }).click();
 
   await expect(portal.getByRole('article')).toContainText('Nausea grade 3');

@@ -84,6 +84,7 @@ test('AC12 a clinician starts a video call, the patient gets a push, and both se
   await expect(portal.getByText('Call ended')).toBeVisible();
   await expect(app.getByText(/You spoke with Grace Adeyemi/)).toBeVisible();
   await checkScreen(app, 'call-ended');
+  await checkScreen(portal, 'call-ended');
   const [call] = await stack.runSql<{ room_name: string }>(
     'SELECT room_name FROM call WHERE participant_id = $1',
     [patient.participantId],
@@ -109,6 +110,7 @@ test('AC12 a refused camera falls back to voice', async ({ site, openApp, openPo
   await expect(portal.getByRole('timer')).toContainText('Voice call');
   await expect(getCallWindow(portal).getByRole('img')).toHaveCount(0);
   await checkScreen(app, 'call-camera-refused');
+  await checkScreen(portal, 'call-voice');
 });
 
 test("a patient's call rings her team, and the first to answer takes it", async ({
@@ -255,3 +257,54 @@ test('a ring can be answered while a sheet is open', async ({ site, openApp }) =
 
   await expect(app.getByRole('timer')).toBeVisible();
 });
+
+test('a server without calls offers only the phone number', async ({ site, openPortal }) => {
+  const portal = await openPortal(site.clinician, {
+    ...getCallsTab(await site.createPatient()),
+    prepare: (page) =>
+      page.route(
+        (url) => url.pathname === '/calls',
+        (route) => route.fulfill({ json: { isAvailable: false, openCalls: [] } }),
+      ),
+  });
+
+  await expect(portal.getByText('Calls are not set up on this server')).toBeVisible();
+  await expect(portal.getByText('No calls yet')).toBeVisible();
+  await expect(portal.getByRole('button', { name: /call/ })).toHaveCount(0);
+  await expect(portal.getByRole('link', { name: '07700 900123' })).toBeVisible();
+  await checkScreen(portal, 'call-unavailable');
+});
+
+test('a clinician rejoins her call after a reload', async ({ site, openApp, openPortal }) => {
+  const patient = await site.createPatient();
+  const portal = await openPortal(site.clinician, getCallsTab(patient));
+  const app = await openApp(patient);
+  await pressButton(portal, 'Voice call');
+  await pressButton(app, 'Answer');
+  await expect(portal.getByRole('timer')).toBeVisible();
+
+  portal.on('dialog', (dialog) => void dialog.accept());
+  await portal.reload();
+  await expect(portal.getByText('Your call is still open')).toBeVisible();
+  await checkScreen(portal, 'call-rejoin');
+  await pressButton(portal, 'Rejoin');
+
+  await expect(portal.getByRole('timer')).toContainText('Voice call');
+});
+
+for (const { device, message } of [
+  { device: 'microphone', message: 'The microphone is blocked' },
+  { device: 'camera', message: 'Your camera is blocked or missing' },
+] as const) {
+  test(`the portal explains a refused ${device}`, async ({ site, openPortal }) => {
+    const portal = await openPortal(site.clinician, {
+      ...getCallsTab(await site.createPatient()),
+      prepare: setScript({ refusedDevices: [device] }),
+    });
+
+    await pressButton(portal, 'Video call');
+
+    await expect(getCallWindow(portal)).toContainText(message);
+    await checkScreen(portal, `call-${device}-refused`);
+  });
+}

@@ -105,6 +105,7 @@ test('starter items are marked unreviewed until an approval is recorded', async 
 
   await getButton(portal, 'Record approval').click();
   await portal.getByLabel('Approved by').fill('Dr Okafor');
+  await checkScreen(portal, 'content-approval');
   await getButton(portal.getByRole('dialog'), 'Record approval').click();
 
   await expect(portal.getByText(/^Approved by Dr Okafor/)).toHaveCount(5);
@@ -127,12 +128,35 @@ test("reordering and retiring items changes a patient's missions", async ({
   await expect(missions).toContainText(['Making your energy last', 'When rest is not enough']);
   await getButton(portal, 'More actions: When rest is not enough').click();
   await portal.getByRole('menuitem', { name: 'Retire' }).click();
+  await checkScreen(portal, 'content-retire');
   await getButton(portal.getByRole('dialog'), 'Retire').click();
 
   await expect(missions).toHaveCount(1);
   await getButton(portal, 'Preview: Keeping your energy up').click();
   await expect(portal.getByRole('dialog')).toContainText('A little movement helps');
   await checkScreen(portal, 'content-preview');
+});
+
+test('a card reuses a picture from the library', async ({ stack, openPortal }) => {
+  const site = await createSite(stack, { hasGuidance: true });
+  const portal = await openPortal(site.coordinator, { path: '/content/items/new' });
+  await getButton(portal, 'Choose from library').click();
+  const picture = portal.getByRole('dialog').getByRole('button').nth(1);
+  await expect(picture.locator('img')).toHaveJSProperty('naturalWidth', 800);
+  await checkScreen(portal, 'content-picture-library');
+
+  await picture.click();
+
+  await expect(
+    portal.getByRole('region', { name: 'As on the phone' }).locator('img'),
+  ).toBeVisible();
+});
+
+test('a symptom without guidance says so', async ({ site, openPortal }) => {
+  const portal = await openPortal(site.coordinator, { path: '/content/symptoms/fatigue' });
+
+  await expect(portal.getByText('No guidance for this symptom')).toBeVisible();
+  await checkScreen(portal, 'content-symptom-empty');
 });
 
 test('the editor asks before it discards changes', async ({ site, openPortal }) => {

@@ -14,6 +14,19 @@ test('a clinician signs in with an e-mailed code', async ({ stack, site, openPor
   await expect(portal.getByText('Live', { exact: true })).toBeVisible();
 });
 
+test('a wrong code is explained', async ({ stack, site, openPortal }) => {
+  const portal = await openPortal();
+  await portal.getByLabel('Work e-mail').fill(site.clinician.email);
+  await portal.getByRole('button', { name: 'Send code' }).click();
+  const code = await readSignInCode(stack, site.clinician.email);
+
+  await portal.getByLabel('Six-digit code').fill(code === '000000' ? '111111' : '000000');
+  await portal.getByRole('button', { name: 'Sign in', exact: true }).click();
+
+  await expect(portal.getByText('That code is not right.')).toBeVisible();
+  await checkScreen(portal, 'sign-in-wrong-code');
+});
+
 test('signing out ends the session', async ({ site, openPortal }) => {
   const portal = await openPortal(site.clinician);
 

@@ -5,6 +5,11 @@ import { buildItem, saveEntry } from '../support/writes';
 
 /** `request` is the path of the API request that fills the screen. */
 const PAGES = [
+  { name: 'start', path: '/', request: '/me' },
+  { name: 'inbox', path: '/alerts', request: '/alerts' },
+  { name: 'account', path: '/account', request: '/passkeys' },
+  { name: 'export-history', path: '/exports', request: '/exports' },
+  { name: 'site-staff', path: '/site/staff', request: '/site/staff' },
   { name: 'content', path: '/content', request: '/guidance/items' },
   { name: 'site', path: '/site', request: '/site' },
   { name: 'roster', path: '/roster', request: '/roster' },
@@ -92,6 +97,7 @@ test('an alert count that failed to load is retried without an event', async ({
   });
   await expect(portal.getByText('Live', { exact: true })).toBeVisible();
   await expect(portal.getByRole('link', { name: 'Alerts Unknown' })).toBeVisible();
+  await checkScreen(portal, 'alerts-count-unknown');
 
   await portal.unrouteAll();
 
@@ -137,4 +143,86 @@ test('a chunk that a deployment removed leaves the alert on screen', async ({
 
   await expect(portal.getByRole('button', { name: 'Reload' })).toBeVisible();
   await expect(portal.getByRole('button', { name: 'Acknowledge' })).toBeVisible();
+  await checkScreen(portal, 'patients-chunk-missing');
 });
+
+test('a page that crashes leaves the alert count running', async ({ site, openPortal }) => {
+  const portal = await openPortal(site.clinician, {
+    path: '/schedule',
+    prepare: (page) => page.route('**/SchedulePage-*.js', (route) => route.abort()),
+  });
+  await expect(portal.getByText('This page stopped working')).toBeVisible();
+  await checkScreen(portal, 'crash');
+
+  await saveEntry(await site.createPatient(), [buildItem('nausea', 3)]);
+
+  await expect(portal.getByRole('link', { name: 'Alerts 1' })).toBeVisible();
+});
+
+test('an unknown address leads back to the patients', async ({ site, openPortal }) => {
+  const portal = await openPortal(site.clinician, { path: '/wards' });
+  await expect(portal.getByText('Page not found')).toBeVisible();
+  await checkScreen(portal, 'not-found');
+
+  await portal.getByRole('link', { name: 'Go to Patients' }).click();
+
+  await expect(portal.getByText('No patients yet')).toBeVisible();
+});
+
+test("another care team's patient is refused", async ({ site, openPortal }) => {
+  const { participantId } = await site.createPatient();
+  const colleague = await site.createStaff('clinician', 'Dr Samir Haddad');
+
+  const portal = await openPortal(colleague, { path: `/patients/${participantId}` });
+
+  await expect(portal.getByText('You cannot open this patient')).toBeVisible();
+  await checkScreen(portal, 'patients-refused');
+});
+
+test('a list that failed to refresh stays, under a warning', async ({ site, openPortal }) => {
+  const patient = await site.createPatient();
+  const portal = await openPortal(site.clinician);
+  await expect(portal.getByRole('link', { name: 'Margaret Ellis' })).toBeVisible();
+  await portal.route('**/participants?*', (route) => route.abort());
+
+  await saveEntry(patient, []);
+
+  await expect(portal.getByRole('alert')).toContainText('may be out of date');
+  await expect(portal.getByRole('link', { name: 'Margaret Ellis' })).toBeVisible();
+  await checkScreen(portal, 'patients-stale');
+});
+
+test("a tablet's menu opens a page and closes", async ({ site, openPortal }) => {
+  const portal = await openPortal(site.coordinator, { viewport: { width: 820, height: 1100 } });
+  await portal.getByRole('button', { name: 'Menu' }).click();
+  await checkScreen(portal, 'tablet-menu');
+
+  await portal.getByRole('link', { name: 'Roster' }).click();
+
+  await expect(portal.getByText('The roster is empty')).toBeVisible();
+  await expect(portal.getByRole('link', { name: 'Roster' })).toBeHidden();
+});
+
+test('a patient with no symptoms has no missions', async ({ site, openPortal }) => {
+  const { participantId } = await site.createPatient();
+
+  const portal = await openPortal(site.clinician, { path: `/patients/${participantId}/missions` });
+
+  await expect(portal.getByText('No missions yet')).toBeVisible();
+  await checkScreen(portal, 'patient-missions-empty');
+});
+
+for (const { name, message } of [
+  { name: 'enrolment', message: 'Nobody here matches' },
+  { name: 'roster', message: 'No row matches' },
+]) {
+  test(`a search of the ${name} page says when nothing matches`, async ({ site, openPortal }) => {
+    await site.createPatient({ status: 'pending' });
+    const portal = await openPortal(site.coordinator, { path: `/${name}` });
+
+    await portal.getByRole('searchbox').fill('Whitfield');
+
+    await expect(portal.getByText(message)).toBeVisible();
+    await checkScreen(portal, `${name}-no-match`);
+  });
+}

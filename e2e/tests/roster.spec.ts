@@ -63,6 +63,7 @@ test('a row is added, corrected and removed', async ({ site, openPortal }) => {
   await dialog.getByRole('button', { name: 'Save' }).click();
   await expect(portal.getByRole('row', { name: code })).toContainText('15 Mar 1961');
   await portal.getByRole('button', { name: `Remove ${code}` }).click();
+  await checkScreen(portal, 'roster-remove');
   await dialog.getByRole('button', { name: 'Remove' }).click();
 
   await expect(portal.getByText('The roster is empty')).toBeVisible();

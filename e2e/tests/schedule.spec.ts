@@ -135,9 +135,11 @@ test('a clinician adds weekly doses, then edits one and deletes the later ones',
 
   await portal.getByRole('button', { name: 'Edit Dose, Mon 11 Mar 2041' }).click();
   await portal.getByLabel('Date').fill('2041-03-12');
+  await checkScreen(portal, 'schedule-edit');
   await portal.getByRole('button', { name: 'Save' }).click();
   await portal.getByRole('button', { name: 'Delete Dose, Mon 25 Mar 2041' }).click();
   await portal.getByLabel('Delete the later ones too').check();
+  await checkScreen(portal, 'schedule-delete');
   await portal.getByRole('button', { name: 'Delete', exact: true }).click();
 
   await expect

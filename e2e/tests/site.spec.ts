@@ -36,6 +36,7 @@ test('the set-up notice leads to each missing step and then goes', async ({
   await expect(portal.getByText('Not set')).toBeVisible();
   await checkScreen(portal, 'site-contacts');
   await portal.getByRole('button', { name: 'Edit Urgent help' }).click();
+  await checkScreen(portal, 'site-contacts-form');
   await submitDialog(portal, { '24-hour number': '020 7946 0999' });
   await portal.getByRole('link', { name: "Record the investigator's approval" }).click();
   await portal.getByRole('button', { name: 'Record approval' }).click();
@@ -60,6 +61,7 @@ test('a fever threshold is refused above 38 °C, and otherwise reaches the patie
 
   await expect(portal.getByText('37.5 °C or more')).toBeVisible();
   expect((await patient.api.get('/me')).site?.thresholds.highTemperatureCelsius).toBe(37.5);
+  await checkScreen(portal, 'site-alerts');
 });
 
 test('a last clinician is deactivated only after a hand-over to an invited colleague', async ({
@@ -73,10 +75,12 @@ test('a last clinician is deactivated only after a hand-over to an invited colle
   await chooseStaffAction(portal, 'Grace Adeyemi', 'Deactivate');
   await submitDialog(portal, { Reason: 'Left the hospital' }, 'Deactivate');
   await expect(portal.getByText('Reassign their participants first.')).toBeVisible();
+  await checkScreen(portal, 'site-deactivate-refused');
   await portal.getByRole('button', { name: 'Cancel' }).click();
   await portal.getByRole('button', { name: 'Discard' }).click();
 
   await portal.getByRole('button', { name: 'Invite staff' }).click();
+  await checkScreen(portal, 'site-invite');
   await submitDialog(
     portal,
     { 'Full name': 'Dr Samir Haddad', 'Work e-mail': email },
@@ -105,6 +109,7 @@ test("a clinician records an absence, and is offered no coordinator's action", a
   });
 
   await portal.getByRole('button', { name: 'Record absence' }).click();
+  await checkScreen(portal, 'manage-absence');
   await submitDialog(portal, {
     'First day': '2026-03-02',
     'Last day': '2026-03-06',
@@ -131,9 +136,49 @@ test('a coordinator moves a participant to a new e-mail address', async ({ site,
   await expect(
     portal.getByText('Another participant or staff member uses this address.'),
   ).toBeVisible();
+  await checkScreen(portal, 'manage-email-taken');
   await submitDialog(portal, { 'New e-mail address': email });
 
   await expect(portal.getByRole('region', { name: 'Contact details' })).toContainText(email);
   await expect(patient.api.get('/me')).rejects.toMatchObject({ status: 401 });
   await checkScreen(portal, 'manage-coordinator');
+});
+
+test('a coordinator renames a staff member', async ({ site, openPortal }) => {
+  const portal = await openPortal(site.coordinator, { path: '/site/staff' });
+  await chooseStaffAction(portal, 'Grace Adeyemi', 'Change name');
+  await expect(portal.getByLabel('Full name')).toHaveValue('Grace Adeyemi');
+  await checkScreen(portal, 'site-rename');
+
+  await submitDialog(portal, { 'Full name': 'Grace Okafor' });
+
+  await expect(portal.getByRole('row', { name: site.clinician.email })).toContainText(
+    'Grace Okafor',
+  );
+});
+
+test('a coordinator resends an invitation', async ({ stack, site, openPortal }) => {
+  const portal = await openPortal(site.coordinator, { path: '/site/staff' });
+  await chooseStaffAction(portal, 'Grace Adeyemi', 'Resend invitation');
+  await expect(portal.getByRole('dialog')).toContainText(site.clinician.email);
+  await checkScreen(portal, 'site-resend');
+
+  await submitDialog(portal, {}, 'Resend invitation');
+
+  await expect
+    .poll(() => listMessages(stack, site.clinician.email))
+    .toMatchObject([{ Body: expect.stringContaining('/portal') }]);
+});
+
+test('a coordinator adds a clinician to a care team', async ({ site, openPortal }) => {
+  await site.createStaff('clinician', 'Dr Samir Haddad');
+  const { participantId } = await site.createPatient();
+  const portal = await openPortal(site.coordinator, { path: `/patients/${participantId}/manage` });
+  await portal.getByRole('button', { name: 'Edit Care team' }).click();
+  await portal.getByLabel('Dr Samir Haddad').check();
+  await checkScreen(portal, 'manage-care-team');
+
+  await submitDialog(portal, {});
+
+  await expect(portal.getByRole('region', { name: 'Care team' })).toContainText('Dr Samir Haddad');
 });

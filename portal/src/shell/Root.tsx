@@ -1,13 +1,16 @@
 import { connectRealtime } from '@calendula/common';
+import { Loader, Stack } from '@mantine/core';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { SignInPage } from '../features/auth/SignInPage';
 import { AccountContext, useAccountQuery } from '../services/account';
 import { handleSessionEnd, queryClient, socket } from '../services/api';
-import { QueryView } from '../ui';
+import { Brand, QueryView } from '../ui';
 import { Layout } from './Layout';
 
 /** Shows the sign-in page at any address, so that a link from an e-mail survives signing in. */
 export function Root() {
+  const { t } = useTranslation();
   const query = useAccountQuery();
   const accountId = query.data?.id;
   const sessionExpiresAt = query.data?.sessionExpiresAt;
@@ -23,8 +26,18 @@ export function Root() {
     );
   }
   return (
-    <QueryView query={query} skeletonHeights={[]}>
-      {() => <SignInPage />}
-    </QueryView>
+    <Stack component="main" mih="100vh" align="center" justify="center" gap="lg" p="md">
+      <Brand />
+      {query.isPending ? (
+        <Loader
+          role="progressbar"
+          aria-label={t('loading')}
+          type="dots"
+          color="var(--color-primary)"
+        />
+      ) : (
+        <QueryView query={query}>{() => <SignInPage />}</QueryView>
+      )}
+    </Stack>
   );
 }

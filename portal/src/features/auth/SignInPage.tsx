@@ -1,7 +1,7 @@
-import { Center, Stack, Text } from '@mantine/core';
+import { Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { useEndedSession } from '../../services/account';
-import { Brand, PageHeader, Panel } from '../../ui';
+import { PageHeader, Panel } from '../../ui';
 import { SessionEndedNotice } from './SessionEndedNotice';
 import { SignInForm } from './SignInForm';
 
@@ -9,18 +9,15 @@ export function SignInPage() {
   const { t } = useTranslation('auth');
   const endedSession = useEndedSession();
   return (
-    <Center component="main" mih="100vh" p="md">
-      <Stack w={420} maw="100%" align="center" gap="lg">
-        <Brand />
-        {endedSession && <SessionEndedNotice />}
-        <Panel w="100%" p="xl">
-          <PageHeader title={t('title')} />
-          <SignInForm initialEmail={endedSession?.email} />
-        </Panel>
-        <Text size="sm" c="dimmed" ta="center">
-          {t('staffOnly')}
-        </Text>
-      </Stack>
-    </Center>
+    <Stack w={420} maw="100%" align="center" gap="lg">
+      {endedSession && <SessionEndedNotice />}
+      <Panel w="100%" p="xl">
+        <PageHeader title={t('title')} />
+        <SignInForm initialEmail={endedSession?.email} />
+      </Panel>
+      <Text size="sm" c="dimmed" ta="center">
+        {t('staffOnly')}
+      </Text>
+    </Stack>
   );
 }

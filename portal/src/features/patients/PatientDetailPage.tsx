@@ -1,10 +1,11 @@
-import type { Schema } from '@calendula/common';
-import { Stack, Tabs } from '@mantine/core';
+import { ApiError, type Schema } from '@calendula/common';
+import { Button, Stack, Tabs } from '@mantine/core';
+import { mdiLockOutline } from '@mdi/js';
 import { lazy, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Navigate, useNavigate, useParams } from 'react-router';
+import { Link, Navigate, useNavigate, useParams } from 'react-router';
 import { useRefetchAtMidnight } from '../../services/time';
-import { LazyBoundary, QueryView } from '../../ui';
+import { EmptyState, LazyBoundary, QueryView } from '../../ui';
 import { OpenAlerts } from '../alerts/ParticipantAlerts';
 import { MissedCallNotice } from '../call/MissedCallNotice';
 import { PatientHeader } from './PatientHeader';
@@ -36,10 +37,23 @@ export function PatientDetailPage() {
   if (!TAB_SLUGS.some((slug) => slug === tab)) {
     return <Navigate to={`/patients/${participantId}`} replace />;
   }
+  // Also after she has left the user's care, when the query still holds her record.
+  if (query.error instanceof ApiError && query.error.status === 404) return <PatientRefused />;
   return (
     <QueryView query={query} skeletonHeights={[60, 44, 320]}>
       {(participant) => <PatientRecord key={participant.id} participant={participant} tab={tab} />}
     </QueryView>
+  );
+}
+
+function PatientRefused() {
+  const { t } = useTranslation(['patients', 'common']);
+  return (
+    <EmptyState icon={mdiLockOutline} title={t('refused.title')} message={t('refused.message')}>
+      <Button component={Link} to="/patients">
+        {t('common:notFound.action')}
+      </Button>
+    </EmptyState>
   );
 }
 
