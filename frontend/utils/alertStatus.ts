@@ -33,8 +33,7 @@ export function getAlertStatus(inputs: Inputs): AlertStatus | undefined {
         return item ? buildProvisionalItem(symptom, item) : [];
       }),
     );
-    const isSaved = (cause: UrgentCause) => savedCauses.some((saved) => coversCause(saved, cause));
-    if (!causes.every(isSaved)) return { kind: 'unsaved', causes };
+    if (listNewCauses(causes, savedCauses).length > 0) return { kind: 'unsaved', causes };
   }
 
   for (const [kind, date] of [
@@ -51,6 +50,11 @@ export function getAlertStatus(inputs: Inputs): AlertStatus | undefined {
     }
   }
   return undefined;
+}
+
+/** Returns those of `causes` that are new or worse to a team that has `savedCauses`. */
+export function listNewCauses(causes: UrgentCause[], savedCauses: UrgentCause[]): UrgentCause[] {
+  return causes.filter((cause) => !savedCauses.some((saved) => coversCause(saved, cause)));
 }
 
 /** Whether a team that knows of `first` learns nothing from `second`. */

@@ -1,7 +1,7 @@
 import type { IsoDate, Schema } from '@calendula/common';
 import * as v from 'valibot';
 import type { DiaryEntry } from './diary';
-import { isBodyTemperature } from './temperature';
+import { getFeverGrade, isBodyTemperature } from './temperature';
 
 type Symptom = Schema<'Symptom'>;
 type Question = Schema<'Question'>;
@@ -34,6 +34,8 @@ export const draftSchema = v.object({
 /** An unfinished record form. */
 export type RecordDraft = v.InferOutput<typeof draftSchema>;
 export type DraftItem = v.InferOutput<typeof draftItemSchema>;
+
+const FEVER_TERM = 'Fever';
 
 export const MAX_PHOTOS_PER_SYMPTOM = 3;
 
@@ -104,24 +106,39 @@ export function findAnswerError(question: Question, item: DraftItem): AnswerErro
   return question.isRequired ? 'missing' : undefined;
 }
 
-/**
- * Returns the item with the valid answers to the questions that its grade asks. A missing grade
- * counts as 0, so that a fever typed before any grade is chosen already warns.
- */
-export function buildProvisionalItem(symptom: Symptom, item: DraftItem): Schema<'SymptomItem'> {
-  const answers = listQuestions(symptom, item).flatMap((question) =>
+/** Returns the valid answers to the questions that the item's grade asks. */
+function listValidAnswers(symptom: Symptom, item: DraftItem): Answer[] {
+  return listQuestions(symptom, item).flatMap((question) =>
     item.answers.filter(
       (answer) => answer.questionId === question.id && isValidAnswer(question, answer),
     ),
   );
-  const photoIds = item.photoIds.slice(0, MAX_PHOTOS_PER_SYMPTOM);
-  return { symptomId: symptom.id, grade: item.grade ?? 0, answers, photoIds };
+}
+
+/**
+ * Returns the chosen grade or, for a fever with none, the CTCAE grade of the typed temperature.
+ * Only a partial revision holds the second kind, because the form does not finish without a choice.
+ */
+export function findGrade(symptom: Symptom, item: DraftItem): number | undefined {
+  if (item.grade !== undefined || symptom.ctcaeTerm !== FEVER_TERM) return item.grade;
+  const { number, unit } = listValidAnswers(symptom, item).find((answer) => answer.unit) ?? {};
+  return number !== undefined && unit ? getFeverGrade(number, unit) : undefined;
+}
+
+/** Returns the item as it would be saved. A missing grade counts as 0, so that its answers warn. */
+export function buildProvisionalItem(symptom: Symptom, item: DraftItem): Schema<'SymptomItem'> {
+  return {
+    symptomId: symptom.id,
+    grade: findGrade(symptom, item) ?? 0,
+    answers: listValidAnswers(symptom, item),
+    photoIds: item.photoIds.slice(0, MAX_PHOTOS_PER_SYMPTOM),
+  };
 }
 
 /** Returns the items of every ticked symptom that has a grade. */
 export function buildItems(draft: RecordDraft, symptoms: Symptom[]): Schema<'SymptomItem'>[] {
   return symptoms.flatMap((symptom) => {
-    const item = draft.items[symptom.id];
-    return item?.grade === undefined ? [] : buildProvisionalItem(symptom, item);
+    const item = draft.items[symptom.id] ?? EMPTY_ITEM;
+    return findGrade(symptom, item) === undefined ? [] : buildProvisionalItem(symptom, item);
   });
 }

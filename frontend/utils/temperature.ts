@@ -13,6 +13,14 @@ export function isBodyTemperature(value: number, unit: Schema<'TemperatureUnit'>
   return celsius >= MIN_CELSIUS && celsius <= MAX_CELSIUS;
 }
 
+/** Returns the CTCAE v5.0 fever grade of one reading. Grade 4 needs a duration, so it is never given. */
+export function getFeverGrade(value: number, unit: Schema<'TemperatureUnit'>): number {
+  const celsius = convertToCelsius(value, unit);
+  if (celsius > 40) return 3;
+  if (celsius > 39) return 2;
+  return celsius >= 38 ? 1 : 0;
+}
+
 /** Reads a typed temperature with a decimal point or comma. Unreadable text gives 0, which is invalid. */
 export function parseTemperature(text: string): number {
   return Number(text.trim().replace(',', '.')) || 0;

@@ -58,6 +58,26 @@ it('gives urgent advice even if the disk is full', async () => {
   expect(screen.getByText(/Your team does not have this record/)).toBeOnTheScreen();
 });
 
+it('says that 261/120 was not saved, and to call and then measure again', async () => {
+  await renderCondition(ManualReadingScreen);
+  typeValues('261', '120');
+
+  await pressButton('Save reading');
+
+  expect(screen.getByText(/261\/120\. It was not saved.*then measure again/)).toBeOnTheScreen();
+  expect(screen.getByText(/Your team does not have this record/)).toBeOnTheScreen();
+});
+
+it('keeps saying that the team was not told of 261/120 after the advice closes', async () => {
+  await renderCondition(ManualReadingScreen);
+  typeValues('261', '120');
+  await pressButton('Save reading');
+
+  await pressButton('Close');
+
+  expect(screen.getByText(/Your team has not been told/)).toBeOnTheScreen();
+});
+
 it('shows after a restart the advice that was not closed', async () => {
   const values = { systolic: 190, diastolic: 100, pulse: null };
   await AsyncStorage.setItem('account/account-1/values/urgentReading', JSON.stringify({ values }));

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { router } from 'expo-router';
+import { AppState, Linking } from 'react-native';
 import { ChecklistScreen } from '../../components/record/ChecklistScreen';
 import { MoodScreen } from '../../components/record/MoodScreen';
 import { RecordLayout } from '../../components/record/RecordLayout';
@@ -95,6 +96,84 @@ it('alerts for a graded fever whose temperature is mistyped', async () => {
   await waitFor(() =>
     expect(listSaves()).toMatchObject([{ items: [{ symptomId: 'fever', grade: 2, answers: [] }] }]),
   );
+});
+
+describe('a fever temperature with no grade', () => {
+  const SAVED_FEVER = {
+    isPartial: true,
+    items: [{ symptomId: 'fever', grade: 1, answers: [{ number: 38.6, unit: 'C' }] }],
+  };
+  const typeTemperature = (text: string) =>
+    fireEvent.changeText(screen.getByLabelText('What was your highest temperature?'), text);
+  const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+  async function renderFever() {
+    const listSaves = await renderForm();
+    await pressControl('checkbox', 'Fever or chills');
+    await pressControl('button', /^Continue with/);
+    await pressControl('radio', '°C');
+    typeTemperature('38.6');
+    return listSaves;
+  }
+
+  it('is saved with its CTCAE grade when she confirms the page', async () => {
+    const listSaves = await renderFever();
+
+    await pressControl('button', 'Tell my care team');
+
+    expect(await screen.findByText('Contact your care team now')).toBeOnTheScreen();
+    await waitFor(() => expect(listSaves()).toMatchObject([SAVED_FEVER]));
+  });
+
+  it('still needs her own grade before the form goes on', async () => {
+    await renderFever();
+    await pressControl('button', 'Tell my care team');
+
+    await pressControl('button', 'Close');
+    await advanceTime(1_000);
+
+    expect(screen.getByText('Choose how bad it was.')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: /^Mild,/ })).not.toBeChecked();
+  });
+
+  it('is saved once when the app leaves the foreground', async () => {
+    const addListener = jest.mocked(AppState.addEventListener).mockClear();
+    const listSaves = await renderFever();
+
+    for (const state of ['inactive', 'background'] as const) {
+      act(() => addListener.mock.calls.forEach(([, listener]) => listener(state)));
+    }
+    await advanceTime(1_000);
+
+    expect(listSaves()).toMatchObject([SAVED_FEVER]);
+  });
+
+  it('is saved when she leaves the form', async () => {
+    const listSaves = await renderFever();
+
+    act(() => router.replace('/mission'));
+    await advanceTime(1_000);
+
+    expect(listSaves()).toMatchObject([SAVED_FEVER]);
+  });
+
+  it('is saved after 30 seconds with no change', async () => {
+    const listSaves = await renderFever();
+
+    await advanceTime(31_000);
+
+    expect(listSaves()).toMatchObject([SAVED_FEVER]);
+  });
+
+  it('is not saved if she corrects it to a normal one in time', async () => {
+    const listSaves = await renderFever();
+    await advanceTime(20_000);
+
+    typeTemperature('36.8');
+    await advanceTime(60_000);
+
+    expect(listSaves()).toEqual([]);
+  });
 });
 
 it('keeps the advice to call when midnight closes the urgent sheet', async () => {

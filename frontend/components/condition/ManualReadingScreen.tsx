@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView, type TextInput } from 'react-native';
+import { useEnrolment } from '../../context/AccountContext';
 import { useSaveReading } from '../../services/condition/useSaveReading';
 import { playSuccessHaptic } from '../../services/haptics';
 import {
@@ -8,7 +9,13 @@ import {
   type ParsedReadingForm,
   type ReadingTexts,
 } from '../../utils/readingForm';
-import { READING_FIELDS, VALID_RANGES, type ReadingField } from '../../utils/readingRules';
+import {
+  needsUrgentAdvice,
+  READING_FIELDS,
+  VALID_RANGES,
+  type ReadingField,
+} from '../../utils/readingRules';
+import { ContactButton } from '../help/ContactList';
 import {
   Button,
   DiscardGuard,
@@ -22,14 +29,17 @@ import {
 
 const MAX_DIGIT_COUNT = 3;
 
+type Status = 'editing' | 'saving' | 'saved' | 'storageFailed' | 'urgentButInvalid';
+
 export function ManualReadingScreen() {
   const { t } = useTranslation(['condition', 'common']);
+  const { thresholds } = useEnrolment().site;
   const saveReading = useSaveReading();
   const inputs = useRef<Partial<Record<ReadingField, TextInput | null>>>({});
   const scrollView = useRef<ScrollView>(null);
   const [texts, setTexts] = useState<ReadingTexts>({ systolic: '', diastolic: '', pulse: '' });
   const [errors, setErrors] = useState<ParsedReadingForm['errors']>({});
-  const [status, setStatus] = useState<'editing' | 'saving' | 'saved' | 'storageFailed'>('editing');
+  const [status, setStatus] = useState<Status>('editing');
 
   const hasUnsavedText = status !== 'saved' && Object.values(texts).some((text) => text !== '');
   useEffect(() => {
@@ -51,7 +61,8 @@ export function ManualReadingScreen() {
     if (!form.values) return;
     setStatus('saving');
     const outcome = await saveReading(form.values, { source: 'manual' });
-    setStatus(outcome === 'invalid' ? 'editing' : outcome);
+    if (outcome !== 'invalid') setStatus(outcome);
+    else setStatus(needsUrgentAdvice(form.values, thresholds) ? 'urgentButInvalid' : 'editing');
     if (outcome === 'saved') playSuccessHaptic();
   };
 
@@ -65,7 +76,7 @@ export function ManualReadingScreen() {
   return (
     <Screen
       scrollRef={scrollView}
-      header={<StackHeader title={t('manual.title')} />}
+      header={<StackHeader title={t('manual.title')} action={<ContactButton />} />}
       footer={
         <>
           {status === 'storageFailed' && (
@@ -79,7 +90,16 @@ export function ManualReadingScreen() {
         </>
       }
     >
-      <Heading variant="title">{t('manual.heading')}</Heading>
+      {status === 'urgentButInvalid' ? (
+        <Notice
+          tone="danger"
+          icon="phone-alert"
+          title={t('manual.unsentTitle')}
+          message={t('manual.unsent')}
+        />
+      ) : (
+        <Heading variant="title">{t('manual.heading')}</Heading>
+      )}
       {READING_FIELDS.map((field, index) => {
         const nextField = READING_FIELDS[index + 1];
         return (

@@ -1,5 +1,5 @@
 import { toIsoDate, type Schema } from '@calendula/common';
-import { createContext, useState, type PropsWithChildren } from 'react';
+import { createContext, useRef, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccountServices, useEnrolment } from '../../context/AccountContext';
 import { useAdapters } from '../../context/AdaptersContext';
@@ -7,8 +7,10 @@ import { useRequiredContext } from '../../context/useRequiredContext';
 import { useToday } from '../../hooks/useToday';
 import { useEntry } from '../../services/record/queries';
 import { useEnqueueWrite } from '../../services/sync/hooks';
+import { listNewCauses } from '../../utils/alertStatus';
 import { buildItems, createDraft, type RecordDraft } from '../../utils/recordDraft';
 import { computeUrgency } from '../../utils/urgency';
+import { useAlertAutosave } from './useAlertAutosave';
 import { useEntryWording } from './useEntryWording';
 
 interface Props {
@@ -28,8 +30,14 @@ function useRecordFormState({ catalogue, storedDraft, storeDraft }: Props) {
   const savedEntry = useEntry(today);
   const [editedDraft, setEditedDraft] = useState(storedDraft);
   const draft = editedDraft ?? createDraft(today, savedEntry);
+  // The patient can keep typing while an automatic save waits for the disk.
+  const latestDraftRef = useRef(storedDraft);
+  const isFromEarlierDay = draft.date !== today;
+  const findCauses = (items: Schema<'SymptomItem'>[] = []) =>
+    computeUrgency(catalogue.symptoms, site.thresholds, items).causes;
 
   const setDraft = (newDraft: RecordDraft | null) => {
+    latestDraftRef.current = newDraft;
     setEditedDraft(newDraft);
     // The form works without its copy on disk, and saving reports a full disk itself.
     storeDraft(newDraft).catch(console.warn);
@@ -66,17 +74,24 @@ function useRecordFormState({ catalogue, storedDraft, storeDraft }: Props) {
       resourceKey: `entry/${date}`,
       title: t('writeTitle'),
       summary: describeItems(items, catalogue.symptoms),
-      isAlerting: computeUrgency(catalogue.symptoms, site.thresholds, items).urgency !== 'none',
+      isAlerting: findCauses(items).length > 0,
     });
-    const unusedPhotoIds = draft.newPhotoIds.filter((id) => !usedPhotoIds.includes(id));
+    const latestDraft = latestDraftRef.current ?? draft;
+    const unusedPhotoIds = latestDraft.newPhotoIds.filter((id) => !usedPhotoIds.includes(id));
     if (isPartial) {
-      setDraft({ ...draft, baseRevisionId: revisionId, newPhotoIds: unusedPhotoIds });
+      setDraft({ ...latestDraft, baseRevisionId: revisionId, newPhotoIds: unusedPhotoIds });
     } else {
       void deletePhotos(unusedPhotoIds);
       await storeDraft(null).catch(console.warn);
     }
     return revisionId;
   };
+
+  const unsavedCauses = listNewCauses(
+    findCauses(buildItems(draft, catalogue.symptoms)),
+    findCauses(savedEntry?.items),
+  );
+  useAlertAutosave(isFromEarlierDay ? [] : unsavedCauses, () => saveRevision(true));
 
   return {
     symptoms: catalogue.symptoms,
@@ -87,7 +102,7 @@ function useRecordFormState({ catalogue, storedDraft, storeDraft }: Props) {
     /** Returns the grade that is already saved for today, which is the day's worst so far. */
     getSavedGrade: (symptomId: string) =>
       savedEntry?.items.find((item) => item.symptomId === symptomId)?.grade ?? 0,
-    isFromEarlierDay: draft.date !== today,
+    isFromEarlierDay,
     // With no base revision, the server merges the draft into any entry that today already has.
     moveDraftToToday: () => setDraft({ ...draft, date: today, baseRevisionId: undefined }),
     discardDraft: () => {

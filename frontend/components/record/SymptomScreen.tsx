@@ -10,6 +10,7 @@ import {
   buildProvisionalItem,
   EMPTY_ITEM,
   findAnswerError,
+  findGrade,
   listQuestions,
   listSelectedSymptoms,
   replaceAnswer,
@@ -21,7 +22,6 @@ import {
   ErrorText,
   GradeBadge,
   Heading,
-  Notice,
   ProgressBar,
   Screen,
   StackHeader,
@@ -48,6 +48,11 @@ export function SymptomScreen() {
       count={selected.length}
     />
   );
+}
+
+/** A temperature that is asked at every grade comes first, because the anchors refer to it. */
+function isAskedFirst({ type, fromGrade }: Schema<'Question'>): boolean {
+  return type === 'number' && fromGrade === 0;
 }
 
 interface Props {
@@ -90,7 +95,7 @@ function SymptomPage({ symptom, next, position, count }: Props) {
     Keyboard.dismiss();
     if (!isComplete) setShowsErrors(true);
     if (item.grade === undefined) scrollRef.current?.scrollTo({ y: 0 });
-    else if (isAlerting) partialSave.mutate();
+    if (isAlerting && findGrade(symptom, item) !== undefined) partialSave.mutate();
     else if (isComplete) openNextPage();
   };
   const chooseGrade = (grade: number) => {
@@ -101,20 +106,27 @@ function SymptomPage({ symptom, next, position, count }: Props) {
     else applyChange();
   };
 
+  const renderQuestion = (question: Schema<'Question'>) => (
+    <QuestionField
+      key={question.id}
+      question={question}
+      answer={item.answers.find(({ questionId }) => questionId === question.id)}
+      error={showsErrors && !isComplete ? findAnswerError(question, item) : undefined}
+      onChange={(answer) => setItem(replaceAnswer(item, question.id, answer))}
+    />
+  );
+
   const progressLabel = t('symptomPosition', { position, count });
   const nextLabel = next ? t('nextSymptom', { symptom: next.name }) : t('nextMood');
+  const errorMessage = t(item.grade === undefined ? 'gradeMissing' : 'checkAnswers');
+  const footerMessage = showsErrors && !isComplete ? errorMessage : isAlerting && t('needsCall');
   return (
     <Screen
       header={<StackHeader title={symptom.name} subtitle={progressLabel} />}
       scrollRef={scrollRef}
       footer={
         <>
-          {showsErrors && !isComplete && (
-            <ErrorText
-              isCentered
-              message={t(item.grade === undefined ? 'gradeMissing' : 'checkAnswers')}
-            />
-          )}
+          {!!footerMessage && <ErrorText isCentered message={footerMessage} />}
           <Button
             label={isAlerting ? t('tellTeam') : nextLabel}
             variant={isAlerting ? 'danger' : 'primary'}
@@ -126,6 +138,7 @@ function SymptomPage({ symptom, next, position, count }: Props) {
       }
     >
       <ProgressBar label={progressLabel} value={position} max={count + 1} />
+      {questions.filter(isAskedFirst).map(renderQuestion)}
       <Heading variant="title">{t('gradeQuestion')}</Heading>
       <View role="radiogroup" aria-label={t('gradeQuestion')} style={styles.grades}>
         {GRADES.map((grade) => (
@@ -140,16 +153,7 @@ function SymptomPage({ symptom, next, position, count }: Props) {
           />
         ))}
       </View>
-      {questions.map((question, index) => (
-        <QuestionField
-          key={question.id}
-          question={question}
-          answer={item.answers.find(({ questionId }) => questionId === question.id)}
-          error={showsErrors && !isComplete ? errors[index] : undefined}
-          onChange={(answer) => setItem(replaceAnswer(item, question.id, answer))}
-        />
-      ))}
-      {isAlerting && <Notice tone="danger" icon="phone-alert" message={t('needsCall')} />}
+      {questions.filter((question) => !isAskedFirst(question)).map(renderQuestion)}
       <PhotoField symptomId={symptom.id} />
       <MistakeSheet applyChange={pendingChange} onClose={() => setPendingChange(undefined)} />
       <EntryUrgentSheet
