@@ -43,18 +43,42 @@ const DATE_FORMATS = {
 
 export type DateFormat = keyof typeof DATE_FORMATS;
 
+const ISO_DATE_LENGTH = 'YYYY-MM-DD'.length;
+
+// Creating an Intl formatter costs far more than using one, and a screen formats dozens of values.
+const dateFormatters = new Map<string, Intl.DateTimeFormat>();
+const numberFormatters = new Map<number, Intl.NumberFormat>();
+
+function getDateFormatter(format: DateFormat, timeZone: string | undefined): Intl.DateTimeFormat {
+  const key = `${format}/${timeZone}`;
+  const formatter =
+    dateFormatters.get(key) ??
+    new Intl.DateTimeFormat(undefined, { ...DATE_FORMATS[format], timeZone });
+  // A formatter keeps the zone that it was created in, and the device's zone can change.
+  if (timeZone) dateFormatters.set(key, formatter);
+  return formatter;
+}
+
 /**
  * Formats a date or an instant in the device's locale. `timeZone` is for instants only; it defaults
  * to the device's.
  */
 export function formatDate(value: string | Date, format: DateFormat, timeZone?: string): string {
-  const instant = typeof value === 'string' ? parseISO(value) : value;
-  return instant.toLocaleString(undefined, { ...DATE_FORMATS[format], timeZone });
+  const isDate = typeof value === 'string' && value.length === ISO_DATE_LENGTH;
+  // The Date constructor reads a date with no time as midnight in UTC.
+  const instant = typeof value === 'string' && !isDate ? parseISO(value) : new Date(value);
+  // Intl throws for an invalid date, which a route parameter can hold.
+  if (Number.isNaN(instant.getTime())) return '';
+  return getDateFormatter(format, isDate ? 'UTC' : timeZone).format(instant);
 }
 
 export function formatNumber(value: number, fractionDigits = 0): string {
-  return value.toLocaleString(undefined, {
-    minimumFractionDigits: fractionDigits,
-    maximumFractionDigits: fractionDigits,
-  });
+  const formatter =
+    numberFormatters.get(fractionDigits) ??
+    new Intl.NumberFormat(undefined, {
+      minimumFractionDigits: fractionDigits,
+      maximumFractionDigits: fractionDigits,
+    });
+  numberFormatters.set(fractionDigits, formatter);
+  return formatter.format(value);
 }

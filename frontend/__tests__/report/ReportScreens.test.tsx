@@ -13,8 +13,8 @@ async function openReport(shown = report) {
   await renderScreen(ReportsScreen, {
     api: { 'GET /reports': [shown] },
     adapters: { sharePdf },
-    routes: { 'report/[cycleId]': CycleReportScreen },
-    initialUrl: '/report/cycle-1',
+    routes: { 'reports/[cycleId]': CycleReportScreen },
+    initialUrl: '/reports/cycle-1',
   });
   await screen.findByText('Symptoms by day');
   return sharePdf;

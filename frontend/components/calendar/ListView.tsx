@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { createStyles } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import type { CalendarDays } from '../../utils/calendar';
@@ -22,23 +23,18 @@ export function ListView({ days, hasEvents, header, onAdd, onRefresh }: Props) {
   const styles = useStyles();
   const today = useToday();
   const [isPastShown, setIsPastShown] = useState(false);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = usePullToRefresh(onRefresh);
   const sortedDays = [...days.values()].sort((a, b) => (a.date < b.date ? -1 : 1));
   const pastDays = sortedDays.filter(({ date }) => date < today).reverse();
   const upcomingDays = sortedDays.filter(({ date }) => date >= today);
   const emptyName = hasEvents ? 'nothingUpcoming' : 'empty';
-  const refreshList = () => {
-    setIsRefreshing(true);
-    void onRefresh().finally(() => setIsRefreshing(false));
-  };
   return (
     <FlatList
       tabIndex={0}
       data={isPastShown ? pastDays : upcomingDays}
       keyExtractor={({ date }) => date}
       renderItem={({ item }) => <DayItems day={item} />}
-      refreshing={isRefreshing}
-      onRefresh={refreshList}
+      {...refreshProps}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>

@@ -6,7 +6,7 @@ import { Calendar } from 'react-native-calendars';
 import { createStyles } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import type { CalendarDays } from '../../utils/calendar';
-import { Card, Heading, IconButton, Text } from '../ui';
+import { Card, IconButton, LiveText, Text } from '../ui';
 import { DayCell, GridContext } from './DayCell';
 
 const KNOWN_SUNDAY = '2023-01-01';
@@ -42,9 +42,9 @@ export function MonthGrid({ days, selectedDate, onSelect }: Props) {
           icon="chevron-left"
           onPress={() => showMonthOf(shiftDate(monthStart, -1))}
         />
-        <Heading isCentered maxFontSizeMultiplier={1.5} style={styles.fill}>
+        <LiveText role="heading" variant="heading" isCentered maxFontSizeMultiplier={1.5} style={styles.fill}>
           {formatDate(monthStart, 'monthYear')}
-        </Heading>
+        </LiveText>
         <IconButton
           label={t('month.next')}
           icon="chevron-right"
@@ -68,7 +68,9 @@ export function MonthGrid({ days, selectedDate, onSelect }: Props) {
       <View role="radiogroup" aria-label={t('month.days')}>
         <GridContext value={{ days, today, selectedDate, onSelect }}>
           <Calendar
-            initialDate={monthStart}
+            // `initialDate` would follow the month too, but renders every cell twice on mount.
+            key={monthStart}
+            current={monthStart}
             firstDay={firstDayIndex}
             dayComponent={DayCell}
             hideExtraDays

@@ -56,6 +56,7 @@ export function CycleReportScreen() {
   );
   return (
     <Screen
+      isTab
       header={header}
       footer={sharing.isError && <Notice tone="danger" message={t('shareFailed')} />}
       onRefresh={query.refetch}

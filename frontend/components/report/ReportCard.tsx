@@ -20,7 +20,7 @@ export function ReportCard({ report }: { report: Report }) {
   return (
     <Touchable
       label={[title, t(`status.${status}`), period, ...figureTexts].join(', ')}
-      onPress={() => router.push(`/report/${cycle.id}`)}
+      onPress={() => router.push(`/reports/${cycle.id}`)}
     >
       <Card aria-hidden style={styles.card}>
         <View style={styles.header}>

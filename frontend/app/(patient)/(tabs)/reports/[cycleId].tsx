@@ -1,0 +1,1 @@
+export { CycleReportScreen as default } from '../../../../components/report/CycleReportScreen';

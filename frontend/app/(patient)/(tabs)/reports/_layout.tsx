@@ -1,0 +1,3 @@
+export { ReportsLayout as default } from '../../../../components/report/ReportsLayout';
+
+export const unstable_settings = { anchor: 'index' };

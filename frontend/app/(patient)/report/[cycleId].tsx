@@ -1,1 +1,0 @@
-export { CycleReportScreen as default } from '../../../components/report/CycleReportScreen';
