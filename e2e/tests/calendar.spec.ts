@@ -51,6 +51,7 @@ test('AC09 a patient adds and deletes a personal event, and a trial event has no
   await app.getByRole('button', { name: /Research blood sample/ }).click();
   await expect(app.getByText(/Your care team added this/)).toBeVisible();
   await expect(app.getByRole('button', { name: /Edit|Delete/ })).toHaveCount(0);
+  await expect(app.getByRole('button', { name: 'Call 020 7946 0456' })).toBeVisible();
   await checkScreen(app, 'calendar-trial-event');
   await expect.poll(() => patient.api.get('/events')).toMatchObject([{ type: 'trial' }]);
 });
@@ -65,6 +66,9 @@ test('the month and the list show the whole treatment', async ({ stack, openApp 
   await app.getByRole('radio', { name: 'List' }).click();
   await expect(app.getByRole('button', { name: /Tea with Susan/ })).toBeVisible();
   await checkScreen(app, 'calendar-list');
+  await app.getByRole('button', { name: 'Show earlier days' }).click();
+  await expect(app.getByRole('button', { name: /^Your record/ }).first()).toBeVisible();
+  await checkScreen(app, 'calendar-list-earlier');
 });
 
 test('a plan saved offline waits, and then reaches the server', async ({ site, openApp }) => {
@@ -102,26 +106,46 @@ test('the form keeps what was typed until she chooses to leave', async ({ site, 
   await checkScreen(app, 'calendar-form-errors');
 
   await app.getByRole('button', { name: 'Back' }).click();
+  await expect(app.getByText('Your changes to this plan will be lost.')).toBeVisible();
+  await checkScreen(app, 'calendar-form-discard');
   await app.getByRole('button', { name: 'Leave without saving' }).click();
 
   await expect(app.getByText('No events yet')).toBeVisible();
 });
 
-test('a failed load is not shown as an empty calendar', async ({ stack, site, openApp }) => {
-  let failRequests = () => {};
-  const failure = new Promise<void>((resolve) => (failRequests = resolve));
-  const app = await openApp(await site.createPatient(), {
+test('an edited plan replaces the old one', async ({ site, openApp }) => {
+  const patient = await site.createPatient();
+  const app = await openApp(patient, { path: '/calendar' });
+  await addPlan(app, 'Choir');
+  await app.getByRole('button', { name: /^Choir/ }).click();
+  await app.getByRole('button', { name: 'Edit plan' }).click();
+
+  await app.getByLabel('Note (optional)').fill('Bring the blue folder');
+  await checkScreen(app, 'calendar-form-edit');
+  await app.getByRole('button', { name: 'Save plan' }).click();
+
+  await expect
+    .poll(() => patient.api.get('/events'))
+    .toMatchObject([{ title: 'Choir', note: 'Bring the blue folder' }]);
+});
+
+test('a calendar that cannot be refreshed says so, and shows what the phone has', async ({
+  stack,
+  openApp,
+}) => {
+  const app = await openApp(await signInToDemo(stack, 'patient@example.org'), {
     path: '/calendar',
-    prepare: (page) =>
-      page.route(`${stack.apiUrl}/events`, (route) => failure.then(() => route.abort())),
   });
-  await expect(app.getByRole('progressbar')).toBeVisible();
-  await checkScreen(app, 'calendar-loading');
+  await expect
+    .poll(() => app.evaluate(() => JSON.stringify(localStorage)))
+    .toContain('Tea with Susan');
 
-  failRequests();
+  await app.route(`${stack.apiUrl}/**`, (route) => route.abort());
+  await app.reload();
 
-  await expect(app.getByRole('button', { name: 'Try again' })).toBeVisible();
-  await checkScreen(app, 'calendar-error');
+  await expect(app.getByText(/We couldn't check for changes/)).toBeVisible();
+  await expect(app.getByRole('radio', { name: /Today/ })).toBeVisible();
+  await checkScreen(app, 'calendar-out-of-date');
 });
 
 test('the offer on Today turns reminders on, and a tapped one opens its event', async ({

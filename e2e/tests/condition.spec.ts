@@ -30,6 +30,12 @@ async function submitReading(app: Page, systolic: string, diastolic: string, pul
   await pressButton(app, 'Save reading');
 }
 
+async function pairMonitor(app: Page) {
+  await pressButton(app, 'Find my monitor');
+  await pressButton(app, /A&D UA-651BLE/);
+  await expect(app.getByText('Your monitor is paired')).toBeVisible();
+}
+
 test('AC06 a manual 90/120 is rejected with a message, and 120/80 with pulse 70 saves', async ({
   site,
   openApp,
@@ -67,7 +73,7 @@ test('AC07 a sync adds the two stored readings, and a second sync adds none', as
   await pressButton(app, 'Measure blood pressure');
   await checkScreen(app, 'condition-pairing');
   await pressButton(app, 'Find my monitor');
-  await expect(app.getByText('Tap your monitor')).toBeVisible();
+  await expect(app.getByText('Choose your monitor')).toBeVisible();
   await checkScreen(app, 'condition-pairing-found');
   await pressButton(app, /A&D UA-651BLE/);
   await expect(app.getByText('Your monitor is paired')).toBeVisible();
@@ -127,7 +133,7 @@ test('an urgent reading gives advice offline, and alerts the team on reconnectin
   await checkScreen(app, 'condition-urgent');
   await pressButton(app, 'Close');
   await expect(app.getByRole('dialog')).toBeHidden();
-  await checkScreen(app, 'condition-offline');
+  await checkScreen(app, 'condition-waiting');
   await app.context().setOffline(false);
   const portal = await openPortal(site.clinician, { path: '/alerts' });
   await expect(portal.getByText('High blood pressure 186/112 mmHg').first()).toBeVisible();
@@ -146,9 +152,15 @@ test('Condition shows steps, trends and history', async ({ stack, openApp }) => 
   await app.getByRole('img', { name: /Steps each day/ }).scrollIntoViewIfNeeded();
   await expect(app.getByRole('img', { name: /Average blood pressure/ })).toBeVisible();
   await checkScreen(app, 'condition-trends');
+  await pressButton(app, 'Show as a table: Steps each day');
+  await expect(getVisibleText(app, '2,340')).toHaveCount(2);
+  await checkScreen(app, 'condition-trends-table');
   await pressButton(app, /^History/);
   await expect(app.getByText(/Pulse \d+ · Monitor/).first()).toBeVisible();
   await checkScreen(app, 'condition-history');
+  await app.getByRole('radio', { name: 'Steps' }).click();
+  await expect(getVisibleText(app, '2,340 steps')).toBeVisible();
+  await checkScreen(app, 'condition-history-steps');
 });
 
 test('pairing explains a refused permission and a monitor that is not found', async ({
@@ -174,24 +186,100 @@ test('pairing explains a refused permission and a monitor that is not found', as
   await checkScreen(app, 'condition-not-found');
 });
 
-test('Condition shows that it is loading, and then that readings could not be loaded', async ({
+const BLUETOOTH_PROBLEMS = [
+  {
+    name: 'bluetooth-off',
+    script: { bluetoothProblem: 'bluetoothOff' },
+    title: 'Bluetooth is off',
+  },
+  { name: 'location-off', script: { bluetoothProblem: 'locationOff' }, title: 'Location is off' },
+  {
+    name: 'location-refused',
+    script: { bluetoothProblem: 'permissionDenied', needsLocation: true },
+    title: 'Location is not allowed',
+  },
+  {
+    name: 'unsupported',
+    script: { bluetoothProblem: 'unsupported' },
+    title: "This phone can't use the monitor",
+  },
+  {
+    name: 'link-failed',
+    script: { bluetoothProblem: 'linkFailed' },
+    title: 'The connection dropped',
+  },
+];
+
+for (const { name, script, title } of BLUETOOTH_PROBLEMS) {
+  test(`pairing offers entry by hand after "${title}"`, async ({ site, openApp }) => {
+    const app = await openApp(await site.createPatient(), { path: '/readings/monitor' });
+    await scriptStandIns(app, script);
+
+    await pressButton(app, 'Find my monitor');
+
+    await expect(app.getByRole('heading', { name: title })).toBeVisible();
+    await expect(app.getByRole('button', { name: 'Enter a reading by hand' })).toBeVisible();
+    await checkScreen(app, `condition-${name}`);
+  });
+}
+
+test('261/120 says that it was not saved and that the team was not told', async ({
   site,
   openApp,
 }) => {
-  let failRequests = () => {};
-  const failure = new Promise<void>((resolve) => (failRequests = resolve));
-  const app = await openApp(await site.createPatient(), {
-    path: '/condition',
-    prepare: (page) => page.route('**/readings', (route) => failure.then(() => route.abort())),
+  const patient = await site.createPatient();
+  const app = await openApp(patient, { path: '/readings/new' });
+
+  await submitReading(app, '261', '120', '');
+
+  await expect(app.getByText(/261\/120\. It was not saved/)).toBeVisible();
+  await checkScreen(app, 'condition-beyond-range');
+  await pressButton(app, 'Close');
+  await expect(app.getByRole('dialog')).toBeHidden();
+  await expect(app.getByText(/Your team has not been told/)).toBeInViewport();
+  await checkScreen(app, 'condition-manual-beyond-range');
+  expect(await listReadings(patient)).toEqual([]);
+});
+
+test('an import names each reading that it could not save', async ({ site, openApp }) => {
+  const app = await openApp(await site.createPatient(), { path: '/readings/monitor' });
+  await scriptStandIns(app, {
+    measurements: [
+      { values: null, localTime: formatMonitorTime(20) },
+      { values: [80, 95, 70], localTime: formatMonitorTime(10) },
+    ],
   });
-  await expect(app.getByText('Not connected')).toBeVisible();
-  await checkScreen(app, 'condition-loading');
+  await pairMonitor(app);
+  await pressButton(app, 'Measure blood pressure');
 
-  failRequests();
+  await pressButton(app, 'Get my reading');
 
-  await expect(app.getByRole('button', { name: 'Try again' }).first()).toBeVisible();
-  await expect(app.getByText('No readings yet')).toBeHidden();
-  await checkScreen(app, 'condition-error');
+  await expect(app.getByText('A measurement did not work')).toBeVisible();
+  await expect(app.getByText(/Not saved: the top number/)).toBeVisible();
+  await checkScreen(app, 'condition-import-problems');
+});
+
+test('unpairing asks first, and then offers pairing again', async ({ site, openApp }) => {
+  const app = await openApp(await site.createPatient(), { path: '/readings/monitor' });
+  await pairMonitor(app);
+
+  await pressButton(app, 'Unpair monitor');
+  await expect(app.getByText('Unpair this monitor?')).toBeVisible();
+  await checkScreen(app, 'condition-unpair');
+  await pressButton(app, 'Unpair');
+
+  await expect(app.getByRole('button', { name: 'Find my monitor' })).toBeVisible();
+});
+
+test('an empty history says how readings and steps get there', async ({ site, openApp }) => {
+  const app = await openApp(await site.createPatient(), { path: '/readings/history' });
+  await expect(app.getByText('No readings yet')).toBeVisible();
+  await checkScreen(app, 'condition-history-empty');
+
+  await app.getByRole('radio', { name: 'Steps' }).click();
+
+  await expect(app.getByText('No steps yet')).toBeVisible();
+  await checkScreen(app, 'condition-history-steps-empty');
 });
 
 test('the Vitals tab lists a reading and its source as it arrives', async ({

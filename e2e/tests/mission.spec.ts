@@ -145,6 +145,22 @@ test('a video plays and seeks, with its captions', async ({ stack, openApp }) =>
   await checkScreen(app, 'mission-video');
 });
 
+test('a video pauses when a call comes in', async ({ stack, openApp }) => {
+  const site = await createSite(stack, { hasGuidance: true });
+  const patient = await site.createPatient();
+  await saveEntry(patient, [buildItem('fatigue', 1)]);
+  const app = await openApp(patient, { path: '/mission' });
+  await getButton(app, /^Making your energy last/).click();
+  await getButton(app, 'Play').click();
+  await expect.poll(() => readVideoTime(app)).toBeGreaterThan(0);
+
+  await site.clinician.api.post('/calls', {
+    body: { participantId: patient.participantId, mode: 'voice' },
+  });
+
+  await expect(app.locator('video').first()).toHaveJSProperty('paused', true);
+});
+
 test('without a network a video offers its transcript', async ({ stack, openApp }) => {
   const patient = await (await createSite(stack, { hasGuidance: true })).createPatient();
   await saveEntry(patient, [buildItem('fatigue', 1)]);
@@ -172,7 +188,25 @@ test('Mission asks for a record, and is empty after one with no symptoms', async
   await finishRecord(app);
 
   await expect(app.getByText('No missions today. Great work.')).toBeVisible();
+  await expect(app.getByText("Today's record is sent. Thank you.")).toBeVisible();
   await checkScreen(app, 'mission-empty');
+});
+
+test('after an alerting record is corrected, Mission still asks her to call', async ({
+  site,
+  openApp,
+}) => {
+  const patient = await site.createPatient();
+  await saveEntry(patient, [buildItem('fever', 1)]);
+  const app = await openApp(patient, { path: '/record' });
+  await expect(app.getByRole('checkbox', { name: 'Fever or chills' })).toBeChecked();
+
+  await getButton(app, 'No symptoms today').click();
+  await getButton(app, 'Yes, it was a mistake').click();
+  await finishRecord(app);
+
+  await expect(app.getByText('No missions right now')).toBeVisible();
+  await checkScreen(app, 'mission-after-alert');
 });
 
 test('a fever is told to call while the guidance loads, and after it fails', async ({
@@ -188,11 +222,12 @@ test('a fever is told to call while the guidance loads, and after it fails', asy
     prepare: (page) => page.route('**/guidance', (route) => failure.then(() => route.abort())),
   });
   await expect(getButton(app, 'Call 020 7946 0123')).toBeVisible();
-  await checkScreen(app, 'mission-loading');
+  await expect(app.getByText(/^You recorded fever or chills\. /)).toBeVisible();
+  await checkScreen(app, 'mission-alerting-loading');
 
   failRequests();
 
   await expect(getButton(app, 'Try again')).toBeVisible();
   await expect(getButton(app, 'Call 020 7946 0123')).toBeVisible();
-  await checkScreen(app, 'mission-error');
+  await checkScreen(app, 'mission-alerting-unreachable');
 });

@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { checkScreen } from '../support/checkScreen';
 import { expect, test } from '../support/fixtures';
 import {
@@ -7,6 +8,7 @@ import {
   confirmAlertingPage,
   confirmPage,
   finishRecord,
+  recordModerateNausea,
   startRecord,
 } from '../support/record';
 import { signInToDemo } from '../support/site';
@@ -182,21 +184,145 @@ test('an earlier day is read-only', async ({ stack, openApp }) => {
   await checkScreen(app, 'diary-day');
 });
 
-test('the diary tells loading, failure and emptiness apart', async ({ site, openApp }) => {
-  const app = await openApp(await site.createPatient(), {
-    path: '/diary',
-    prepare: (page) => page.route('**/entries?*', () => undefined),
-  });
-  await expect(app.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  await checkScreen(app, 'diary-loading');
-
-  await app.route('**/entries?*', (route) => route.abort());
-  await app.reload();
-  await expect(app.getByText("You're offline")).toBeVisible();
-  await checkScreen(app, 'diary-offline');
-
-  await app.unrouteAll({ behavior: 'ignoreErrors' });
-  await app.getByRole('button', { name: 'Try again' }).click();
+test('an empty diary leads to the record form', async ({ site, openApp }) => {
+  const app = await openApp(await site.createPatient(), { path: '/diary' });
   await expect(app.getByText('Nothing here yet')).toBeVisible();
   await checkScreen(app, 'diary-empty');
+
+  await app.getByRole('button', { name: 'Record today' }).click();
+
+  await expect(app.getByRole('button', { name: 'No symptoms today' })).toBeVisible();
+});
+
+test("the diary shows today's record while it waits to sync", async ({ site, openApp }) => {
+  const app = await openApp(await site.createPatient(), {
+    prepare: (page) => page.route('**/entries', (route) => route.abort()),
+  });
+  await recordModerateNausea(app);
+
+  await app.goto('/diary');
+  const row = app.getByRole('button', { name: /Waiting to sync · Nausea/ });
+  await expect(row).toBeVisible();
+  await checkScreen(app, 'diary-waiting');
+  await row.click();
+
+  await expect(app.getByRole('button', { name: "Change today's record" })).toBeVisible();
+  await checkScreen(app, 'diary-day-waiting');
+});
+
+test('38.6 °C with no grade alerts the team when she leaves the form', async ({
+  site,
+  openApp,
+}) => {
+  const patient = await site.createPatient();
+  const app = await openApp(patient);
+  await startRecord(app, 'Fever or chills');
+  await app.getByLabel('What was your highest temperature?').fill('38.6');
+  await expect(app.getByText('This needs a call now.')).toBeVisible();
+  await checkScreen(app, 'record-fever-ungraded');
+
+  await app.getByRole('button', { name: 'Back', exact: true }).click();
+  await app.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await expect
+    .poll(() => patient.api.get('/entries'))
+    .toMatchObject([{ alertStatus: 'open', items: [{ grade: 1, answers: [{ number: 38.6 }] }] }]);
+});
+
+test('an unanswered question is marked and scrolled into view', async ({ site, openApp }) => {
+  const app = await openApp(await site.createPatient());
+  await startRecord(app, 'Aches and pains');
+  await chooseGrade(app, 'Moderate');
+
+  await confirmPage(app);
+
+  await expect(app.getByText('Please answer this question.')).toBeInViewport();
+  await checkScreen(app, 'record-symptom-incomplete');
+});
+
+test('"Something else" takes her own words', async ({ site, openApp }) => {
+  const patient = await site.createPatient();
+  const app = await openApp(patient);
+  await startRecord(app, 'Something else');
+  await chooseGrade(app, 'Mild');
+
+  await app.getByRole('textbox').fill('Watery eyes since the morning');
+  await app.getByRole('radio', { name: 'No', exact: true }).click();
+  await checkScreen(app, 'record-symptom-text');
+  await confirmPage(app);
+  await finishRecord(app);
+
+  await expect
+    .poll(async () => (await patient.api.get('/entries'))[0]?.items[0]?.answers[0]?.text)
+    .toBe('Watery eyes since the morning');
+});
+
+test('removing a saved symptom asks whether it was a mistake', async ({ site, openApp }) => {
+  const patient = await site.createPatient();
+  await saveEntry(patient, [buildItem('fatigue', 1)]);
+  const app = await openApp(patient, { path: '/record' });
+  await expect(app.getByText(/Your earlier answers are here/)).toBeVisible();
+  await checkScreen(app, 'record-editing');
+
+  await app.getByRole('checkbox', { name: 'Tiredness' }).click();
+
+  await expect(app.getByText('Was it entered by mistake?')).toBeVisible();
+  await checkScreen(app, 'record-mistake');
+});
+
+test('a thought of self-harm shows the crisis line', async ({ site, openApp }) => {
+  const app = await openApp(await site.createPatient());
+  await startRecord(app, 'Low mood');
+  await chooseGrade(app, 'Mild');
+  await app.getByRole('radio', { name: 'Yes, I have had thoughts' }).click();
+
+  await confirmAlertingPage(app);
+
+  await expect(app.getByRole('button', { name: 'Crisis line: 116 123' })).toBeVisible();
+  await checkScreen(app, 'urgent-sheet-crisis');
+});
+
+test('a refused camera is explained, and a photo can still be chosen', async ({
+  site,
+  openApp,
+}) => {
+  const app = await openApp(await site.createPatient());
+  await app.evaluate('globalThis.calendulaRecord = { refusesCamera: true }');
+  await startRecord(app, 'Hair loss');
+
+  await app.getByRole('button', { name: 'Take a photo' }).click();
+
+  await app.getByRole('button', { name: 'Open phone settings' }).scrollIntoViewIfNeeded();
+  await expect(app.getByText(/isn't allowed to use the camera/)).toBeVisible();
+  await expect(app.getByRole('button', { name: 'Choose a photo' })).toBeEnabled();
+  await checkScreen(app, 'record-camera-refused');
+});
+
+test('a form from yesterday asks whether it is true for today', async ({ site, openApp }) => {
+  const app = await openApp(await site.createPatient());
+  await startRecord(app, 'Hair loss');
+  await chooseGrade(app, 'Mild');
+
+  await app.clock.setSystemTime(addDays(new Date(), 1));
+  await app.goto('/record');
+
+  await expect(app.getByText("It's a new day")).toBeVisible();
+  await expect(app.getByText('Hair loss: Mild')).toBeVisible();
+  await checkScreen(app, 'record-new-day');
+});
+
+test('with full storage she is told that the record was not saved', async ({ site, openApp }) => {
+  const app = await openApp(await site.createPatient(), { path: '/record' });
+  await app.getByRole('button', { name: 'No symptoms today' }).click();
+  await app.getByRole('radio', { name: 'Good', exact: true }).click();
+  await app.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('The storage quota is exceeded', 'QuotaExceededError');
+    };
+  });
+
+  await app.getByRole('button', { name: "Save today's record" }).click();
+
+  await expect(app.getByText(/This was not saved/)).toBeVisible();
+  await checkScreen(app, 'record-not-saved');
 });

@@ -61,6 +61,8 @@ test('a patient reads her reports offline and shares one', async ({ stack, openA
   await checkScreen(app, 'report-symptoms');
   await scrollToTop(app, 'Steps');
   await checkScreen(app, 'report-charts');
+  await scrollToTop(app, 'This cycle in numbers');
+  await checkScreen(app, 'report-figures');
   await expect
     .poll(() => app.evaluate(() => JSON.stringify(localStorage)))
     .toContain('meanEmotionTemp');
@@ -78,26 +80,36 @@ test('a patient reads her reports offline and shares one', async ({ stack, openA
   expect(await countPrintedPages(shared, 'A4')).toBe(1);
 });
 
-test('Reports has loading, error and empty states', async ({ stack, site, openApp }) => {
-  const reportsUrl = `${stack.apiUrl}/reports`;
-  const app = await openApp(await site.createPatient(), {
-    path: '/reports',
-    prepare: (page) => page.route(reportsUrl, () => undefined),
-  });
-  await expect(app.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  await checkScreen(app, 'reports-loading');
+test('Reports says when the first report will appear', async ({ site, openApp }) => {
+  const app = await openApp(await site.createPatient(), { path: '/reports' });
 
-  await app.route(reportsUrl, (route) => route.abort());
-  await app.reload();
-  await expect(app.getByText("You're offline")).toBeVisible();
-  await checkScreen(app, 'reports-error');
-
-  await app.unrouteAll({ behavior: 'ignoreErrors' });
-  await app.reload();
   await expect(
     app.getByText('Your first report appears after your first cycle begins.'),
   ).toBeVisible();
   await checkScreen(app, 'reports-empty');
+});
+
+test('a cycle with no records says so, and keeps the tab bar', async ({ site, openApp }) => {
+  const patient = await site.createPatient();
+  const cycleId = await planCycleAround(site, patient, 2);
+
+  const app = await openApp(patient, { path: `/reports/${cycleId}` });
+
+  await expect(app.getByText('There are no records for this cycle.')).toBeVisible();
+  await expect(app.getByRole('tab', { name: 'Reports', selected: true })).toBeVisible();
+  await checkScreen(app, 'report-no-records');
+});
+
+test('the oldest of 18 reports is reached by scrolling', async ({ site, openApp }) => {
+  const patient = await site.createPatient();
+  for (let index = 17; index >= 0; index--) await planCycleAround(site, patient, index * 21 + 1);
+  const app = await openApp(patient, { path: '/reports' });
+  await app.getByRole('button', { name: /^Cycle 18,/ }).hover();
+
+  await expect(async () => {
+    await app.mouse.wheel(0, 800);
+    await expect(app.getByRole('button', { name: /^Cycle 1,/ })).toBeInViewport({ timeout: 500 });
+  }).toPass();
 });
 
 test("Today describes last cycle's next days once the day is recorded", async ({

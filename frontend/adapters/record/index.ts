@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import type { PhotoFiles, RecordPorts } from '../../services/record/ports';
 
 // Paths are rebuilt from the id, because iOS moves the app's container at each update.
@@ -29,5 +30,8 @@ const photoFiles: PhotoFiles = {
 };
 
 export function createRecordAdapters(): RecordPorts {
-  return { photoFiles };
+  return {
+    photoFiles,
+    requestCameraAccess: async () => (await requestCameraPermissionsAsync()).granted,
+  };
 }

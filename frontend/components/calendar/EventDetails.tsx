@@ -12,7 +12,7 @@ import { usePeriodLabel } from './usePeriodLabel';
 export function EventDetails({ event }: { event: CalendarEvent }) {
   const { t } = useTranslation(['calendar', 'common']);
   const styles = useStyles();
-  const { timeZone: siteZone, contacts } = useEnrolment().site;
+  const { timeZone: siteZone } = useEnrolment().site;
   const periodLabel = usePeriodLabel(event);
   const cycleLabel = useCycleLabel(toIsoDate(parseIso(event.start)));
   const isPersonal = event.type === 'personal';
@@ -48,9 +48,7 @@ export function EventDetails({ event }: { event: CalendarEvent }) {
       )}
       <Notice
         icon={isPersonal ? 'lock-outline' : undefined}
-        message={
-          isPersonal ? t('event.private') : t('event.readOnly', { phone: contacts.staffPhone })
-        }
+        message={t(isPersonal ? 'event.private' : 'event.readOnly')}
       />
     </>
   );

@@ -2,8 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEnrolment } from '../../context/AccountContext';
 import { useEvents, usePersonalEventWrites } from '../../services/calendar/events';
 import type { CalendarEvent } from '../../utils/calendar';
+import { CallButton } from '../help/CallButton';
 import {
   Button,
   ConfirmSheet,
@@ -19,6 +21,7 @@ import { EventDetails } from './EventDetails';
 export function EventScreen() {
   const { t } = useTranslation(['calendar', 'common']);
   const { eventId } = useLocalSearchParams<{ eventId: string }>();
+  const { staffPhone } = useEnrolment().site.contacts;
   const { events, query } = useEvents();
   const { deleteEvent } = usePersonalEventWrites();
   const [sheetState, setSheetState] = useState<'closed' | 'open' | 'deleted'>('closed');
@@ -55,16 +58,19 @@ export function EventScreen() {
     setKeptEvent(event);
     setSheetState('open');
   };
-  const footer = event.type === 'personal' && (
-    <>
-      <Button
-        label={t('event.edit')}
-        icon="pencil-outline"
-        onPress={() => router.push(`/event/${event.id}/edit`)}
-      />
-      <Button label={t('event.delete')} variant="plain" onPress={openSheet} />
-    </>
-  );
+  const footer =
+    event.type !== 'personal' ? (
+      !!staffPhone && <CallButton number={staffPhone} variant="secondary" />
+    ) : (
+      <>
+        <Button
+          label={t('event.edit')}
+          icon="pencil-outline"
+          onPress={() => router.push(`/event/${event.id}/edit`)}
+        />
+        <Button label={t('event.delete')} variant="plain" onPress={openSheet} />
+      </>
+    );
   return (
     <Screen header={<StackHeader title={t(`event.types.${event.type}`)} />} footer={footer}>
       <EventDetails event={event} />

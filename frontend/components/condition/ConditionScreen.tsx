@@ -39,6 +39,7 @@ export function ConditionScreen() {
         onPress={() => router.push('/readings/new')}
       />
       <StepsCard />
+      <WeekTrends />
       <ListRow
         title={t('history.title')}
         subtitle={t('history.subtitle')}
@@ -46,7 +47,6 @@ export function ConditionScreen() {
         onPress={() => router.push('/readings/history')}
       />
       <ConditionSettings />
-      <WeekTrends />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { createStyles } from '../../hooks/useTheme';
 import { useReadings, useStepTotals } from '../../services/condition/queries';
 import type { ListedReading } from '../../utils/readings';
@@ -47,10 +48,12 @@ function ReadingList() {
   const styles = useStyles();
   const getErrorMessage = useErrorMessage();
   const query = useReadings();
+  const refreshProps = usePullToRefresh(query.refetch);
   const readings = query.data ?? [];
   return (
     <FlatList
       tabIndex={0}
+      {...refreshProps}
       data={readings}
       keyExtractor={({ id }) => id}
       contentContainerStyle={styles.list}
@@ -125,9 +128,11 @@ function StepList() {
   const styles = useStyles();
   const { formatSteps } = useConditionLabels();
   const query = useStepTotals();
+  const refreshProps = usePullToRefresh(query.refetch);
   return (
     <FlatList
       tabIndex={0}
+      {...refreshProps}
       data={[...(query.data ?? [])]}
       keyExtractor={([date]) => date}
       contentContainerStyle={styles.list}

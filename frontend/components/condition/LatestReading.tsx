@@ -71,9 +71,6 @@ export function LatestReading() {
           </>
         )}
       </View>
-      {readings.some((reading) => reading.isWaiting) && (
-        <Notice tone="accent" message={t('common:waitingToSync')} />
-      )}
       {latest?.isUrgent && latest.date === today && (
         <Notice
           tone="danger"
@@ -82,6 +79,9 @@ export function LatestReading() {
           message={t('pressure.urgentMessage')}
           onPress={() => setAreContactsOpen(true)}
         />
+      )}
+      {readings.some((reading) => reading.isWaiting) && (
+        <Notice tone="accent" message={t('common:waitingToSync')} />
       )}
       <ContactSheet isVisible={areContactsOpen} onClose={() => setAreContactsOpen(false)} />
     </>

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView, type TextInput } from 'react-native';
 import { useEnrolment } from '../../context/AccountContext';
+import { createStyles } from '../../hooks/useTheme';
 import { useSaveReading } from '../../services/condition/useSaveReading';
 import { playSuccessHaptic } from '../../services/haptics';
 import {
@@ -34,6 +35,7 @@ type Status = 'editing' | 'saving' | 'saved' | 'storageFailed' | 'urgentButInval
 export function ManualReadingScreen() {
   const { t } = useTranslation(['condition', 'common']);
   const { thresholds } = useEnrolment().site;
+  const styles = useStyles();
   const saveReading = useSaveReading();
   const inputs = useRef<Partial<Record<ReadingField, TextInput | null>>>({});
   const scrollView = useRef<ScrollView>(null);
@@ -115,6 +117,7 @@ export function ManualReadingScreen() {
               setErrors((previous) => ({ ...previous, [field]: undefined }));
             }}
             isLarge
+            containerStyle={styles.field}
             inputMode="numeric"
             maxLength={MAX_DIGIT_COUNT}
             returnKeyType={nextField ? 'next' : 'done'}
@@ -129,3 +132,5 @@ export function ManualReadingScreen() {
     </Screen>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({ field: { marginTop: spacing.sm } }));

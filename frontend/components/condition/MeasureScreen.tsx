@@ -5,7 +5,7 @@ import { useMonitorImport } from '../../services/condition/useMonitorImport';
 import { Button, Heading, navigateBack, Notice, Screen, StackHeader } from '../ui';
 import { ImportResults } from './ImportResults';
 import { InstructionList } from './InstructionList';
-import { MonitorActivity } from './MonitorActivity';
+import { MonitorActivityScreen } from './MonitorActivityScreen';
 import { MonitorPicture } from './MonitorPicture';
 import { MonitorProblemScreen } from './MonitorProblemScreen';
 import { MonitorScreen } from './MonitorScreen';
@@ -38,23 +38,12 @@ function ImportScreen({ monitor }: { monitor: PairedMonitor }) {
     case 'scanning':
     case 'receiving':
       return (
-        <Screen
+        <MonitorActivityScreen
           header={header}
-          footer={
-            state.phase === 'scanning' && (
-              <Button
-                label={t('common:actions.cancel')}
-                variant="secondary"
-                onPress={resetImport}
-              />
-            )
-          }
-        >
-          <MonitorActivity
-            title={t(`import.${state.phase}Title`)}
-            message={t(`import.${state.phase}Message`)}
-          />
-        </Screen>
+          title={t(`import.${state.phase}Title`)}
+          message={t(`import.${state.phase}Message`)}
+          onCancel={state.phase === 'scanning' ? resetImport : undefined}
+        />
       );
     case 'done':
       return (

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../context/AdaptersContext';
 import type { MonitorProblem } from '../../services/condition/monitorProblem';
 import { openSystemSettings } from '../../services/permissions';
 import { Button, EmptyState, Screen, type IconName } from '../ui';
+import { EnterByHandButton } from './EnterByHandButton';
 import { InstructionList } from './InstructionList';
 
 const ICONS: Record<MonitorProblem, IconName> = {
@@ -36,11 +36,7 @@ export function MonitorProblemScreen({ header, problem, task, onRetry }: Props) 
           {problem !== 'unsupported' && (
             <Button label={t('common:actions.retry')} onPress={onRetry} />
           )}
-          <Button
-            label={t('enterByHand')}
-            variant="plain"
-            onPress={() => router.replace('/readings/new')}
-          />
+          <EnterByHandButton />
         </>
       }
     >

@@ -1,18 +1,18 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../context/AdaptersContext';
 import { getMonitorCode } from '../../services/condition/monitorProtocol';
 import { useMonitorPairing } from '../../services/condition/useMonitorPairing';
 import { Button, Heading, ListRow, LiveText, Notice, Screen, StackHeader, Text } from '../ui';
+import { EnterByHandButton } from './EnterByHandButton';
 import { InstructionList } from './InstructionList';
-import { MonitorActivity } from './MonitorActivity';
+import { MonitorActivityScreen } from './MonitorActivityScreen';
 import { MonitorPicture } from './MonitorPicture';
 import { MonitorProblemScreen } from './MonitorProblemScreen';
 
 const STEP_KEYS = ['place', 'hold', 'find'] as const;
 
 export function PairingScreen() {
-  const { t } = useTranslation(['condition', 'common']);
+  const { t } = useTranslation('condition');
   const { needsLocation } = useAdapters().gattCentral;
   const { state, findMonitors, pairDevice, cancelScan } = useMonitorPairing();
   const header = <StackHeader title={t('pairing.title')} />;
@@ -26,11 +26,7 @@ export function PairingScreen() {
           footer={
             <>
               <Button label={t('pairing.find')} icon="bluetooth" onPress={startScan} />
-              <Button
-                label={t('enterByHand')}
-                variant="plain"
-                onPress={() => router.replace('/readings/new')}
-              />
+              <EnterByHandButton />
             </>
           }
         >
@@ -47,18 +43,13 @@ export function PairingScreen() {
     case 'scanned':
       if (state.devices.length === 0) {
         return (
-          <Screen
+          <MonitorActivityScreen
             header={header}
-            footer={
-              <Button label={t('common:actions.cancel')} variant="secondary" onPress={cancelScan} />
-            }
-          >
-            <MonitorActivity
-              display="Pr"
-              title={t('pairing.scanningTitle')}
-              message={t('pairing.scanningMessage')}
-            />
-          </Screen>
+            display="Pr"
+            title={t('pairing.scanningTitle')}
+            message={t('pairing.scanningMessage')}
+            onCancel={cancelScan}
+          />
         );
       }
       return (
@@ -89,13 +80,12 @@ export function PairingScreen() {
       );
     case 'pairing':
       return (
-        <Screen header={header}>
-          <MonitorActivity
-            display="Pr"
-            title={t('pairing.pairingTitle')}
-            message={t('pairing.pairingMessage')}
-          />
-        </Screen>
+        <MonitorActivityScreen
+          header={header}
+          display="Pr"
+          title={t('pairing.pairingTitle')}
+          message={t('pairing.pairingMessage')}
+        />
       );
     case 'failed':
       return (

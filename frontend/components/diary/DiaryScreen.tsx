@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { createStyles } from '../../hooks/useTheme';
 import { useOlderEntries } from '../../services/record/history';
 import { useCatalogue, useDiary } from '../../services/record/queries';
@@ -24,6 +25,7 @@ export function DiaryScreen() {
   const styles = useStyles();
   const { entries, query } = useDiary();
   const older = useOlderEntries();
+  const refreshProps = usePullToRefresh(query.refetch);
   const rows = [
     ...[...entries.values()].sort((first, second) => (first.date < second.date ? 1 : -1)),
     ...(older.data?.pages.flat() ?? []).map((entry) => ({ ...entry, isWaiting: false })),
@@ -31,6 +33,8 @@ export function DiaryScreen() {
   return (
     <Screen header={<StackHeader title={t('diary.title')} />} isScrollable={false}>
       <FlatList
+        {...refreshProps}
+        tabIndex={0}
         data={rows}
         keyExtractor={({ date }) => date}
         renderItem={({ item }) => <DiaryRow entry={item} />}

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { useEnrolment } from '../../context/AccountContext';
 import { createStyles } from '../../hooks/useTheme';
 import type { Mission } from '../../utils/missions';
+import { CallButton } from '../help/CallButton';
 import { ContactSheet } from '../help/ContactList';
 import { Button, IconButton, Notice, Screen, StackHeader } from '../ui';
-import { CallButton } from './CallButton';
 import { useFinishMission } from './useFinishMission';
 import { useSymptomLabel } from './useSymptomLabel';
 

@@ -4,9 +4,9 @@ import { useEnrolment } from '../../context/AccountContext';
 import { createStyles } from '../../hooks/useTheme';
 import type { DiaryEntry } from '../../utils/diary';
 import { getHighestUrgency, type UrgentCause } from '../../utils/urgency';
+import { CallButton } from '../help/CallButton';
 import { useEntryWording } from '../record/useEntryWording';
 import { Card, Heading, Icon, Text } from '../ui';
-import { CallButton } from './CallButton';
 
 /** Tells the patient to call. It depends on no guidance, so it shows even if the site has none. */
 export function HelpCard({ entry, causes }: { entry: DiaryEntry; causes: UrgentCause[] }) {

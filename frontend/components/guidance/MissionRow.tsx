@@ -56,7 +56,7 @@ export function MissionRow({ mission }: { mission: Mission }) {
 
 const useStyles = createStyles(({ radius, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
-  image: { width: '30%', aspectRatio: 4 / 3.4, maxWidth: 120, borderRadius: radius.input },
+  image: { width: '26%', aspectRatio: 4 / 3.4, maxWidth: 120, borderRadius: radius.input },
   texts: { flex: 1, gap: 2, paddingLeft: spacing.xs },
   detail: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.xs },
   detailText: { flexShrink: 1 },

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useEnrolment } from '../../context/AccountContext';
 import { useTodayMissions } from '../../services/guidance/queries';
 import type { Mission } from '../../utils/missions';
+import { CallButton } from '../help/CallButton';
 import { Button, EmptyState, Notice, QueryView, Screen, StackHeader } from '../ui';
-import { CallButton } from './CallButton';
 import { HelpCard } from './HelpCard';
 import { MissionList } from './MissionList';
 
@@ -13,6 +13,8 @@ export function MissionScreen() {
   const { t } = useTranslation(['guidance', 'common']);
   const { date, entry, causes, hasAlerted, query } = useTodayMissions();
   const isAlerting = causes.length > 0;
+  // An entry with no emotional temperature is a partial one.
+  const isSent = entry?.emotionTemp !== undefined && !entry.isWaiting;
 
   const renderMissions = (missions: Mission[]) => {
     if (!entry) return <Unrecorded />;
@@ -50,6 +52,7 @@ export function MissionScreen() {
           message={t(isAlerting ? 'common:urgent.delivery.waiting.message' : 'waitingEntry')}
         />
       )}
+      {isSent && !isAlerting && !hasAlerted && <Notice tone="success" message={t('sentEntry')} />}
       <QueryView query={query} skeletonHeights={[112, 104, 104]}>
         {renderMissions}
       </QueryView>

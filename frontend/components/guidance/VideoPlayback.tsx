@@ -1,4 +1,5 @@
 import type { Schema } from '@calendula/common';
+import { useIsFocused } from '@react-navigation/native';
 import { useEvent, useEventListener } from 'expo';
 import { useVideoPlayer, VideoView, type VideoSource } from 'expo-video';
 import { useEffect, useState } from 'react';
@@ -30,6 +31,11 @@ export function VideoPlayback({ source, video: { captions, durationSeconds }, on
   const [seconds, setSeconds] = useState(0);
   useEventListener(player, 'timeUpdate', ({ currentTime }) => setSeconds(currentTime));
   useEffect(() => player.play(), [player]);
+  // The screen stays mounted under one that opens later, such as an incoming call.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) player.pause();
+  }, [player, isFocused]);
   useEffect(() => {
     if (status === 'error') onError();
   }, [status, onError]);

@@ -14,7 +14,7 @@ import { useRecordForm } from './RecordFormContext';
 export function PhotoField({ symptomId }: { symptomId: string }) {
   const { t } = useTranslation(['record', 'common']);
   const styles = useStyles();
-  const { photoFiles } = useAdapters();
+  const { photoFiles, requestCameraAccess } = useAdapters();
   const { draft, setDraft } = useRecordForm();
   const item = draft.items[symptomId] ?? EMPTY_ITEM;
   const setPhotoIds = (photoIds: string[], newPhotoIds = draft.newPhotoIds) =>
@@ -26,10 +26,12 @@ export function PhotoField({ symptomId }: { symptomId: string }) {
 
   const adding = useMutation({
     mutationFn: async (source: PhotoSource) => {
-      const result = await pickPhoto(source);
-      if (result.status !== 'picked') return { isDenied: result.status === 'denied' };
+      // The system's library picker needs no permission.
+      if (source === 'camera' && !(await requestCameraAccess())) return { isDenied: true };
+      const uri = await pickPhoto(source);
+      if (!uri) return {};
       const photoId = randomUUID();
-      await photoFiles.store(photoId, result.uri);
+      await photoFiles.store(photoId, uri);
       return { photoId };
     },
     onSuccess: ({ photoId }) => {

@@ -1,4 +1,4 @@
-import { GRADES, type Schema } from '@calendula/common';
+import type { Schema } from '@calendula/common';
 import { useMutation } from '@tanstack/react-query';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
@@ -16,22 +16,12 @@ import {
   replaceAnswer,
   type DraftItem,
 } from '../../utils/recordDraft';
-import {
-  Button,
-  Choice,
-  ErrorText,
-  GradeBadge,
-  Heading,
-  ProgressBar,
-  Screen,
-  StackHeader,
-} from '../ui';
+import { Button, ErrorText, ProgressBar, Screen, StackHeader } from '../ui';
 import { EntryUrgentSheet } from './EntryUrgentSheet';
-import { MistakeSheet } from './MistakeSheet';
+import { GradeField } from './GradeField';
 import { PhotoField } from './PhotoField';
 import { QuestionField } from './QuestionField';
 import { useRecordForm } from './RecordFormContext';
-import { useEntryWording } from './useEntryWording';
 
 export function SymptomScreen() {
   const { symptomId } = useLocalSearchParams<{ symptomId: string }>();
@@ -65,12 +55,12 @@ interface Props {
 function SymptomPage({ symptom, next, position, count }: Props) {
   const { t } = useTranslation('record');
   const styles = useStyles();
-  const { describeGrade } = useEntryWording();
-  const { draft, setDraft, saveRevision, getSavedGrade } = useRecordForm();
-  const [pendingChange, setPendingChange] = useState<() => void>();
+  const { draft, setDraft, saveRevision } = useRecordForm();
   const [showsErrors, setShowsErrors] = useState(false);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
+  const fieldsRef = useRef<View>(null);
+  const firstErrorRef = useRef<View>(null);
 
   const item = draft.items[symptom.id] ?? EMPTY_ITEM;
   const setItem = (newItem: DraftItem) =>
@@ -80,45 +70,45 @@ function SymptomPage({ symptom, next, position, count }: Props) {
   const isAlerting = causes.length > 0;
 
   // No answer holds back an alert. A mistyped temperature keeps the page open: it may be a fever.
-  const errors = questions.map((question) => findAnswerError(question, item));
-  const isComplete =
-    item.grade !== undefined &&
-    !errors.includes('invalid') &&
-    (isAlerting || !errors.includes('missing'));
+  const blockingQuestion = questions.find((question) => {
+    const error = findAnswerError(question, item);
+    return error === 'invalid' || (error === 'missing' && !isAlerting);
+  });
+  const isComplete = item.grade !== undefined && !blockingQuestion;
 
   const partialSave = useMutation({
     mutationFn: () => saveRevision(true),
     onSettled: () => setIsSheetVisible(true),
   });
   const openNextPage = () => router.push(next ? `/record/symptom/${next.id}` : '/record/mood');
+  const showErrors = () => {
+    setShowsErrors(true);
+    if (!fieldsRef.current) return;
+    firstErrorRef.current?.measureLayout(fieldsRef.current, (_, y) =>
+      scrollRef.current?.scrollTo({ y }),
+    );
+  };
   const confirmPage = () => {
     Keyboard.dismiss();
-    if (!isComplete) setShowsErrors(true);
-    if (item.grade === undefined) scrollRef.current?.scrollTo({ y: 0 });
+    if (!isComplete) showErrors();
     if (isAlerting && findGrade(symptom, item) !== undefined) partialSave.mutate();
     else if (isComplete) openNextPage();
   };
-  const chooseGrade = (grade: number) => {
-    const applyChange = () => setItem({ ...item, grade });
-    const savedGrade = getSavedGrade(symptom.id);
-    if (grade < savedGrade && (item.grade ?? savedGrade) >= savedGrade)
-      setPendingChange(() => applyChange);
-    else applyChange();
-  };
 
   const renderQuestion = (question: Schema<'Question'>) => (
-    <QuestionField
-      key={question.id}
-      question={question}
-      answer={item.answers.find(({ questionId }) => questionId === question.id)}
-      error={showsErrors && !isComplete ? findAnswerError(question, item) : undefined}
-      onChange={(answer) => setItem(replaceAnswer(item, question.id, answer))}
-    />
+    <View key={question.id} ref={question === blockingQuestion ? firstErrorRef : undefined}>
+      <QuestionField
+        question={question}
+        answer={item.answers.find(({ questionId }) => questionId === question.id)}
+        error={showsErrors && !isComplete ? findAnswerError(question, item) : undefined}
+        onChange={(answer) => setItem(replaceAnswer(item, question.id, answer))}
+      />
+    </View>
   );
 
   const progressLabel = t('symptomPosition', { position, count });
   const nextLabel = next ? t('nextSymptom', { symptom: next.name }) : t('nextMood');
-  const errorMessage = t(item.grade === undefined ? 'gradeMissing' : 'checkAnswers');
+  const errorMessage = t(blockingQuestion ? 'checkAnswers' : 'gradeMissing');
   const footerMessage = showsErrors && !isComplete ? errorMessage : isAlerting && t('needsCall');
   return (
     <Screen
@@ -138,24 +128,18 @@ function SymptomPage({ symptom, next, position, count }: Props) {
       }
     >
       <ProgressBar label={progressLabel} value={position} max={count + 1} />
-      {questions.filter(isAskedFirst).map(renderQuestion)}
-      <Heading variant="title">{t('gradeQuestion')}</Heading>
-      <View role="radiogroup" aria-label={t('gradeQuestion')} style={styles.grades}>
-        {GRADES.map((grade) => (
-          <Choice
-            key={grade}
-            role="radio"
-            label={describeGrade(grade)}
-            description={symptom.gradeAnchors[grade]}
-            leading={<GradeBadge grade={grade} />}
-            isSelected={item.grade === grade}
-            onPress={() => chooseGrade(grade)}
+      <View ref={fieldsRef} style={styles.fields}>
+        {questions.filter(isAskedFirst).map(renderQuestion)}
+        <View ref={blockingQuestion ? undefined : firstErrorRef}>
+          <GradeField
+            symptom={symptom}
+            value={item.grade}
+            onChange={(grade) => setItem({ ...item, grade })}
           />
-        ))}
+        </View>
+        {questions.filter((question) => !isAskedFirst(question)).map(renderQuestion)}
+        <PhotoField symptomId={symptom.id} />
       </View>
-      {questions.filter((question) => !isAskedFirst(question)).map(renderQuestion)}
-      <PhotoField symptomId={symptom.id} />
-      <MistakeSheet applyChange={pendingChange} onClose={() => setPendingChange(undefined)} />
       <EntryUrgentSheet
         isVisible={isSheetVisible}
         causes={causes}
@@ -167,4 +151,4 @@ function SymptomPage({ symptom, next, position, count }: Props) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ grades: { gap: spacing.sm } }));
+const useStyles = createStyles(({ spacing }) => ({ fields: { gap: spacing.lg } }));

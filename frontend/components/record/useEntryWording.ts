@@ -5,6 +5,8 @@ import type { UrgentCause } from '../../utils/urgency';
 
 type GradeKey = '0' | '1' | '2' | '3' | '4';
 
+const MILD_GRADE = 1;
+
 /** Returns functions that put an entry's parts into the patient's words. */
 export function useEntryWording() {
   const { t } = useTranslation(['record', 'common']);
@@ -48,7 +50,8 @@ export function useEntryWording() {
           return t('cause.temperature', {
             temperature: formatTemperature(cause.value, cause.unit),
           });
-        return t('cause.grade', {
+        // "Mild" would contradict the advice to call.
+        return t(cause.grade > MILD_GRADE ? 'cause.grade' : 'cause.symptom', {
           symptom: cause.symptomName.toLowerCase(),
           grade: describeGrade(cause.grade).toLowerCase(),
         });

@@ -1,4 +1,10 @@
+import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import type { PhotoFiles, RecordPorts } from '../../services/record/ports';
+
+declare global {
+  /** A browser always grants the picker its camera, so the tests script a refusal here. */
+  var calendulaRecord: { refusesCamera?: boolean } | undefined;
+}
 
 /** Keeps each photo's temporary URI in memory, so a reload loses photos that are not uploaded. */
 function createPhotoFiles(): PhotoFiles {
@@ -15,5 +21,9 @@ function createPhotoFiles(): PhotoFiles {
 }
 
 export function createRecordStandIns(): RecordPorts {
-  return { photoFiles: createPhotoFiles() };
+  return {
+    photoFiles: createPhotoFiles(),
+    requestCameraAccess: async () =>
+      !globalThis.calendulaRecord?.refusesCamera && (await requestCameraPermissionsAsync()).granted,
+  };
 }

@@ -7,17 +7,12 @@ const JPEG_QUALITY = 0.7;
 
 export type PhotoSource = 'camera' | 'library';
 
-export type PickResult = { status: 'picked'; uri: string } | { status: 'cancelled' | 'denied' };
-
-/** Lets the patient take or choose a photo. The system's library picker needs no permission. */
-export async function pickPhoto(source: PhotoSource): Promise<PickResult> {
-  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-    return { status: 'denied' };
-  }
+/** Lets the patient take or choose a photo, and resolves with its URI, or null if she cancels. */
+export async function pickPhoto(source: PhotoSource): Promise<string | null> {
   const launchPicker =
     source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
   const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
-  return asset ? { status: 'picked', uri: await encodePhoto(asset.uri) } : { status: 'cancelled' };
+  return asset ? encodePhoto(asset.uri) : null;
 }
 
 /** Encodes the pixels anew, which leaves out the original's location and other metadata. */

@@ -10,4 +10,6 @@ export interface PhotoFiles {
 
 export interface RecordPorts {
   photoFiles: PhotoFiles;
+  /** Prompts if the patient has not chosen yet, and resolves with whether the camera is allowed. */
+  requestCameraAccess: () => Promise<boolean>;
 }

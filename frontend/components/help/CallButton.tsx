@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDialler } from '../help/useDialler';
 import { Button, Notice } from '../ui';
+import { useDialler } from './useDialler';
 
 interface Props extends Pick<ComponentProps<typeof Button>, 'variant' | 'icon'> {
   number: string;
