@@ -89,3 +89,16 @@ func TestSDTMTestCodesSurviveCatalogueChange(t *testing.T) {
 
 	assert.ElementsMatch(t, append(before, "SY01Q03|fever: notes"), after)
 }
+
+func TestSDTMQualifiersNameReadingsAmongOtherVitalSigns(t *testing.T) {
+	t.Parallel()
+	s := servertest.Start(t)
+	patient := createPatient(s, "A")
+	saveEntry(patient, 11, fixture.BuildItem("fever", 1, fixture.BuildTemperature(37.2)))
+	saveVitals(patient)
+
+	exported := exportData(t, s, "sdtm")
+
+	assert.Equal(t, []string{"1|SYSBP", "2|DIABP", "3|PULSE", "4|TEMP", "5|STEPS"}, exported.selectColumns(t, "vs.csv", "VSSEQ", "VSTESTCD"))
+	assert.Equal(t, []string{"1|SOURCE", "2|SOURCE", "3|SOURCE"}, exported.selectColumns(t, "suppvs.csv", "IDVARVAL", "QNAM"))
+}

@@ -30,16 +30,20 @@ SELECT version, title, attribution, questions FROM survey_question_set
 WHERE site_id = @site_id::uuid OR site_id IS NULL
 ORDER BY version;
 
--- name: ListExportCycles :many
-SELECT * FROM cycle WHERE participant_id = @participant_id ORDER BY start_date;
-
 -- name: ListExportEntries :many
 SELECT entry.id, entry.date, entry.revision_count, entry.catalogue_version, entry.items, entry.emotion_temp,
-       entry.max_grade, entry.urgency, entry.recorded_at, entry.received_at,
+       jsonb_array_length(entry.items)::integer AS symptom_count, entry.max_grade, entry.urgency, entry.recorded_at, entry.received_at,
        revision.is_partial, revision.is_late, revision.time_zone, revision.clock_skew_seconds
 FROM entry JOIN entry_revision revision ON revision.id = entry.revision_id
 WHERE entry.participant_id = @participant_id AND entry.date BETWEEN @first_date::date AND @last_date::date
 ORDER BY entry.date;
+
+-- name: ListExportEntryItems :many
+-- Only a temperature answer has a unit.
+SELECT id, date, catalogue_version, items FROM entry
+WHERE participant_id = @participant_id AND date BETWEEN @first_date::date AND @last_date::date
+  AND (NOT @needs_temperature::boolean OR jsonb_path_exists(items, '$[*].answers[*].unit'))
+ORDER BY date;
 
 -- name: ListExportAnnotations :many
 SELECT annotation.id, annotation.entry_id, entry.date, annotation.author_id, account.role AS author_role,

@@ -15,12 +15,8 @@ type Value interface {
 	string | bool | *bool | int | *int | int64 | *float64 | types.Date | time.Time | *time.Time | uuid.UUID | *uuid.UUID
 }
 
-const (
-	// formulaPrefixes start a formula in a spreadsheet. The last four are the full-width forms.
-	formulaPrefixes = "=+-@＝＋－＠"
-	// cellSeparators start a new cell, even inside quotes, in a spreadsheet whose locale does not split on commas.
-	cellSeparators = ";\t\r\n"
-)
+// formulaPrefixes start a formula in a spreadsheet. The last four are the full-width forms.
+const formulaPrefixes = "=+-@＝＋－＠"
 
 func getTypeName(value any) string {
 	switch value.(type) {
@@ -90,8 +86,17 @@ func escapeFormulas(text string) string {
 			escaped.WriteString(text[copiedLength:offset] + "'")
 			copiedLength = offset
 		}
-		isIgnored := character == '"' || !unicode.IsGraphic(character) || unicode.IsSpace(character)
-		isCellStart = (isCellStart && isIgnored) || strings.ContainsRune(cellSeparators, character)
+		isCellStart = (isCellStart && isIgnoredAtCellStart(character)) || isCellSeparator(character)
 	}
 	return escaped.String() + text[copiedLength:]
+}
+
+func isIgnoredAtCellStart(character rune) bool {
+	return character == '"' || !unicode.IsGraphic(character) || unicode.IsSpace(character)
+}
+
+// isCellSeparator reports whether character starts a new cell, even inside quotes, in a spreadsheet
+// whose locale does not split on commas.
+func isCellSeparator(character rune) bool {
+	return character == ';' || character == '\t' || character == '\r' || character == '\n'
 }

@@ -1,10 +1,11 @@
-// Package dataset reads a site's trial records for the export formats. It reads one participant at
-// a time, so memory does not grow with the number of records.
+// Package dataset reads a site's trial records for the export formats. It holds a few participants
+// at a time, so memory does not grow with the number of records.
 package dataset
 
 import (
 	"context"
 	"fmt"
+	"sync"
 	"time"
 
 	"github.com/google/uuid"
@@ -14,7 +15,6 @@ import (
 	"calendula/internal/catalogue"
 	"calendula/internal/cycle"
 	"calendula/internal/db"
-	"calendula/internal/export/archive"
 	"calendula/internal/problem"
 )
 
@@ -48,9 +48,11 @@ type Dataset struct {
 	Catalogues   []api.Catalogue
 	QuestionSets []QuestionSet
 
-	queries             *db.Queries
-	firstDate, lastDate time.Time
-	publications        []publication
+	// queryLock serialises the use of queries, which has one connection.
+	queryLock             sync.Mutex
+	queries               *db.Queries
+	firstDate, lastDate   time.Time
+	publicationsBySymptom map[string][]*publication
 }
 
 // Load reads the participants and definitions. queries must stay on one snapshot while the Dataset is in use.
@@ -73,7 +75,7 @@ func Load(ctx context.Context, queries *db.Queries, scope Scope) (d *Dataset, er
 	if d.QuestionSets, err = loadQuestionSets(ctx, queries, scope.SiteID); err != nil {
 		return nil, err
 	}
-	d.publications, err = loadPublications(ctx, queries, scope.SiteID)
+	d.publicationsBySymptom, err = loadPublications(ctx, queries, scope.SiteID)
 	return d, err
 }
 
@@ -89,26 +91,6 @@ func loadCatalogues(ctx context.Context, queries *db.Queries, siteID uuid.UUID) 
 		}
 	}
 	return catalogues, nil
-}
-
-// NewSource returns the rows that listRows gives for each participant, in order of participant code.
-func NewSource[Row any](d *Dataset, listRows func(context.Context, *Records) ([]Row, error)) archive.Source[Row] {
-	return func(ctx context.Context, emit func([]Row) error) error {
-		for _, participant := range d.Participants {
-			cycles, err := d.queries.ListExportCycles(ctx, participant.ID)
-			if err != nil {
-				return fmt.Errorf("list cycles of participant %s: %w", participant.ID, err)
-			}
-			rows, err := listRows(ctx, &Records{Participant: participant, dataset: d, cycles: cycles})
-			if err != nil {
-				return fmt.Errorf("read participant %s: %w", participant.ID, err)
-			}
-			if err := emit(rows); err != nil {
-				return err
-			}
-		}
-		return nil
-	}
 }
 
 // Records reads one participant's records.

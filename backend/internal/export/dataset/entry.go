@@ -2,125 +2,93 @@ package dataset
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
-	"slices"
 	"time"
+
+	"github.com/google/uuid"
 
 	"calendula/internal/api"
 	"calendula/internal/db"
-	"calendula/internal/urgency"
 )
+
+// EntrySummary is the current revision of a diary day, with its items still encoded. Decoding them
+// is the costliest step of an export.
+type EntrySummary struct{ Dated[db.ListExportEntriesRow] }
 
 // Entry is the current revision of a diary day. A symptom-free day has no Symptoms.
 type Entry struct {
-	Dated[db.ListExportEntriesRow]
+	EntrySummary
 	// Symptoms are in the order of the catalogue version that the participant saw.
 	Symptoms []Symptom
 }
 
-// Symptom is a reported symptom with its definition.
-type Symptom struct {
-	Definition *api.Symptom
-	Item       api.SymptomItem
-	// Answers are in the order of Definition's questions.
-	Answers []Answer
-}
-
-// Answer is an answer with its question and the options that it names.
-type Answer struct {
-	api.Answer
-	Question *api.Question
-	Options  []*api.QuestionOption
+// SymptomDay is the symptoms of an Entry. Reading it needs no lookup of the entry's revision.
+type SymptomDay struct {
+	Day
+	EntryID          uuid.UUID
+	Symptoms         []Symptom
+	catalogueVersion int
 }
 
 // IsSymptomFree reports whether the participant finished the form with no symptom above grade 0.
-func (e Entry) IsSymptomFree() bool { return e.Row.MaxGrade == 0 && !e.Row.IsPartial }
+func (e EntrySummary) IsSymptomFree() bool { return e.Row.MaxGrade == 0 && !e.Row.IsPartial }
 
-// GetAnchor returns the wording of the grade that the participant chose.
-func (s Symptom) GetAnchor() string { return s.Definition.GradeAnchors[s.Item.Grade] }
-
-// IsOutsideCTCAE reports whether CTCAE defines no such grade for the symptom.
-func IsOutsideCTCAE(symptom *api.Symptom, grade int) bool {
-	if symptom.CtcaeMaxGrade == nil {
-		return grade > 0
-	}
-	return grade > *symptom.CtcaeMaxGrade
-}
-
-// GetCelsius returns a temperature answer in °C, or nil for any other answer.
-func (a Answer) GetCelsius() *float64 {
-	if a.Number == nil || a.Unit == nil {
-		return nil
-	}
-	return new(urgency.ConvertToCelsius(*a.Number, *a.Unit))
-}
-
-// ListEntries returns the entries in scope, by date.
-func ListEntries(ctx context.Context, r *Records) ([]Entry, error) {
+// ListEntrySummaries returns the entries in scope, by date.
+func ListEntrySummaries(ctx context.Context, r *Records) ([]EntrySummary, error) {
 	rows, err := listDated(ctx, r, r.dataset.queries.ListExportEntries, func(row db.ListExportEntriesRow) time.Time { return row.Date })
 	if err != nil {
 		return nil, fmt.Errorf("list entries: %w", err)
 	}
-	entries := make([]Entry, len(rows))
+	summaries := make([]EntrySummary, len(rows))
+	for index, dated := range rows {
+		summaries[index].Dated = dated
+	}
+	return summaries, nil
+}
+
+// ListEntries returns the entries in scope with their symptoms, by date.
+func ListEntries(ctx context.Context, r *Records) ([]Entry, error) {
+	summaries, err := ListEntrySummaries(ctx, r)
+	entries := make([]Entry, len(summaries))
+	for index, summary := range summaries {
+		symptoms, err := decodeSymptoms(r.dataset.getCatalogue(summary.Row.CatalogueVersion), summary.Row.Items)
+		if err != nil {
+			return nil, fmt.Errorf("decode entry %s: %w", summary.Row.ID, err)
+		}
+		entries[index] = Entry{EntrySummary: summary, Symptoms: symptoms}
+	}
+	return entries, err
+}
+
+// ListSymptomDays returns the symptoms of each entry in scope, by date.
+func ListSymptomDays(ctx context.Context, r *Records) ([]SymptomDay, error) {
+	return listSymptomDays(ctx, r, false)
+}
+
+// ListTemperatureDays is ListSymptomDays for the entries that hold a temperature.
+func ListTemperatureDays(ctx context.Context, r *Records) ([]SymptomDay, error) {
+	return listSymptomDays(ctx, r, true)
+}
+
+func listSymptomDays(ctx context.Context, r *Records, needsTemperature bool) ([]SymptomDay, error) {
+	runQuery := func(ctx context.Context, params rangeParams) ([]db.ListExportEntryItemsRow, error) {
+		return r.dataset.queries.ListExportEntryItems(ctx, db.ListExportEntryItemsParams{
+			ParticipantID: params.ParticipantID, FirstDate: params.FirstDate, LastDate: params.LastDate, NeedsTemperature: needsTemperature,
+		})
+	}
+	rows, err := listDated(ctx, r, runQuery, func(row db.ListExportEntryItemsRow) time.Time { return row.Date })
+	if err != nil {
+		return nil, fmt.Errorf("list entry items: %w", err)
+	}
+	days := make([]SymptomDay, len(rows))
 	for index, dated := range rows {
 		symptoms, err := decodeSymptoms(r.dataset.getCatalogue(dated.Row.CatalogueVersion), dated.Row.Items)
 		if err != nil {
 			return nil, fmt.Errorf("decode entry %s: %w", dated.Row.ID, err)
 		}
-		entries[index] = Entry{Dated: dated, Symptoms: symptoms}
+		days[index] = SymptomDay{Day: dated.Day, EntryID: dated.Row.ID, Symptoms: symptoms, catalogueVersion: dated.Row.CatalogueVersion}
 	}
-	return entries, nil
+	return days, nil
 }
 
 func (d *Dataset) getCatalogue(version int) api.Catalogue { return d.Catalogues[version-1] }
-
-// decodeSymptoms fails, rather than omit a value, if the items name something that symptoms does not define.
-func decodeSymptoms(symptoms api.Catalogue, encodedItems []byte) ([]Symptom, error) {
-	var items []api.SymptomItem
-	if err := json.Unmarshal(encodedItems, &items); err != nil {
-		return nil, err
-	}
-	decoded := make([]Symptom, 0, len(items))
-	for index := range symptoms.Symptoms {
-		definition := &symptoms.Symptoms[index]
-		itemIndex := slices.IndexFunc(items, func(item api.SymptomItem) bool { return item.SymptomID == definition.ID })
-		if itemIndex < 0 {
-			continue
-		}
-		answers, err := resolveAnswers(definition, items[itemIndex].Answers)
-		if err != nil {
-			return nil, err
-		}
-		decoded = append(decoded, Symptom{Definition: definition, Item: items[itemIndex], Answers: answers})
-	}
-	if len(decoded) != len(items) {
-		return nil, fmt.Errorf("catalogue version %d defines %d of %d items", symptoms.Version, len(decoded), len(items))
-	}
-	return decoded, nil
-}
-
-func resolveAnswers(symptom *api.Symptom, answers []api.Answer) ([]Answer, error) {
-	resolved := make([]Answer, 0, len(answers))
-	for index := range symptom.Questions {
-		question := &symptom.Questions[index]
-		answerIndex := slices.IndexFunc(answers, func(answer api.Answer) bool { return answer.QuestionID == question.ID })
-		if answerIndex < 0 {
-			continue
-		}
-		answer := Answer{Answer: answers[answerIndex], Question: question}
-		for optionIndex, option := range question.Options {
-			if slices.Contains(answer.OptionIds, option.ID) {
-				answer.Options = append(answer.Options, &question.Options[optionIndex])
-			}
-		}
-		if len(answer.Options) != len(answer.OptionIds) {
-			return nil, fmt.Errorf("question %s of symptom %s defines %d of %d chosen options", question.ID, symptom.ID, len(answer.Options), len(answer.OptionIds))
-		}
-		resolved = append(resolved, answer)
-	}
-	if len(resolved) != len(answers) {
-		return nil, fmt.Errorf("symptom %s defines %d of %d answered questions", symptom.ID, len(resolved), len(answers))
-	}
-	return resolved, nil
-}

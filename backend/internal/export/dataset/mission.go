@@ -19,7 +19,7 @@ import (
 // Mission is guidance that applied to a day's entry, or that the participant marked done that day.
 type Mission struct {
 	Day
-	Guidance api.Guidance
+	Guidance *api.Guidance
 	// IsAssigned is false for guidance that was done and then ceased to apply, as after an edit.
 	IsAssigned bool
 	DoneAt     *time.Time
@@ -32,24 +32,27 @@ type publication struct {
 	endedAt   *time.Time
 }
 
-func loadPublications(ctx context.Context, queries *db.Queries, siteID uuid.UUID) ([]publication, error) {
+// loadPublications groups the site's publications by symptom id.
+func loadPublications(ctx context.Context, queries *db.Queries, siteID uuid.UUID) (map[string][]*publication, error) {
 	rows, err := queries.ListExportPublications(ctx, siteID)
 	if err != nil {
 		return nil, fmt.Errorf("list guidance publications: %w", err)
 	}
-	publications := make([]publication, len(rows))
-	for index, row := range rows {
-		publications[index] = publication{guidance: api.Guidance{ID: row.ID, Version: row.Version}, startedAt: row.StartedAt, endedAt: row.EndedAt}
-		if err := json.Unmarshal(row.Content, &publications[index].guidance.Content); err != nil {
+	publications := map[string][]*publication{}
+	for _, row := range rows {
+		p := &publication{guidance: api.Guidance{ID: row.ID, Version: row.Version}, startedAt: row.StartedAt, endedAt: row.EndedAt}
+		if err := json.Unmarshal(row.Content, &p.guidance.Content); err != nil {
 			return nil, fmt.Errorf("decode version %d of guidance %s: %w", row.Version, row.ID, err)
 		}
+		symptomID := p.guidance.Content.SymptomID
+		publications[symptomID] = append(publications[symptomID], p)
 	}
 	return publications, nil
 }
 
 // ListMissions returns the missions in scope, by date.
 func ListMissions(ctx context.Context, r *Records) ([]Mission, error) {
-	entries, err := ListEntries(ctx, r)
+	days, err := ListSymptomDays(ctx, r)
 	if err != nil {
 		return nil, err
 	}
@@ -58,9 +61,9 @@ func ListMissions(ctx context.Context, r *Records) ([]Mission, error) {
 		return nil, fmt.Errorf("list mission completions: %w", err)
 	}
 	var missions []Mission
-	for _, entry := range entries {
-		for _, assigned := range r.matchMissions(entry) {
-			missions = append(missions, Mission{Day: entry.Day, Guidance: assigned.Guidance, IsAssigned: true})
+	for _, day := range days {
+		for _, assigned := range r.matchMissions(day) {
+			missions = append(missions, Mission{Day: day.Day, Guidance: &assigned.Guidance, IsAssigned: true})
 		}
 	}
 	for _, completion := range completions {
@@ -75,33 +78,31 @@ func ListMissions(ctx context.Context, r *Records) ([]Mission, error) {
 	return missions, nil
 }
 
-// matchMissions matches entry against the library as it was when the entry's date ended, as the portal does.
-func (r *Records) matchMissions(entry Entry) []api.Mission {
-	zone, exists := localtime.LoadZone(r.Participant.TimeZone)
-	if !exists {
-		zone = time.UTC
-	}
-	dayEnd := time.Date(entry.Date.Year(), entry.Date.Month(), entry.Date.Day()+1, 0, 0, 0, 0, zone)
-	var items []api.SymptomItem
-	var library []api.Guidance
-	for _, symptom := range entry.Symptoms {
-		items = append(items, symptom.Item)
-		for index := range r.dataset.publications {
-			p := &r.dataset.publications[index]
-			if p.guidance.Content.SymptomID == symptom.Item.SymptomID && !p.startedAt.After(dayEnd) && (p.endedAt == nil || p.endedAt.After(dayEnd)) {
+// matchMissions matches day against the library as it was when that date ended, as the portal does.
+func (r *Records) matchMissions(day SymptomDay) []api.Mission {
+	dayEnd := localtime.GetMidnight(day.Date.AddDate(0, 0, 1), r.Participant.TimeZone)
+	items := make([]api.SymptomItem, len(day.Symptoms))
+	const typicalLibrarySize = 32
+	library := make([]api.Guidance, 0, typicalLibrarySize)
+	for index, symptom := range day.Symptoms {
+		items[index] = symptom.Item
+		for _, p := range r.dataset.publicationsBySymptom[symptom.Item.SymptomID] {
+			if !p.startedAt.After(dayEnd) && (p.endedAt == nil || p.endedAt.After(dayEnd)) {
 				library = append(library, p.guidance)
 			}
 		}
 	}
 	limits := urgency.TemperatureLimits{HighCelsius: r.dataset.Site.HighTemperatureCelsius, LowCelsius: r.dataset.Site.LowTemperatureCelsius}
-	return guidance.MatchMissions(library, guidance.ListRecordedSymptoms(r.dataset.getCatalogue(entry.Row.CatalogueVersion), limits, items))
+	return guidance.MatchMissions(library, guidance.ListRecordedSymptoms(r.dataset.getCatalogue(day.catalogueVersion), limits, items))
 }
 
-func (d *Dataset) findGuidance(id uuid.UUID, version int) api.Guidance {
-	for index := range d.publications {
-		if published := &d.publications[index].guidance; published.ID == id && published.Version == version {
-			return *published
+func (d *Dataset) findGuidance(id uuid.UUID, version int) *api.Guidance {
+	for _, publications := range d.publicationsBySymptom {
+		for _, p := range publications {
+			if p.guidance.ID == id && p.guidance.Version == version {
+				return &p.guidance
+			}
 		}
 	}
-	return api.Guidance{ID: id, Version: version}
+	return &api.Guidance{ID: id, Version: version}
 }

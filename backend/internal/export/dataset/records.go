@@ -35,7 +35,7 @@ type rangeParams = struct {
 func listDated[Params ~rangeParams, Row any](
 	ctx context.Context, r *Records, runQuery func(context.Context, Params) ([]Row, error), getDate func(Row) time.Time,
 ) ([]Dated[Row], error) {
-	rows, err := runQuery(ctx, Params{ParticipantID: r.Participant.ID, FirstDate: r.dataset.firstDate, LastDate: r.dataset.lastDate})
+	rows, err := runLocked(ctx, r.dataset, runQuery, Params{ParticipantID: r.Participant.ID, FirstDate: r.dataset.firstDate, LastDate: r.dataset.lastDate})
 	dated := make([]Dated[Row], len(rows))
 	for index, row := range rows {
 		dated[index] = Dated[Row]{Day: r.LocateDate(getDate(row)), Row: row}

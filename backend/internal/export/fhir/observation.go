@@ -77,12 +77,12 @@ func listObservations(ctx context.Context, records *dataset.Records) (observatio
 	for _, reading := range readings {
 		observations = appendReading(observations, subject, reading)
 	}
-	entries, err := dataset.ListEntries(ctx, records)
+	days, err := dataset.ListTemperatureDays(ctx, records)
 	if err != nil {
 		return nil, err
 	}
-	for _, entry := range entries {
-		observations = appendTemperatures(observations, subject, entry)
+	for _, day := range days {
+		observations = appendTemperatures(observations, subject, day)
 	}
 	totals, err := dataset.ListStepTotals(ctx, records)
 	for _, total := range totals {
@@ -110,16 +110,16 @@ func appendReading(observations []observation, subject reference, reading datase
 	return append(observations, pressure, pulse)
 }
 
-func appendTemperatures(observations []observation, subject reference, entry dataset.Entry) []observation {
-	for _, symptom := range entry.Symptoms {
+func appendTemperatures(observations []observation, subject reference, day dataset.SymptomDay) []observation {
+	for _, symptom := range day.Symptoms {
 		for _, answer := range symptom.Answers {
 			celsius := answer.GetCelsius()
 			if celsius == nil {
 				continue
 			}
-			id := deriveID(entry.Row.ID, getQuestionLinkID(symptom.Definition.ID, answer.QuestionID))
-			temperature := newObservation(id, temperatureCode, subject, entry.Date.Format(time.DateOnly))
-			temperature.ValueQuantity, temperature.DerivedFrom = buildQuantity(*celsius, "°C", "Cel"), buildResponseReferences(entry.Row.ID)
+			id := deriveID(day.EntryID, getQuestionLinkID(symptom.Definition.ID, answer.QuestionID))
+			temperature := newObservation(id, temperatureCode, subject, day.Date.Format(time.DateOnly))
+			temperature.ValueQuantity, temperature.DerivedFrom = buildQuantity(*celsius, "°C", "Cel"), buildResponseReferences(day.EntryID)
 			observations = append(observations, temperature)
 		}
 	}

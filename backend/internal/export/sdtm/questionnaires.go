@@ -20,6 +20,7 @@ func (c testCodes) listQuestionnaireFindings(ctx context.Context, records *datas
 	if err != nil {
 		return nil, err
 	}
+	findings = make([]finding, 0, estimateFindingCount(entries))
 	for _, entry := range entries {
 		findings = c.appendEntry(findings, entry)
 	}
@@ -28,6 +29,17 @@ func (c testCodes) listQuestionnaireFindings(ctx context.Context, records *datas
 		findings = c.appendSurvey(findings, survey)
 	}
 	return findings, err
+}
+
+// estimateFindingCount omits surveys and further options of a multi question.
+func estimateFindingCount(entries []dataset.Entry) (findingCount int) {
+	for _, entry := range entries {
+		findingCount += 2
+		for _, symptom := range entry.Symptoms {
+			findingCount += 1 + len(symptom.Answers)
+		}
+	}
+	return findingCount
 }
 
 func (c testCodes) appendEntry(findings []finding, entry dataset.Entry) []finding {

@@ -32,17 +32,18 @@ type finding struct {
 // qualifier is a value for which a domain has no standard variable.
 type qualifier struct{ name, label, value, origin string }
 
-type findingLister func(context.Context, *dataset.Records) ([]finding, error)
+type findingLister = dataset.RowLister[finding]
 
 // ListFiles returns the files of the SDTM export.
 func ListFiles(d *dataset.Dataset) []archive.File {
 	codes := assignTestCodes(d)
-	listQuestionnaires, listVitalSigns := addSequenceNumbers(codes.listQuestionnaireFindings), addSequenceNumbers(listVitalSignFindings)
+	listQuestionnaires := addSequenceNumbers(codes.listQuestionnaireFindings)
 	return archive.AppendDictionary(
 		buildDomainFile(d, "QS", "Questionnaires: the daily diary and the quality-of-life survey.", listQuestionnaires),
 		buildQualifierFile(d, "QS", listQuestionnaires),
-		buildDomainFile(d, "VS", "Vital signs: blood pressure, pulse, temperature and steps.", listVitalSigns),
-		buildQualifierFile(d, "VS", listVitalSigns),
+		buildDomainFile(d, "VS", "Vital signs: blood pressure, pulse, temperature and steps.", addSequenceNumbers(listVitalSignFindings)),
+		// Only readings have qualifiers. They come first in VS, so their sequence numbers are the same.
+		buildQualifierFile(d, "VS", addSequenceNumbers(listReadingFindings)),
 		buildCommentFile(d),
 		buildTestCodeFile(codes),
 	)

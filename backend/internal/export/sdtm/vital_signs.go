@@ -10,20 +10,25 @@ import (
 	"calendula/internal/localtime"
 )
 
-func listVitalSignFindings(ctx context.Context, records *dataset.Records) (findings []finding, err error) {
+func listReadingFindings(ctx context.Context, records *dataset.Records) (findings []finding, err error) {
 	readings, err := dataset.ListReadings(ctx, records)
-	if err != nil {
-		return nil, err
-	}
 	for _, reading := range readings {
 		findings = appendReading(findings, reading)
 	}
-	entries, err := dataset.ListEntries(ctx, records)
+	return findings, err
+}
+
+func listVitalSignFindings(ctx context.Context, records *dataset.Records) ([]finding, error) {
+	findings, err := listReadingFindings(ctx, records)
 	if err != nil {
 		return nil, err
 	}
-	for _, entry := range entries {
-		findings = appendTemperatures(findings, entry)
+	days, err := dataset.ListTemperatureDays(ctx, records)
+	if err != nil {
+		return nil, err
+	}
+	for _, day := range days {
+		findings = appendTemperatures(findings, day)
 	}
 	totals, err := dataset.ListStepTotals(ctx, records)
 	for _, total := range totals {
@@ -52,11 +57,11 @@ func appendReading(findings []finding, reading dataset.Reading) []finding {
 	return findings
 }
 
-func appendTemperatures(findings []finding, entry dataset.Entry) []finding {
-	for _, symptom := range entry.Symptoms {
+func appendTemperatures(findings []finding, day dataset.SymptomDay) []finding {
+	for _, symptom := range day.Symptoms {
 		for _, answer := range symptom.Answers {
 			if answer.GetCelsius() != nil {
-				findings = append(findings, finding{Day: entry.Day, groupID: entry.Row.ID.String()}.withTemperature(temperatureTest, answer))
+				findings = append(findings, finding{Day: day.Day, groupID: day.EntryID.String()}.withTemperature(temperatureTest, answer))
 			}
 		}
 	}

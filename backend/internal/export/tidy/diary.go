@@ -14,12 +14,12 @@ import (
 const entryIDDescription = "Joins entries.csv."
 
 func buildEntriesFile(d *dataset.Dataset) archive.File {
-	type row = dataset.Entry
-	return newDailyCSV("entries.csv", "One row for each recorded day, symptom-free days included. A missed day has no row.", dataset.NewSource(d, dataset.ListEntries),
+	type row = dataset.EntrySummary
+	return newDailyCSV("entries.csv", "One row for each recorded day, symptom-free days included. A missed day has no row.", dataset.NewSource(d, dataset.ListEntrySummaries),
 		archive.NewColumn("entry_id", "Identifies the entry.", func(r row) uuid.UUID { return r.Row.ID }),
 		archive.NewColumn("is_symptom_free", "The participant finished the form with no symptom above grade 0.", row.IsSymptomFree),
 		archive.NewColumn("is_partial", "The latest save was made at an alerting symptom, before the form was finished.", func(r row) bool { return r.Row.IsPartial }),
-		archive.NewColumn("symptom_count", "The number of rows in symptoms.csv.", func(r row) int { return len(r.Symptoms) }),
+		archive.NewColumn("symptom_count", "The number of rows in symptoms.csv.", func(r row) int { return r.Row.SymptomCount }),
 		archive.NewColumn("max_grade", "The highest patient-reported grade, from 0 to 4.", func(r row) int { return r.Row.MaxGrade }),
 		archive.NewColumn("emotional_temperature", "From 0 (worst) to 100 (best). Empty if the form was never finished.", func(r row) *int { return r.Row.EmotionTemp }),
 		archive.NewColumn("urgency", "none, urgent or emergency. An answer can raise it at any grade.", func(r row) string { return r.Row.Urgency }),
@@ -34,15 +34,15 @@ func buildEntriesFile(d *dataset.Dataset) archive.File {
 }
 
 type symptomRow struct {
-	*dataset.Entry
+	*dataset.SymptomDay
 	*dataset.Symptom
 }
 
 func listSymptoms(ctx context.Context, records *dataset.Records) (rows []symptomRow, err error) {
-	entries, err := dataset.ListEntries(ctx, records)
-	for entryIndex, entry := range entries {
-		for symptomIndex := range entry.Symptoms {
-			rows = append(rows, symptomRow{&entries[entryIndex], &entry.Symptoms[symptomIndex]})
+	days, err := dataset.ListSymptomDays(ctx, records)
+	for dayIndex, day := range days {
+		for symptomIndex := range day.Symptoms {
+			rows = append(rows, symptomRow{&days[dayIndex], &day.Symptoms[symptomIndex]})
 		}
 	}
 	return rows, err
@@ -51,7 +51,7 @@ func listSymptoms(ctx context.Context, records *dataset.Records) (rows []symptom
 func buildSymptomsFile(d *dataset.Dataset) archive.File {
 	type row = symptomRow
 	return newDailyCSV("symptoms.csv", "One row for each reported symptom. On a finished entry, a symptom with no row was not reported.", dataset.NewSource(d, listSymptoms),
-		archive.NewColumn("entry_id", entryIDDescription, func(r row) uuid.UUID { return r.Row.ID }),
+		archive.NewColumn("entry_id", entryIDDescription, func(r row) uuid.UUID { return r.EntryID }),
 		archive.NewColumn("symptom_id", "Identifies the symptom in every catalogue version.", func(r row) string { return r.Definition.ID }),
 		archive.NewColumn("symptom_name", "The name that the participant saw.", func(r row) string { return r.Definition.Name }),
 		archive.NewColumn("grade", "The patient-reported grade for the day's worst, from 0 to 4. It is not a clinician's CTCAE grade.", func(r row) int { return r.Item.Grade }),
@@ -87,7 +87,7 @@ func listAnswers(ctx context.Context, records *dataset.Records) (rows []answerRo
 func buildAnswersFile(d *dataset.Dataset) archive.File {
 	type row = answerRow
 	return newDailyCSV("answers.csv", "One row for each answer to a symptom's question, or for each option chosen in it.", dataset.NewSource(d, listAnswers),
-		archive.NewColumn("entry_id", entryIDDescription, func(r row) uuid.UUID { return r.Row.ID }),
+		archive.NewColumn("entry_id", entryIDDescription, func(r row) uuid.UUID { return r.EntryID }),
 		archive.NewColumn("symptom_id", "With entry_id, joins symptoms.csv.", func(r row) string { return r.Definition.ID }),
 		archive.NewColumn("question_id", "Identifies the question within the symptom. symptom_codebook.csv has its wording.", func(r row) string { return r.answer.QuestionID }),
 		archive.NewColumn("question_type", "single, multi, scale, text, or number for a body temperature.", func(r row) string { return string(r.answer.Question.Type) }),
