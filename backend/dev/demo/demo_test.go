@@ -12,10 +12,7 @@ import (
 
 func TestDemoHasParticipantWhoIsAbsentToday(t *testing.T) {
 	t.Parallel()
-	withSite := servertest.Start(t)
-	cfg := withSite.Deps.Config
-	cfg.DatabaseURL = servertest.CreateDatabase(t)
-	s := withSite.StartInstance(cfg)
+	s := servertest.StartEmpty(t)
 
 	require.NoError(t, demo.LoadOnce(t.Context(), s.Deps))
 

@@ -45,6 +45,16 @@ type Server struct {
 // Start runs a server until the test ends. settings override its environment variables.
 func Start(t testing.TB, settings ...map[string]string) *Server {
 	t.Helper()
+	s := StartEmpty(t, settings...)
+	s.SiteID = s.CreateSite()
+	s.Coordinator = s.CreateStaff(s.SiteID, api.RoleCoordinator)
+	s.Clinician = s.CreateStaff(s.SiteID, api.RoleClinician)
+	return s
+}
+
+// StartEmpty is Start with no site and no staff.
+func StartEmpty(t testing.TB, settings ...map[string]string) *Server {
+	t.Helper()
 	slog.SetLogLoggerLevel(slog.LevelWarn)
 	services, err := standins.Start(t.Context(), func(mail.Message) {})
 	require.NoError(t, err)
@@ -64,9 +74,6 @@ func Start(t testing.TB, settings ...map[string]string) *Server {
 	s := &Server{t: t, StandIns: services, now: new(atomic.Pointer[time.Time])}
 	s.SetTime(StartTime)
 	s.startInstance(cfg)
-	s.SiteID = s.CreateSite()
-	s.Coordinator = s.CreateStaff(s.SiteID, api.RoleCoordinator)
-	s.Clinician = s.CreateStaff(s.SiteID, api.RoleClinician)
 	return s
 }
 

@@ -8,25 +8,21 @@ import (
 	"slices"
 	"testing"
 
-	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"calendula"
+	"calendula/dev/contract"
 	"calendula/dev/fixture"
 	"calendula/dev/servertest"
 	"calendula/internal/api"
 )
 
-// operation is how openapi.yaml says to send a request.
-type operation struct{ method, path, contentType string }
-
 // matrix is the server and the callers that every scenario shares.
 type matrix struct {
 	server *servertest.Server
 	// operations is keyed by operationId.
-	operations map[string]operation
+	operations map[string]contract.Operation
 	// clients holds every caller but patient, whom each scenario creates.
 	clients     map[caller]*servertest.Client
 	otherSiteID uuid.UUID
@@ -62,7 +58,7 @@ func (m *matrix) testPolicy(t *testing.T, operationID string) {
 		}
 		assertOutcome(t, allowed, s.send(c, operationID), c.String())
 		// A write may use up its resource, as a deletion does.
-		if m.operations[operationID].method != http.MethodGet {
+		if m.operations[operationID].Method != http.MethodGet {
 			s = m.newScenario(t)
 		}
 	}
@@ -86,7 +82,7 @@ func startMatrix(t *testing.T) *matrix {
 		return server.CreateParticipant(fixture.Participant{SiteID: server.SiteID, Status: status, CareTeamIDs: []uuid.UUID{colleague.AccountID}})
 	}
 	return &matrix{
-		server: server, operations: loadOperations(t), otherSiteID: otherSiteID,
+		server: server, operations: contract.GetOperations(), otherSiteID: otherSiteID,
 		clients: map[caller]*servertest.Client{
 			anonymous:        server.Anonymous(),
 			pending:          createParticipant(api.ParticipantStatusPending),
@@ -98,25 +94,6 @@ func startMatrix(t *testing.T) *matrix {
 			otherCoordinator: server.CreateStaff(otherSiteID, api.RoleCoordinator),
 		},
 	}
-}
-
-func loadOperations(t *testing.T) map[string]operation {
-	spec, err := openapi3.NewLoader().LoadFromData(calendula.OpenAPI)
-	require.NoError(t, err)
-	operations := map[string]operation{}
-	for path, pathItem := range spec.Paths.Map() {
-		for method, declared := range pathItem.Operations() {
-			op := operation{method: method, path: path}
-			if declared.RequestBody != nil {
-				op.contentType = slices.Collect(maps.Keys(declared.RequestBody.Value.Content))[0]
-			}
-			if op.contentType == "multipart/form-data" {
-				op.contentType += "; boundary=boundary"
-			}
-			operations[declared.OperationID] = op
-		}
-	}
-	return operations
 }
 
 func (m *matrix) listOperationIDs() []string { return slices.Sorted(maps.Keys(m.operations)) }

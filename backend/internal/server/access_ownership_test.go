@@ -63,7 +63,7 @@ func (m *matrix) testLists(t *testing.T) {
 func (s *scenario) listReadsContaining(c caller, texts ...string) []string {
 	var operationIDs []string
 	for _, operationID := range s.listOperationIDs() {
-		if s.operations[operationID].method != http.MethodGet || expectations[operationID].policy[c] != allowed {
+		if s.operations[operationID].Method != http.MethodGet || expectations[operationID].policy[c] != allowed {
 			continue
 		}
 		content := s.readContent(s.send(c, operationID))
@@ -96,7 +96,7 @@ func (m *matrix) testForeignIDs(t *testing.T) {
 	t.Run("a nested id under another participant is not found", func(t *testing.T) {
 		s := m.newScenario(t)
 		for _, operationID := range m.listOperationIDs() {
-			nestedPath, isNested := strings.CutPrefix(m.operations[operationID].path, "/participants/{participantId}/")
+			nestedPath, isNested := strings.CutPrefix(m.operations[operationID].Path, "/participants/{participantId}/")
 			if !isNested || !placeholderPattern.MatchString(nestedPath) {
 				continue
 			}

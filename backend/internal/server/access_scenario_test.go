@@ -62,8 +62,8 @@ func (s *scenario) send(c caller, operationID string) servertest.Response {
 
 func (s *scenario) sendAs(client *servertest.Client, operationID string) servertest.Response {
 	op, request := s.operations[operationID], expectations[operationID]
-	path := s.expandTemplate(cmp.Or(request.path, op.path) + "?" + request.query)
-	return client.Send(op.method, path, map[string]string{"Content-Type": op.contentType}, strings.NewReader(s.expandTemplate(request.body)))
+	path := s.expandTemplate(cmp.Or(request.path, op.Path) + "?" + request.query)
+	return client.Send(op.Method, path, map[string]string{"Content-Type": op.ContentType}, strings.NewReader(s.expandTemplate(request.body)))
 }
 
 func (s *scenario) expandTemplate(template string) string {
