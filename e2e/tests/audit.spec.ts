@@ -35,6 +35,17 @@ test('an event shows who changed what, from what and why', async ({ site, openPo
   await checkScreen(portal, 'audit');
 });
 
+test('a view of a list names the list', async ({ site, openPortal }) => {
+  await site.createPatient();
+  await site.clinician.api.get('/participants');
+
+  const portal = await openPortal(site.coordinator, { path: '/audit' });
+
+  await expect(portal.getByRole('row', { name: 'Grace Adeyemi' })).toContainText(
+    'Viewed a listPatients',
+  );
+});
+
 test('the filters narrow the page and its export alike', async ({ site, openPortal }) => {
   const [patient, other] = [
     await site.createPatient(),

@@ -87,3 +87,17 @@ test('a queue that failed to load does not look empty', async ({ site, openPorta
   await expect(portal.getByRole('button', { name: 'Try again' })).toBeVisible();
   await checkScreen(portal, 'enrolment-error');
 });
+
+test('a rejected applicant is given the reason', async ({ site, openPortal }) => {
+  const applicant = await site.createPatient({ status: 'pending', careTeamIds: [] });
+  const portal = await openPortal(site.coordinator, { path: '/enrolment' });
+  await portal.getByRole('button', { name: 'Reject' }).click();
+  await portal.getByLabel('Reason').fill('This is not your code.');
+  await checkScreen(portal, 'enrolment-reject');
+
+  await portal.getByRole('dialog').getByRole('button', { name: 'Reject' }).click();
+
+  await expect
+    .poll(() => getOwnParticipant(applicant))
+    .toMatchObject({ status: 'rejected', rejectionReason: 'This is not your code.' });
+});

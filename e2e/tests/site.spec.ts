@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { checkScreen } from '../support/checkScreen';
 import { expect, test } from '../support/fixtures';
-import { listMessages } from '../support/site';
+import { listMessages, signInToDemo } from '../support/site';
 
 async function submitDialog(
   portal: Page,
@@ -181,4 +181,22 @@ test('a coordinator adds a clinician to a care team', async ({ site, openPortal 
   await submitDialog(portal, {});
 
   await expect(portal.getByRole('region', { name: 'Care team' })).toContainText('Dr Samir Haddad');
+});
+
+test("only the lead site's coordinator can edit the trial's details", async ({
+  stack,
+  site,
+  openPortal,
+}) => {
+  const path = '/site/trial';
+  const leadPortal = await openPortal(await signInToDemo(stack, 'coordinator@example.org'), {
+    path,
+  });
+  const otherPortal = await openPortal(site.coordinator, { path });
+
+  await expect(otherPortal.getByText('A coordinator of the lead site edits them.')).toBeVisible();
+  await expect(otherPortal.getByRole('button', { name: 'Edit Trial details' })).toBeHidden();
+  await leadPortal.getByRole('button', { name: 'Edit Trial details' }).click();
+  await expect(leadPortal.getByLabel('NCT number')).toHaveValue('NCT00000000');
+  await checkScreen(leadPortal, 'site-trial-form');
 });

@@ -54,6 +54,7 @@ export function Plot({ kind, points, series, unit, range }: PlotProps) {
         domain={range ?? [kind === 'bar' ? 0 : 'auto', 'auto']}
         ticks={range && [range[0], (range[0] + range[1]) / 2, range[1]]}
         tickCount={4}
+        interval={0}
         allowDecimals={false}
         tickFormatter={(value: number) => formatNumber(value)}
       />

@@ -1,8 +1,10 @@
 import { formatNumber, type ChartData, type ChartSeries } from '@calendula/common';
-import { Anchor, Box, Skeleton, Table, Text } from '@mantine/core';
+import { Anchor, Box, Skeleton, Stack, Table, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
+import { mdiChartLineVariant } from '@mdi/js';
 import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Icon } from '../ui';
 import type { PlotProps } from './Plot';
 
 // recharts is large, and the pages that show alerts must not wait for it.
@@ -31,7 +33,14 @@ export function TrendChart({ title, height = 160, ...plot }: Props) {
         highest: formatNumber(Math.max(...listValues(series))),
       }),
     );
-  if (summaries.length === 0) return <Text c="dimmed">{t('chart.empty')}</Text>;
+  if (summaries.length === 0) {
+    return (
+      <Stack h={height} align="center" justify="center" gap={4} c="dimmed">
+        <Icon path={mdiChartLineVariant} size={28} />
+        <Text size="sm">{t('chart.empty')}</Text>
+      </Stack>
+    );
+  }
 
   const toggleText = t(isTable ? 'chart.showChart' : 'chart.showTable');
   return (

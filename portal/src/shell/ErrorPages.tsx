@@ -1,31 +1,32 @@
 import { Button } from '@mantine/core';
 import { mdiAlertCircleOutline, mdiLockOutline, mdiMapMarkerQuestionOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
-import { Link, Outlet } from 'react-router';
+import { Outlet } from 'react-router';
 import { useStaff } from '../services/account';
-import { EmptyState } from '../ui';
+import { MessagePage } from '../ui';
 
 export function ErrorPage() {
   const { t } = useTranslation();
   return (
-    <EmptyState icon={mdiAlertCircleOutline} title={t('crash.title')} message={t('crash.message')}>
+    <MessagePage
+      icon={mdiAlertCircleOutline}
+      isFailure
+      title={t('crash.title')}
+      message={t('crash.message')}
+    >
       <Button onClick={() => location.reload()}>{t('crash.action')}</Button>
-    </EmptyState>
+    </MessagePage>
   );
 }
 
 export function NotFoundPage() {
   const { t } = useTranslation();
   return (
-    <EmptyState
+    <MessagePage
       icon={mdiMapMarkerQuestionOutline}
       title={t('notFound.title')}
       message={t('notFound.message')}
-    >
-      <Button component={Link} to="/patients">
-        {t('notFound.action')}
-      </Button>
-    </EmptyState>
+    />
   );
 }
 
@@ -33,7 +34,7 @@ export function CoordinatorOnly() {
   const { t } = useTranslation();
   if (useStaff().isCoordinator) return <Outlet />;
   return (
-    <EmptyState
+    <MessagePage
       icon={mdiLockOutline}
       title={t('coordinatorOnly.title')}
       message={t('coordinatorOnly.message')}

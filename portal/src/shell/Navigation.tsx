@@ -22,8 +22,7 @@ import { useStaff } from '../services/account';
 import { api, setAccount } from '../services/api';
 import { useErrorMessage } from '../services/errors';
 import { useIsLive } from '../services/realtime';
-import { showErrorToast } from '../services/toast';
-import { Brand, Icon } from '../ui';
+import { Brand, Icon, showErrorToast } from '../ui';
 import classes from './Layout.module.css';
 import { SoundButton } from './SoundButton';
 

@@ -7,6 +7,16 @@ body {
   font-weight: 800;
 }
 
+/* Mantine only recolours the border, which is too faint to follow by keyboard. */
+.mantine-Input-wrapper:not([data-variant='unstyled'])
+  > :is(input, select, textarea, div):focus-within {
+  box-shadow: 0 0 0 1px var(--input-bd);
+}
+
+.mantine-Alert-body {
+  gap: 4px;
+}
+
 .mantine-Table-table {
   --table-border-color: var(--color-border);
   --table-hover-color: var(--color-background);
@@ -25,8 +35,12 @@ body {
   text-transform: none;
 }
 
-.mantine-Tabs-root {
+.mantine-Tabs-list {
   --tab-border-color: var(--color-border);
+}
+
+.mantine-Skeleton-root::after {
+  background-color: var(--color-border);
 }
 
 .mantine-Tabs-tab {
@@ -40,6 +54,11 @@ body {
 
 .mantine-SegmentedControl-label {
   color: var(--color-text);
+}
+
+.mantine-SegmentedControl-indicator {
+  border: 1px solid var(--color-inputBorder);
+  background-color: var(--color-surface);
 }
 
 .mantine-Notification-title,

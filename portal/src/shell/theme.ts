@@ -9,6 +9,7 @@ import {
   Checkbox,
   createTheme,
   Modal,
+  Notification,
   SegmentedControl,
   Tabs,
   type CSSVariablesResolver,
@@ -41,7 +42,15 @@ export const theme = createTheme({
       defaultProps: { bg: 'var(--color-surfaceMuted)' },
     }),
     Tabs: Tabs.extend({ defaultProps: { color: 'var(--color-accent)' } }),
-    Modal: Modal.extend({ defaultProps: { centered: true, radius: 'lg', padding: 'lg' } }),
+    Modal: Modal.extend({
+      defaultProps: {
+        centered: true,
+        radius: 'lg',
+        padding: 'lg',
+        overlayProps: { bg: 'color-mix(in srgb, var(--color-backdrop) 62%, transparent)' },
+      },
+    }),
+    Notification: Notification.extend({ defaultProps: { radius: 'lg', withBorder: true } }),
   },
 });
 

@@ -2,8 +2,7 @@ import { Button, Skeleton } from '@mantine/core';
 import { mdiAlertCircleOutline } from '@mdi/js';
 import { Component, Suspense, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from './EmptyState';
-import { Panel } from './Panel';
+import { EmptyPanel } from './EmptyState';
 
 /**
  * Contains the loading and the failure of a lazy component, so that the alerts around it stay on
@@ -27,12 +26,15 @@ export class LazyBoundary extends Component<{ children: ReactNode }, { hasFailed
 function ReloadPrompt() {
   const { t } = useTranslation();
   return (
-    <Panel>
-      <EmptyState icon={mdiAlertCircleOutline} title={t('loadFailed')} message={t('crash.message')}>
-        <Button variant="default" onClick={() => location.reload()}>
-          {t('crash.action')}
-        </Button>
-      </EmptyState>
-    </Panel>
+    <EmptyPanel
+      icon={mdiAlertCircleOutline}
+      isFailure
+      title={t('loadFailed')}
+      message={t('crash.message')}
+    >
+      <Button variant="default" onClick={() => location.reload()}>
+        {t('crash.action')}
+      </Button>
+    </EmptyPanel>
   );
 }

@@ -1,4 +1,4 @@
-import { Group, Text, Title } from '@mantine/core';
+import { Box, Group, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useTitlePart } from '../services/documentTitle';
 
@@ -15,10 +15,10 @@ export function PageHeader({ title, subtitle, documentTitle = title, children }:
   useTitlePart('page', documentTitle);
   return (
     <Group justify="space-between">
-      <div>
+      <Box flex="1 1 320px" miw={0}>
         <Title order={1}>{title}</Title>
         {subtitle && <Text c="dimmed">{subtitle}</Text>}
-      </div>
+      </Box>
       {children && (
         <Group gap="sm" data-print="hidden">
           {children}

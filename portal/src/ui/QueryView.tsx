@@ -19,7 +19,7 @@ export function QueryView<Data>({ query, skeletonHeights = [84, 240], children }
   if (query.data !== undefined) {
     return (
       <>
-        <ErrorAlert error={query.error} />
+        <ErrorAlert error={query.error} title={t('refreshFailed')} />
         {children(query.data)}
       </>
     );
@@ -28,6 +28,7 @@ export function QueryView<Data>({ query, skeletonHeights = [84, 240], children }
     return (
       <EmptyState
         icon={mdiCloudAlertOutline}
+        isFailure
         title={t('loadFailed')}
         message={getErrorMessage(query.error)}
       >

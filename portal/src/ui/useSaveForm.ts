@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { refetchAfterEvent } from '../services/api';
 import { useErrorMessage } from '../services/errors';
-import { showSuccessToast } from '../services/toast';
+import { showSuccessToast } from './toast';
 
 export interface SaveFormOptions<Values extends object, Result> {
   namespace: FlatNamespace;

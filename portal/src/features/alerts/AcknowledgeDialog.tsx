@@ -5,7 +5,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
-import { FormModal, PhoneLink } from '../../ui';
+import { FormModal, PhoneLink, showSuccessToast } from '../../ui';
 import { AlertOutcome, AlertTitle } from './AlertParts';
 import { ALERTS_KEY } from './queries';
 
@@ -52,7 +52,10 @@ export function AcknowledgeDialog({ initialAlert, onClose }: Props) {
         throw error;
       }
     },
-    onSuccess: onClose,
+    onSuccess: () => {
+      showSuccessToast(t('dialog.done'));
+      onClose();
+    },
     onSettled: () => void queryClient.invalidateQueries({ queryKey: ALERTS_KEY }),
   });
   return (

@@ -1,12 +1,14 @@
 import type { EventIds } from '@calendula/common';
 import { Anchor } from '@mantine/core';
 import { notifications } from '@mantine/notifications';
+import { mdiBellRing } from '@mdi/js';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocation, useNavigate } from 'react-router';
 import { showBrowserNotification } from '../../services/browserNotification';
 import { useTitlePart } from '../../services/documentTitle';
 import { useIsInterrupted, useSocketEvent } from '../../services/realtime';
+import { Icon } from '../../ui';
 import { useOpenAlertCount } from './queries';
 import { useAlertChime } from './useAlertChime';
 
@@ -63,13 +65,24 @@ function useAlertAnnouncement(openCount: number | undefined) {
     notifications.show({
       id: TOAST_ID,
       color: 'red',
+      icon: <Icon path={mdiBellRing} size={18} />,
+      bg: 'var(--color-dangerSoft)',
+      bd: '2px solid var(--color-danger)',
       // The bottom corner holds a call's controls.
       position: 'top-center',
       title,
       autoClose: false,
       closeButtonProps: { 'aria-label': t('common:actions.close') },
       message: (
-        <Anchor component="button" size="sm" onClick={openInbox}>
+        <Anchor
+          component="button"
+          size="sm"
+          fw={700}
+          c="inherit"
+          underline="always"
+          mih={24}
+          onClick={openInbox}
+        >
           {t('notification.open')}
         </Anchor>
       ),

@@ -3,7 +3,7 @@ import { SegmentedControl } from '@mantine/core';
 import { mdiBellCheckOutline } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, PageHeader, Panel, QueryView, ShowMoreButton } from '../../ui';
+import { EmptyPanel, PageHeader, QueryView, ShowMoreButton } from '../../ui';
 import { AlertList } from './AlertList';
 import { NotificationPrompt } from './NotificationPrompt';
 import { useAlerts } from './queries';
@@ -30,13 +30,11 @@ export function AlertsPage() {
           <>
             <AlertList alerts={alerts} isInbox />
             {alerts.length === 0 && (
-              <Panel>
-                <EmptyState
-                  icon={mdiBellCheckOutline}
-                  title={t(`empty.${status}.title`)}
-                  message={t(`empty.${status}.message`)}
-                />
-              </Panel>
+              <EmptyPanel
+                icon={mdiBellCheckOutline}
+                title={t(`empty.${status}.title`)}
+                message={t(`empty.${status}.message`)}
+              />
             )}
           </>
         )}

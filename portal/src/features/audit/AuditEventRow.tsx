@@ -14,7 +14,7 @@ export function AuditEventRow({ event }: { event: Schema<'AuditEvent'> }) {
   const { describeAction, describeView } = useAuditWording();
   const [isExpanded, { toggle }] = useDisclosure();
   const description = describeAction(event.action);
-  const isView = event.action === 'participant.view';
+  const isView = event.action.endsWith('.view');
   return (
     <>
       <Table.Tr style={isExpanded ? { borderBottom: 0 } : undefined}>

@@ -5,15 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStaff } from '../../services/account';
 import { api } from '../../services/api';
-import {
-  EmptyState,
-  ErrorAlert,
-  Icon,
-  PageHeader,
-  Panel,
-  QueryView,
-  ShowMoreButton,
-} from '../../ui';
+import { EmptyPanel, ErrorAlert, Icon, PageHeader, QueryView, ShowMoreButton } from '../../ui';
 import { DownloadStatus } from '../export/DownloadStatus';
 import { hasReversedDates } from '../export/scope';
 import { useDownload } from '../export/useDownload';
@@ -92,9 +84,7 @@ function EventList({ query }: { query: EventsQuery }) {
     >
       {(events) =>
         events.length === 0 ? (
-          <Panel>
-            <EmptyState icon={mdiHistory} title={t('empty.title')} message={t('empty.message')} />
-          </Panel>
+          <EmptyPanel icon={mdiHistory} title={t('empty.title')} message={t('empty.message')} />
         ) : (
           <>
             <AuditTable events={events} />

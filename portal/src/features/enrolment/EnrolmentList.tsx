@@ -2,7 +2,7 @@ import type { Schema } from '@calendula/common';
 import { mdiAccountCheckOutline, mdiMagnify } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DataTable, EmptyState, PageControls, Panel, QueryView } from '../../ui';
+import { DataTable, EmptyPanel, PageControls, QueryView } from '../../ui';
 import { DecisionModal, type Decision } from './DecisionModal';
 import { EnrolmentRow } from './EnrolmentRow';
 import { useEnrolments } from './queries';
@@ -50,17 +50,12 @@ export function EnrolmentList({ group, search }: Props) {
 
 function EmptyList({ group, search }: Props) {
   const { t } = useTranslation('enrolment');
+  const key = search ? 'noMatch' : (`empty.${group}` as const);
   return (
-    <Panel>
-      {search ? (
-        <EmptyState icon={mdiMagnify} title={t('noMatch.title')} message={t('noMatch.message')} />
-      ) : (
-        <EmptyState
-          icon={mdiAccountCheckOutline}
-          title={t(`empty.${group}.title`)}
-          message={t(`empty.${group}.message`)}
-        />
-      )}
-    </Panel>
+    <EmptyPanel
+      icon={search ? mdiMagnify : mdiAccountCheckOutline}
+      title={t(`${key}.title`)}
+      message={t(`${key}.message`)}
+    />
   );
 }

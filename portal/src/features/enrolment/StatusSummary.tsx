@@ -1,5 +1,5 @@
 import { formatDate, type Schema } from '@calendula/common';
-import { Badge, Stack, Text } from '@mantine/core';
+import { Badge, Group, Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 
 const COLORS_BY_STATUS: Record<Schema<'ParticipantStatus'>, string> = {
@@ -29,12 +29,14 @@ export function StatusSummary({ enrolment }: { enrolment: Schema<'Enrolment'> })
     : statusReason;
   return (
     <Stack gap={4} align="flex-start">
-      <StatusBadge status={status} />
-      {withdrawalRequest && (
-        <Badge variant="light" color="yellow">
-          {t('withdrawalRequested')}
-        </Badge>
-      )}
+      <Group gap={4}>
+        <StatusBadge status={status} />
+        {withdrawalRequest && (
+          <Badge variant="light" color="yellow">
+            {t('withdrawalRequested')}
+          </Badge>
+        )}
+      </Group>
       <Text size="xs" c="dimmed">
         {formatDate(withdrawalRequest?.requestedAt ?? statusChangedAt, 'dateTime')}
       </Text>

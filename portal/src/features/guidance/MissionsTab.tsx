@@ -5,7 +5,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
-import { EmptyState, Icon, Panel, QueryView, ShowMoreButton } from '../../ui';
+import { EmptyPanel, Icon, Panel, QueryView, ShowMoreButton } from '../../ui';
 import { Picture } from './Picture';
 import { PreviewModal } from './PreviewModal';
 
@@ -27,13 +27,11 @@ export function MissionsTab({ participantId }: { participantId: string }) {
       <QueryView query={query} skeletonHeights={[160, 160]}>
         {({ pages }) =>
           pages[0]?.days.length === 0 ? (
-            <Panel>
-              <EmptyState
-                icon={mdiHandHeartOutline}
-                title={t('missions.emptyTitle')}
-                message={t('missions.emptyMessage')}
-              />
-            </Panel>
+            <EmptyPanel
+              icon={mdiHandHeartOutline}
+              title={t('missions.emptyTitle')}
+              message={t('missions.emptyMessage')}
+            />
           ) : (
             <SimpleGrid cols={{ base: 1, lg: 2 }}>
               {pages.flatMap(({ days, timeZone }) =>

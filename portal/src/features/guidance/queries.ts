@@ -1,7 +1,7 @@
 import { ApiError, type Schema } from '@calendula/common';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { api, queryClient } from '../../services/api';
-import { showSuccessToast } from '../../services/toast';
+import { showSuccessToast } from '../../ui';
 
 const MAX_UPLOAD_BYTES = { image: 10 * 2 ** 20, video: 200 * 2 ** 20 };
 

@@ -1,11 +1,10 @@
 import { Button, Group, Stack, Text, ThemeIcon } from '@mantine/core';
 import { useLocalStorage } from '@mantine/hooks';
-import { notifications } from '@mantine/notifications';
 import { mdiFingerprint } from '@mdi/js';
 import { browserSupportsWebAuthn } from '@simplewebauthn/browser';
 import { useTranslation } from 'react-i18next';
 import { useStaff } from '../../services/account';
-import { Icon, Panel } from '../../ui';
+import { Icon, Panel, showSuccessToast } from '../../ui';
 import { useAddPasskey, usePasskeys } from './hooks';
 import { PasskeyError } from './PasskeyError';
 
@@ -21,7 +20,7 @@ export function PasskeyOffer() {
 }
 
 function OfferPanel() {
-  const { t } = useTranslation(['passkey', 'common']);
+  const { t } = useTranslation('passkey');
   const [isDismissed, setIsDismissed] = useLocalStorage({
     key: `account/${useStaff().id}/isPasskeyOfferDismissed`,
     defaultValue: false,
@@ -31,11 +30,7 @@ function OfferPanel() {
   if (isDismissed || !hasNoPasskey) return null;
   const confirmAdded = () => {
     setIsDismissed(true);
-    notifications.show({
-      color: 'green',
-      message: t('added'),
-      closeButtonProps: { 'aria-label': t('common:actions.close') },
-    });
+    showSuccessToast(t('added'));
   };
   return (
     <Panel data-print="hidden">

@@ -15,7 +15,7 @@ export function CaseloadTiles() {
   const formatOptional = (value: number | undefined, format: (value: number) => string) =>
     value === undefined ? t('noValue') : format(value);
   return (
-    <SimpleGrid cols={{ base: 2, lg: 4 }}>
+    <SimpleGrid cols={{ base: 2, sm: 4 }}>
       <StatTile
         value={formatOptional(openCount, formatNumber)}
         label={t('tiles.openAlerts', { count: openCount ?? 0 })}
@@ -23,7 +23,10 @@ export function CaseloadTiles() {
       />
       <StatTile
         value={formatOptional(caseload?.recordedTodayCount, (count) =>
-          t('fraction', { count, total: caseload?.activeCount }),
+          t('fraction', {
+            part: formatNumber(count),
+            total: formatNumber(caseload?.activeCount ?? 0),
+          }),
         )}
         label={t('tiles.recordedToday')}
       />

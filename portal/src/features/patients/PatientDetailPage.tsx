@@ -1,11 +1,11 @@
 import { ApiError, type Schema } from '@calendula/common';
-import { Button, Stack, Tabs } from '@mantine/core';
+import { Stack, Tabs } from '@mantine/core';
 import { mdiLockOutline } from '@mdi/js';
 import { lazy, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link, Navigate, useNavigate, useParams } from 'react-router';
+import { Navigate, useNavigate, useParams } from 'react-router';
 import { useRefetchAtMidnight } from '../../services/time';
-import { EmptyState, LazyBoundary, QueryView } from '../../ui';
+import { LazyBoundary, MessagePage, QueryView } from '../../ui';
 import { OpenAlerts } from '../alerts/ParticipantAlerts';
 import { MissedCallNotice } from '../call/MissedCallNotice';
 import { PatientHeader } from './PatientHeader';
@@ -32,28 +32,26 @@ const LAZY_TABS = [
 const TAB_SLUGS = ['timeline' as const, ...LAZY_TABS.map(({ slug }) => slug)];
 
 export function PatientDetailPage() {
+  const { t } = useTranslation('patients');
   const { participantId = '', tab = 'timeline' } = useParams();
   const query = useParticipant(participantId);
   if (!TAB_SLUGS.some((slug) => slug === tab)) {
     return <Navigate to={`/patients/${participantId}`} replace />;
   }
   // Also after she has left the user's care, when the query still holds her record.
-  if (query.error instanceof ApiError && query.error.status === 404) return <PatientRefused />;
+  if (query.error instanceof ApiError && query.error.status === 404) {
+    return (
+      <MessagePage
+        icon={mdiLockOutline}
+        title={t('refused.title')}
+        message={t('refused.message')}
+      />
+    );
+  }
   return (
     <QueryView query={query} skeletonHeights={[60, 44, 320]}>
       {(participant) => <PatientRecord key={participant.id} participant={participant} tab={tab} />}
     </QueryView>
-  );
-}
-
-function PatientRefused() {
-  const { t } = useTranslation(['patients', 'common']);
-  return (
-    <EmptyState icon={mdiLockOutline} title={t('refused.title')} message={t('refused.message')}>
-      <Button component={Link} to="/patients">
-        {t('common:notFound.action')}
-      </Button>
-    </EmptyState>
   );
 }
 

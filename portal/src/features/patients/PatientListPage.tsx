@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Link, useSearchParams } from 'react-router';
 import { useStaff } from '../../services/account';
 import { useRefetchAtMidnight } from '../../services/time';
-import { EmptyState, PageControls, PageHeader, Panel, QueryView, SearchInput } from '../../ui';
+import { EmptyPanel, PageControls, PageHeader, QueryView, SearchInput } from '../../ui';
 import { CaseloadTiles } from './CaseloadTiles';
 import { PatientTable } from './PatientTable';
 import { PAGE_SIZE, usePatientList } from './queries';
@@ -60,12 +60,10 @@ export function PatientListPage() {
           ))}
         </Group>
       </Chip.Group>
-      <QueryView query={list} skeletonHeights={[420]}>
+      <QueryView query={list} skeletonHeights={[44, 56, 56, 56, 56, 56]}>
         {({ items, hasMore }) => {
           if (items.length === 0) {
-            return (
-              <Panel>{isNarrowed ? <NoMatch onClear={clearFilters} /> : <NoPatients />}</Panel>
-            );
+            return isNarrowed ? <NoMatch onClear={clearFilters} /> : <NoPatients />;
           }
           return (
             <>
@@ -87,7 +85,7 @@ export function PatientListPage() {
 function NoMatch({ onClear }: { onClear: () => void }) {
   const { t } = useTranslation('patients');
   return (
-    <EmptyState
+    <EmptyPanel
       icon={mdiAccountSearchOutline}
       title={t('noMatch.title')}
       message={t('noMatch.message')}
@@ -95,7 +93,7 @@ function NoMatch({ onClear }: { onClear: () => void }) {
       <Button variant="default" onClick={onClear}>
         {t('filters.clear')}
       </Button>
-    </EmptyState>
+    </EmptyPanel>
   );
 }
 
@@ -103,7 +101,7 @@ function NoPatients() {
   const { t } = useTranslation('patients');
   const { isCoordinator } = useStaff();
   return (
-    <EmptyState
+    <EmptyPanel
       icon={mdiAccountGroupOutline}
       title={t('empty.title')}
       message={t(isCoordinator ? 'empty.coordinator' : 'empty.clinician')}
@@ -113,6 +111,6 @@ function NoPatients() {
           {t('empty.action')}
         </Button>
       )}
-    </EmptyState>
+    </EmptyPanel>
   );
 }

@@ -105,9 +105,9 @@ function RecordedDays({ row: { recordedDayCount, expectedDayCount } }: { row: Ro
   if (expectedDayCount === 0) return t('noValue');
   return (
     <>
-      {t('percent', { value: Math.round((recordedDayCount / expectedDayCount) * 100) })}
+      {(recordedDayCount / expectedDayCount).toLocaleString(undefined, { style: 'percent' })}
       <Text size="xs" c="dimmed">
-        {t('fraction', { count: recordedDayCount, total: expectedDayCount })}
+        {t('fraction', { part: recordedDayCount, total: expectedDayCount })}
       </Text>
     </>
   );

@@ -6,15 +6,7 @@ import { Fragment, lazy } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStaff } from '../../services/account';
 import { api } from '../../services/api';
-import {
-  EmptyState,
-  ErrorAlert,
-  Icon,
-  LazyBoundary,
-  Panel,
-  QueryView,
-  ShowMoreButton,
-} from '../../ui';
+import { EmptyPanel, ErrorAlert, Icon, LazyBoundary, QueryView, ShowMoreButton } from '../../ui';
 import { PastAlerts } from '../alerts/ParticipantAlerts';
 import { getTimelineKey, useTimeline } from './queries';
 import { TimelineDay } from './TimelineDay';
@@ -61,13 +53,11 @@ function TimelineDays({
   const diaryUpdatedAt = pages[0]?.diaryUpdatedAt;
   if (entries.length === 0) {
     return (
-      <Panel>
-        <EmptyState
-          icon={mdiNotebookOutline}
-          title={t('timeline.empty.title')}
-          message={t('timeline.empty.message')}
-        />
-      </Panel>
+      <EmptyPanel
+        icon={mdiNotebookOutline}
+        title={t('timeline.empty.title')}
+        message={t('timeline.empty.message')}
+      />
     );
   }
   return (

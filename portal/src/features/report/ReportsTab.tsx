@@ -3,7 +3,7 @@ import { Button, Group, NativeSelect, Stack } from '@mantine/core';
 import { mdiChartBoxOutline, mdiPrinterOutline } from '@mdi/js';
 import { useTranslation } from 'react-i18next';
 import { useSearchParams } from 'react-router';
-import { EmptyState, Icon, Panel, QueryView } from '../../ui';
+import { EmptyPanel, Icon, QueryView } from '../../ui';
 import { useReport, useReportCycles } from './queries';
 import { ReportSheet } from './ReportSheet';
 
@@ -19,13 +19,11 @@ export function ReportsTab({ participantId }: { participantId: string }) {
         const chosen = cycles.find(({ id }) => id === searchParams.get('cycle')) ?? cycles[0];
         if (!chosen) {
           return (
-            <Panel>
-              <EmptyState
-                icon={mdiChartBoxOutline}
-                title={t('empty.title')}
-                message={t('empty.message')}
-              />
-            </Panel>
+            <EmptyPanel
+              icon={mdiChartBoxOutline}
+              title={t('empty.title')}
+              message={t('empty.message')}
+            />
           );
         }
         return (

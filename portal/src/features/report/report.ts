@@ -1,6 +1,7 @@
 import { formatDate, type Schema } from '@calendula/common';
 import type { TFunction } from 'i18next';
 import type { PlotProps } from '../../chart/Plot';
+import { getPulseRange } from '../../chart/pulseRange';
 
 export type Report = Schema<'CycleReport'>;
 
@@ -39,6 +40,6 @@ export function buildChart(
     case 'pressure':
       return { kind: 'line', points, series: [buildSeries('systolic'), buildSeries('diastolic')] };
     case 'pulse':
-      return { kind: 'line', points, series: [buildSeries('pulse')] };
+      return { kind: 'line', points, series: [buildSeries('pulse')], range: getPulseRange(days) };
   }
 }

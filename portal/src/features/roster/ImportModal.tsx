@@ -4,8 +4,7 @@ import { mdiFileTableOutline } from '@mdi/js';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showSuccessToast } from '../../services/toast';
-import { Dialog, ErrorAlert, Icon, QueryView } from '../../ui';
+import { Dialog, ErrorAlert, Icon, QueryView, showSuccessToast } from '../../ui';
 import { ImportPreview } from './ImportPreview';
 import { importRoster, useImportPreview, type Upload } from './queries';
 

@@ -3,7 +3,7 @@ import { Text } from '@mantine/core';
 import { mdiFormatListBulleted, mdiMagnify } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DataTable, EmptyState, PageControls, Panel, QueryView } from '../../ui';
+import { DataTable, EmptyPanel, PageControls, QueryView } from '../../ui';
 import { useRosterRows } from './queries';
 import { RosterRow } from './RosterRow';
 
@@ -20,13 +20,11 @@ export function RosterList({ search }: { search: string }) {
     <QueryView query={query} skeletonHeights={[56, 56, 56, 56]}>
       {({ items, pageCount, totalCount }) =>
         items.length === 0 ? (
-          <Panel>
-            <EmptyState
-              icon={search ? mdiMagnify : mdiFormatListBulleted}
-              title={t(`${emptyKey}.title`)}
-              message={t(`${emptyKey}.message`)}
-            />
-          </Panel>
+          <EmptyPanel
+            icon={search ? mdiMagnify : mdiFormatListBulleted}
+            title={t(`${emptyKey}.title`)}
+            message={t(`${emptyKey}.message`)}
+          />
         ) : (
           <>
             <DataTable columns={COLUMNS.map((column) => t(`columns.${column}`))}>

@@ -3,7 +3,7 @@ import { mdiCalendarRangeOutline, mdiPlus } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStaff } from '../../services/account';
-import { EmptyState, Icon, Panel, QueryView } from '../../ui';
+import { EmptyPanel, Icon, Panel, QueryView } from '../../ui';
 import { CancelCyclesModal } from './CancelCyclesModal';
 import { EditCycleModal, PlanCyclesModal } from './CycleFormModals';
 import { CycleTable, type CycleAction } from './CycleTable';
@@ -26,15 +26,13 @@ export function CyclesTab({ participantId }: { participantId: string }) {
       <QueryView query={query} skeletonHeights={[320]}>
         {(cycles) =>
           cycles.length === 0 ? (
-            <Panel>
-              <EmptyState
-                icon={mdiCalendarRangeOutline}
-                title={t('cycles.empty')}
-                message={t(isCoordinator ? 'cycles.emptyHint' : 'cycles.readOnly')}
-              >
-                {planButton}
-              </EmptyState>
-            </Panel>
+            <EmptyPanel
+              icon={mdiCalendarRangeOutline}
+              title={t('cycles.empty')}
+              message={t(isCoordinator ? 'cycles.emptyHint' : 'cycles.readOnly')}
+            >
+              {planButton}
+            </EmptyPanel>
           ) : (
             <Panel title={t('cycles.title')} aside={planButton}>
               <CycleTable cycles={cycles} onAction={isCoordinator ? setDialog : undefined} />

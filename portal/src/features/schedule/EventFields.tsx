@@ -8,7 +8,7 @@ import type { SaveFormOptions } from '../../ui';
 import { formatDay, isValidDate, MAX_DATE, MIN_DATE } from './dates';
 import { useScheduleForm } from './useScheduleForm';
 
-export type EventValues = {
+type EventValues = {
   details: Schema<'ScheduledEventDetails'>;
   participantIds: string[];
   recurrence: 'once' | 'everyCycle';

@@ -37,7 +37,7 @@ export function EventTable({ leadTitle, rows }: { leadTitle: string; rows: Event
             <Table.Th w="16%">{t('columns.time')}</Table.Th>
             <Table.Th>{t('columns.event')}</Table.Th>
             <Table.Th w={84}>
-              <VisuallyHidden>{t('columns.actions')}</VisuallyHidden>
+              <VisuallyHidden>{t('actionsColumn', { ns: 'common' })}</VisuallyHidden>
             </Table.Th>
           </Table.Tr>
         </Table.Thead>

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 import { useStaff } from '../../services/account';
 import { useSiteToday } from '../../services/time';
-import { EmptyState, Icon, PageHeader, Panel, QueryView, ShowMoreButton } from '../../ui';
+import { EmptyPanel, Icon, PageHeader, Panel, QueryView, ShowMoreButton } from '../../ui';
 import { AddEventModal } from './AddEventModal';
 import { formatRange } from './dates';
 import { EventTable } from './EventTable';
@@ -64,13 +64,11 @@ function Agenda({ items }: { items: Item[] }) {
   const { t } = useTranslation('schedule');
   if (items.length === 0) {
     return (
-      <Panel>
-        <EmptyState
-          icon={mdiCalendarBlankOutline}
-          title={t('agenda.empty')}
-          message={t('events.emptyHint')}
-        />
-      </Panel>
+      <EmptyPanel
+        icon={mdiCalendarBlankOutline}
+        title={t('agenda.empty')}
+        message={t('events.emptyHint')}
+      />
     );
   }
   const dates = [...new Set(items.map(({ event }) => event.date))];

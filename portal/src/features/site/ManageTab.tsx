@@ -13,7 +13,7 @@ export function ManageTab({ participantId }: { participantId: string }) {
   return (
     <QueryView query={useEnrolment(participantId)} skeletonHeights={[240, 160]}>
       {(enrolment) => (
-        <SimpleGrid cols={{ base: 1, md: 2 }}>
+        <SimpleGrid cols={{ base: 1, sm: 2 }}>
           <Stack>
             <ContactPanel enrolment={enrolment} />
             <CareTeamPanel participantId={participantId} />

@@ -42,7 +42,7 @@ function SettingsTab({ tab }: { tab: keyof typeof PANELS_BY_TAB }) {
   return (
     <QueryView query={useSiteSettings()} skeletonHeights={[320]}>
       {(settings) => (
-        <SimpleGrid cols={{ base: 1, md: 2 }}>
+        <SimpleGrid cols={{ base: 1, sm: 2 }}>
           <Panels settings={settings} />
         </SimpleGrid>
       )}

@@ -4,7 +4,6 @@ import { isNotEmpty, useForm } from '@mantine/form';
 import { mdiPlus } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showSuccessToast } from '../../services/toast';
 import {
   DiscardDialog,
   FormModal,
@@ -13,6 +12,7 @@ import {
   PageHeader,
   Panel,
   validateAndFocus,
+  showSuccessToast,
 } from '../../ui';
 import { usePublishQuestionSet } from './queries';
 import { QuestionFields } from './QuestionFields';

@@ -20,7 +20,7 @@ export function SurveyAnswers({ survey, result, questionSet }: Props) {
   const { site } = useStaff();
   const { title, version, questions, isValidated, attribution } = questionSet;
   const facts = [
-    `${title}, ${t('version', { version }).toLowerCase()}`,
+    t('answers.source', { title, version }),
     t('answers.count', { answered: survey.answers.length, total: questions.length }),
     survey.recordedAt &&
       t('answers.submitted', { time: formatDate(survey.recordedAt, 'dateTime', site.timeZone) }),

@@ -4,7 +4,7 @@ import { mdiClipboardTextOutline } from '@mdi/js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TrendChart } from '../../chart/TrendChart';
-import { EmptyState, Panel, QueryView, TableHead } from '../../ui';
+import { EmptyPanel, Panel, QueryView, TableHead } from '../../ui';
 import { useParticipantSurveys } from './queries';
 import { SurveyAnswers } from './SurveyAnswers';
 
@@ -27,13 +27,11 @@ export function SurveysTab({ participantId }: { participantId: string }) {
       {({ surveys, questionSets }) => {
         if (surveys.length === 0) {
           return (
-            <Panel>
-              <EmptyState
-                icon={mdiClipboardTextOutline}
-                title={t('empty.title')}
-                message={t('empty.message')}
-              />
-            </Panel>
+            <EmptyPanel
+              icon={mdiClipboardTextOutline}
+              title={t('empty.title')}
+              message={t('empty.message')}
+            />
           );
         }
         const submitted = surveys.filter(({ result }) => result);

@@ -1,19 +1,11 @@
 import { formatDate, type Schema } from '@calendula/common';
 import { SimpleGrid } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
+import { getPulseRange } from '../../chart/pulseRange';
 import { TrendChart } from '../../chart/TrendChart';
 import { Panel } from '../../ui';
 
 const MAX_TICK_COUNT = 4;
-
-/** Spans at least 40 to 120, since an axis fitted to the data makes normal variation look alarming. */
-function getPulseRange(days: Schema<'VitalsDay'>[]): [number, number] {
-  const pulses = days.flatMap(({ pulse }) => pulse ?? []);
-  return [
-    Math.floor(Math.min(40, ...pulses) / 20) * 20,
-    Math.ceil(Math.max(120, ...pulses) / 20) * 20,
-  ];
-}
 
 export function VitalsCharts({ days }: { days: Schema<'VitalsDay'>[] }) {
   const { t } = useTranslation('vitals');

@@ -28,6 +28,10 @@ type NumberField = (typeof NUMBER_FIELDS)[number];
 /** NumberInput gives text for a value such as "38.0", so a number may be a string here. */
 type Values = Record<NumberField['name'], number | string> & { onCallEmail: string };
 
+function formatRange(min: number, max: number) {
+  return { min: min.toLocaleString(), max: max.toLocaleString() };
+}
+
 function buildSettings(values: Values): Schema<'SiteAlertSettings'> {
   const thresholds = THRESHOLD_FIELDS.map(({ name }) => [name, Number(values[name])]);
   return {
@@ -79,7 +83,9 @@ function AlertSettingsModal({ values, onClose }: { values: Values; onClose: () =
   const buildRangeRule =
     ({ min, max }: NumberField) =>
     (value: number | string) =>
-      Number(value) >= min && Number(value) <= max ? null : t('alerts.outOfRange', { min, max });
+      Number(value) >= min && Number(value) <= max
+        ? null
+        : t('alerts.outOfRange', formatRange(min, max));
   const { form, modalProps } = useSiteForm({
     initialValues: values,
     validate: Object.fromEntries(NUMBER_FIELDS.map((field) => [field.name, buildRangeRule(field)])),
@@ -90,11 +96,12 @@ function AlertSettingsModal({ values, onClose }: { values: Values; onClose: () =
   return (
     <FormModal title={t('alerts.formTitle')} size="lg" {...modalProps}>
       <SimpleGrid cols={{ base: 1, xs: 2 }}>
-        {NUMBER_FIELDS.map(({ name, min, max, fractionDigits }) => (
+        {NUMBER_FIELDS.map(({ name, min, max, fractionDigits }, index) => (
           <NumberInput
             key={name}
+            data-autofocus={index === 0 || undefined}
             label={t(`alerts.fields.${name}.label`)}
-            description={t('alerts.range', { min, max })}
+            description={t('alerts.range', formatRange(min, max))}
             decimalScale={fractionDigits}
             allowNegative={false}
             hideControls

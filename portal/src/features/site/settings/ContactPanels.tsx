@@ -58,9 +58,10 @@ function ContactsModal({
   });
   return (
     <FormModal title={t('contacts.formTitle')} {...modalProps}>
-      {[...URGENT_FIELDS, ...STAFF_FIELDS].map(({ name, type, maxLength }) => (
+      {[...URGENT_FIELDS, ...STAFF_FIELDS].map(({ name, type, maxLength }, index) => (
         <TextInput
           key={name}
+          data-autofocus={index === 0 || undefined}
           label={t(`contacts.fields.${name}.label`)}
           type={type}
           maxLength={maxLength}

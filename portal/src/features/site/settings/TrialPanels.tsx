@@ -8,12 +8,13 @@ import { ContentApprovalModal, SiteDetailsModal, TrialModal } from './TrialModal
 
 export function TrialPanels({ settings }: { settings: Schema<'SiteSettings'> }) {
   const { t } = useTranslation('site');
-  const { trial, details, contentApproval } = settings;
+  const { trial, details, contentApproval, isLeadSite } = settings;
   return (
     <>
       <EditablePanel
         title={t('trial.title')}
-        note={t('trial.sharedNote')}
+        note={t(isLeadSite ? 'trial.sharedNote' : 'trial.readOnlyNote')}
+        isReadOnly={!isLeadSite}
         renderModal={(onClose) => <TrialModal trial={trial} onClose={onClose} />}
       >
         <DetailList
