@@ -33,6 +33,7 @@ const DATE_FORMATS = {
   time: { hour: 'numeric', minute: '2-digit' },
   weekday: { weekday: 'long' },
   weekdayShort: { weekday: 'short' },
+  weekdayInitial: { weekday: 'narrow' },
   dayMonth: { day: 'numeric', month: 'long' },
   dayMonthShort: { day: 'numeric', month: 'short' },
   weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },

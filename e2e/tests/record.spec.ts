@@ -174,13 +174,14 @@ test('an earlier day is read-only', async ({ stack, openApp }) => {
   const app = await openApp(await signInToDemo(stack, 'patient@example.org'));
   await app.getByRole('button', { name: /See earlier days/ }).click();
   const latestDay = app.getByRole('button', { name: /Tiredness/ }).first();
-  await latestDay.waitFor();
+  await expect(app.getByRole('heading', { name: 'Cycle 1', exact: true })).toBeVisible();
   await checkScreen(app, 'diary');
 
   await latestDay.click();
 
   await expect(app.getByText("Earlier days can't be changed.")).toBeVisible();
   await expect(app.getByRole('button', { name: "Change today's record" })).toHaveCount(0);
+  await expect(app.getByText(/^None of: /).first()).toBeVisible();
   await checkScreen(app, 'diary-day');
 });
 

@@ -97,6 +97,7 @@ test('a cycle with no records says so, and keeps the tab bar', async ({ site, op
 
   await expect(app.getByText('There are no records for this cycle.')).toBeVisible();
   await expect(app.getByRole('tab', { name: 'Reports', selected: true })).toBeVisible();
+  await expect(app.getByText(/nothing to chart for: emotional temperature, steps/)).toBeVisible();
   await checkScreen(app, 'report-no-records');
 });
 

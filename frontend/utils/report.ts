@@ -1,4 +1,10 @@
-import { formatDate, formatNumber, shiftDate, type ChartData, type Schema } from '@calendula/common';
+import {
+  formatDate,
+  formatNumber,
+  shiftDate,
+  type ChartData,
+  type Schema,
+} from '@calendula/common';
 import type { TFunction } from 'i18next';
 
 export type Report = Schema<'CycleReport'>;
@@ -71,6 +77,10 @@ export interface ReportChart extends ChartData {
   title: string;
   caption: string;
   range?: [number, number];
+}
+
+export function hasValues({ series }: ChartData): boolean {
+  return series.some(({ values }) => values.some((value) => value !== null));
 }
 
 /** Returns the charts of a report, for the screen and the PDF. */

@@ -10,6 +10,7 @@ import { useCycles } from '../../services/calendar/cycles';
 import { useEvents, useRecordedDates } from '../../services/calendar/events';
 import { NotificationScheduler } from '../../services/calendar/notifications';
 import { useStoredReminderSettings } from '../../services/calendar/reminderSettings';
+import { useNotificationPermission } from '../../services/notificationPermission';
 import { useSurveys } from '../../services/survey/queries';
 import { useQueuedWrites } from '../../services/sync/hooks';
 
@@ -64,8 +65,12 @@ function useReminders(scheduler: NotificationScheduler, foregroundCount: number)
 
 /** A closed app uploads nothing, so these notifications do not depend on the reminder settings. */
 function useUnsentAlert(scheduler: NotificationScheduler, foregroundCount: number) {
+  const { permission } = useNotificationPermission();
   const isUnsent = useQueuedWrites().some(
     ({ payload, status }) => payload.isAlerting && status === 'waiting',
   );
-  useEffect(() => scheduler.setUnsentAlert(isUnsent), [scheduler, isUnsent, foregroundCount]);
+  useEffect(
+    () => scheduler.setUnsentAlert(isUnsent),
+    [scheduler, isUnsent, permission, foregroundCount],
+  );
 }

@@ -75,6 +75,6 @@ const useStyles = createStyles(({ spacing }) => ({
   summary: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   title: { alignSelf: 'stretch' },
   facts: { gap: spacing.lg },
-  fact: { flexDirection: 'row', gap: spacing.md },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   factTexts: { flex: 1 },
 }));

@@ -76,7 +76,7 @@ export function PlanForm({ title, eventId, initialDraft }: Props) {
       <TextField
         ref={titleRef}
         label={t('form.title')}
-        placeholder={t('form.titleExample')}
+        hint={t('form.titleExample')}
         value={draft.title}
         maxLength={MAX_TITLE_LENGTH}
         error={isSubmitted && errors.title ? t(`form.errors.${errors.title}`) : undefined}

@@ -2,18 +2,16 @@ import { formatDate } from '@calendula/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createStyles } from '../../hooks/useTheme';
 import { useReminderControls } from '../../services/calendar/reminderSettings';
 import { useDiary } from '../../services/record/queries';
 import { setClockTime } from '../../utils/clockTime';
 import { createReminderSettings } from '../../utils/reminders';
-import { Button, Card, Heading, IconCircle, Notice, Text } from '../ui';
+import { Button, Card, Notice, RowContent } from '../ui';
 import { RefusalNotice } from './RefusalNotice';
 
 /** Offers reminders once there is a saved record, until the patient has chosen either way. */
 export function ReminderOffer() {
   const { t } = useTranslation(['calendar', 'common']);
-  const styles = useStyles();
   const hasRecord = useDiary().entries.size > 0;
   const { settings, permission, hasStorageError, saveSettings, saveAfterPrompt } =
     useReminderControls();
@@ -34,11 +32,12 @@ export function ReminderOffer() {
   };
   return (
     <Card>
-      <View style={styles.header}>
-        <IconCircle name="bell-outline" tone="accent" />
-        <Heading style={styles.title}>{t('offer.title')}</Heading>
-      </View>
-      <Text color="textSecondary">{t('offer.message', { time })}</Text>
+      <RowContent
+        icon="bell-outline"
+        tone="accent"
+        title={t('offer.title')}
+        subtitle={t('offer.message', { time })}
+      />
       <View>
         <Button label={t('offer.accept')} onPress={acceptOffer} />
         <Button
@@ -50,8 +49,3 @@ export function ReminderOffer() {
     </Card>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flex: 1 },
-}));

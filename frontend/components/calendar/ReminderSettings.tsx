@@ -9,7 +9,7 @@ import {
   type ReminderKind,
   type ReminderSettings as Settings,
 } from '../../utils/reminders';
-import { Card, IconCircle, Notice, Skeleton, Text } from '../ui';
+import { Card, Notice, RowContent, Skeleton, Text } from '../ui';
 import { PickerField } from './PickerField';
 import { RefusalNotice } from './RefusalNotice';
 
@@ -70,15 +70,13 @@ function ReminderRow({ kind, setting, onChange }: RowProps) {
           accessible={false}
           tabIndex={-1}
           onPress={() => onChange({ ...setting, isOn: !setting.isOn })}
-          style={[styles.row, styles.fill]}
+          style={styles.fill}
         >
-          <IconCircle name={ICONS[kind]} />
-          <View style={styles.fill}>
-            <Text variant="label">{t(`settings.${kind}.title`)}</Text>
-            <Text variant="caption" color="textSecondary">
-              {t(`settings.${kind}.detail`)}
-            </Text>
-          </View>
+          <RowContent
+            icon={ICONS[kind]}
+            title={t(`settings.${kind}.title`)}
+            subtitle={t(`settings.${kind}.detail`)}
+          />
         </Pressable>
         <Switch
           aria-label={t(`settings.${kind}.switch`)}

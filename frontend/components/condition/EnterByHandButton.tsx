@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../ui';
 
 /** Replaces a monitor screen with the form for a manual reading. */
-export function EnterByHandButton() {
+export function EnterByHandButton({ isPrimary = false }) {
   const { t } = useTranslation('condition');
   return (
     <Button
       label={t('enterByHand')}
-      variant="plain"
+      variant={isPrimary ? 'primary' : 'plain'}
       onPress={() => router.replace('/readings/new')}
     />
   );

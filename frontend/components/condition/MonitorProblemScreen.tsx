@@ -36,7 +36,7 @@ export function MonitorProblemScreen({ header, problem, task, onRetry }: Props) 
           {problem !== 'unsupported' && (
             <Button label={t('common:actions.retry')} onPress={onRetry} />
           )}
-          <EnterByHandButton />
+          <EnterByHandButton isPrimary={problem === 'unsupported'} />
         </>
       }
     >

@@ -1,6 +1,8 @@
 import { formatDate, listDates, shiftDate } from '@calendula/common';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { useFontScale } from '../../hooks/useFontScale';
 import { createStyles } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { useReadings, useStepTotals } from '../../services/condition/queries';
@@ -10,6 +12,8 @@ import { TrendChart } from '../chart/TrendChart';
 import { Card, Heading, QueryView } from '../ui';
 
 const DAY_COUNT = 7;
+/** The screen width, in dp at normal text size, from which seven names such as "Wed" fit an axis. */
+const MIN_WIDTH_FOR_DAY_NAMES = 350;
 
 /** Spans at least 40 to 120, since an axis fitted to the data makes normal variation look alarming. */
 function getPulseRange(values: (number | null)[]): [number, number] {
@@ -23,10 +27,11 @@ export function WeekTrends() {
   const readingsQuery = useReadings();
   const stepsQuery = useStepTotals();
   const today = useToday();
+  const fitsDayNames = useWindowDimensions().width / useFontScale() >= MIN_WIDTH_FOR_DAY_NAMES;
   const dates = listDates(shiftDate(today, 1 - DAY_COUNT), DAY_COUNT);
   const points = dates.map((date) => ({
     label: formatDate(date, 'weekdayDayMonth'),
-    tick: formatDate(date, 'weekdayShort'),
+    tick: formatDate(date, fitsDayNames ? 'weekdayShort' : 'weekdayInitial'),
   }));
   const query = {
     data: readingsQuery.data &&

@@ -7,6 +7,7 @@ import { createStyles } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { useEntryOfAnyDate, useSymptomsOfVersion } from '../../services/record/history';
 import type { DiaryEntry } from '../../utils/diary';
+import { getMoodLevel } from '../record/moodLevels';
 import { Photo } from '../record/Photo';
 import { useEntryWording } from '../record/useEntryWording';
 import {
@@ -82,12 +83,16 @@ function EntryDetails({ entry, isLocked }: { entry: DiaryEntry; isLocked: boolea
         <ListRow
           title={t('scaleAnswer', { number: entry.emotionTemp, max: 100 })}
           subtitle={t('mood.caption')}
-          icon="emoticon-outline"
+          icon={getMoodLevel(entry.emotionTemp).icon}
         />
       )}
       {isLocked && <Notice icon="lock-outline" message={t('diary.locked')} />}
     </>
   );
+}
+
+function listOptionLabels({ options = [] }: Schema<'Question'>): string {
+  return options.flatMap(({ label, isRetired }) => (isRetired ? [] : label)).join('; ');
 }
 
 function ItemCard({ item, symptom }: { item: Schema<'SymptomItem'>; symptom?: Schema<'Symptom'> }) {
@@ -111,7 +116,11 @@ function ItemCard({ item, symptom }: { item: Schema<'SymptomItem'>; symptom?: Sc
               <Text variant="caption" color="textSecondary">
                 {question.text}
               </Text>
-              <Text>{describeAnswer(question, answer)}</Text>
+              <Text>
+                {answer.optionIds?.length === 0
+                  ? t('diary.noneOf', { options: listOptionLabels(question) })
+                  : describeAnswer(question, answer)}
+              </Text>
             </View>
           )
         );

@@ -1,10 +1,11 @@
-import { formatDate } from '@calendula/common';
+import { formatDate, getCycleDay, type IsoDate } from '@calendula/common';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { createStyles } from '../../hooks/useTheme';
+import { useCycles } from '../../services/calendar/cycles';
 import { useOlderEntries } from '../../services/record/history';
 import { useCatalogue, useDiary } from '../../services/record/queries';
 import type { DiaryEntry } from '../../utils/diary';
@@ -12,6 +13,7 @@ import {
   Button,
   EmptyState,
   GradeBadge,
+  Heading,
   ListRow,
   Notice,
   QueryView,
@@ -30,6 +32,22 @@ export function DiaryScreen() {
     ...[...entries.values()].sort((first, second) => (first.date < second.date ? 1 : -1)),
     ...(older.data?.pages.flat() ?? []).map((entry) => ({ ...entry, isWaiting: false })),
   ];
+  const cycles = useCycles().data ?? [];
+  const getSectionTitle = (date: IsoDate) => {
+    const number = getCycleDay(cycles, date)?.cycle.number;
+    return number ? t('diary.cycle', { number }) : t('diary.noCycle');
+  };
+  const renderRow = (entry: DiaryEntry, previous: DiaryEntry | undefined) => {
+    const title = getSectionTitle(entry.date);
+    const startsSection =
+      cycles.length > 0 && title !== (previous && getSectionTitle(previous.date));
+    return (
+      <>
+        {startsSection && <Heading style={styles.section}>{title}</Heading>}
+        <DiaryRow entry={entry} />
+      </>
+    );
+  };
   return (
     <Screen header={<StackHeader title={t('diary.title')} />} isScrollable={false}>
       <FlatList
@@ -37,7 +55,7 @@ export function DiaryScreen() {
         tabIndex={0}
         data={rows}
         keyExtractor={({ date }) => date}
-        renderItem={({ item }) => <DiaryRow entry={item} />}
+        renderItem={({ item, index }) => renderRow(item, rows[index - 1])}
         contentContainerStyle={styles.list}
         onEndReached={() =>
           void (older.hasNextPage && older.fetchNextPage({ cancelRefetch: false }))
@@ -89,4 +107,5 @@ function DiaryRow({ entry }: { entry: DiaryEntry }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   list: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  section: { paddingVertical: spacing.sm },
 }));

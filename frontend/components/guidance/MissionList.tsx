@@ -1,9 +1,8 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { createStyles } from '../../hooks/useTheme';
 import { countDone, type Mission } from '../../utils/missions';
-import { Card, Heading, IconCircle, ProgressBar, Text } from '../ui';
+import { Card, Heading, ProgressBar, RowContent } from '../ui';
 import { MissionRow } from './MissionRow';
 
 const PURPOSES = ['get_help', 'self_care'] as const;
@@ -39,19 +38,12 @@ function ProgressCard({ missions }: { missions: Mission[] }) {
   const isComplete = doneCount === count;
   return (
     <Card style={styles.progress}>
-      <View style={styles.summary}>
-        <IconCircle
-          name={isComplete ? 'check' : 'hand-heart-outline'}
-          tone={isComplete ? 'success' : 'highlight'}
-          size={52}
-        />
-        <View style={styles.summaryTexts}>
-          <Text variant="heading">{t('progress.count', { doneCount, count })}</Text>
-          <Text variant="caption" color="textSecondary">
-            {t(isComplete ? 'progress.allDone' : 'progress.hint')}
-          </Text>
-        </View>
-      </View>
+      <RowContent
+        icon={isComplete ? 'check' : 'hand-heart-outline'}
+        tone={isComplete ? 'success' : 'highlight'}
+        title={t('progress.count', { doneCount, count })}
+        subtitle={t(isComplete ? 'progress.allDone' : 'progress.hint')}
+      />
       <ProgressBar label={t('progress.label')} value={doneCount} max={count} />
     </Card>
   );
@@ -60,6 +52,4 @@ function ProgressCard({ missions }: { missions: Mission[] }) {
 const useStyles = createStyles(({ radius, spacing }) => ({
   section: { marginTop: spacing.sm },
   progress: { gap: spacing.lg, borderRadius: radius.tile },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  summaryTexts: { flex: 1, gap: 2 },
 }));

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsTextLarge } from '../../hooks/useFontScale';
 import { createStyles } from '../../hooks/useTheme';
 import { formatDuration, listImageIds } from '../../utils/guidanceMedia';
 import type { Mission } from '../../utils/missions';
@@ -11,6 +12,7 @@ import { useSymptomLabel } from './useSymptomLabel';
 export function MissionRow({ mission }: { mission: Mission }) {
   const { t } = useTranslation('guidance');
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const { id, content } = mission.guidance;
   const symptomLabel = useSymptomLabel(mission.symptom);
   const details = {
@@ -35,7 +37,9 @@ export function MissionRow({ mission }: { mission: Mission }) {
       onPress={() => router.push(`/mission/${id}`)}
     >
       <Card style={styles.row}>
-        <Illustration imageId={listImageIds(content)[0]} fallbackSize={48} style={styles.image} />
+        {!isTextLarge && (
+          <Illustration imageId={listImageIds(content)[0]} fallbackSize={48} style={styles.image} />
+        )}
         <View style={styles.texts}>
           <Text variant="caption" color="textSecondary">
             {symptomLabel}

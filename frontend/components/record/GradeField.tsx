@@ -28,7 +28,9 @@ export function GradeField({ symptom, value, onChange }: Props) {
   return (
     <>
       <View style={styles.field}>
-        <Heading variant="title">{t('gradeQuestion')}</Heading>
+        <Heading variant="title" style={styles.question}>
+          {t('gradeQuestion')}
+        </Heading>
         <View role="radiogroup" aria-label={t('gradeQuestion')} style={styles.grades}>
           {GRADES.map((grade) => (
             <Choice
@@ -51,7 +53,8 @@ export function GradeField({ symptom, value, onChange }: Props) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ spacing, typography }) => ({
+  question: { fontSize: typography.heading.fontSize + 4 },
   field: { gap: spacing.md },
   grades: { gap: spacing.sm },
 }));

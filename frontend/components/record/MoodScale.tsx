@@ -3,18 +3,10 @@ import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStyles } from '../../hooks/useTheme';
 import { Card, Choice, Icon, IconButton, ProgressBar, Text } from '../ui';
+import { getMoodLevel, MOOD_LEVELS } from './moodLevels';
 
 const MAX_VALUE = 100;
 const FINE_STEP = 5;
-const LEVEL_SPACING = 25;
-
-const LEVELS = [
-  { value: 100, name: 'veryGood', icon: 'emoticon-excited-outline' },
-  { value: 75, name: 'good', icon: 'emoticon-happy-outline' },
-  { value: 50, name: 'middling', icon: 'emoticon-neutral-outline' },
-  { value: 25, name: 'low', icon: 'emoticon-sad-outline' },
-  { value: 0, name: 'veryLow', icon: 'emoticon-cry-outline' },
-] as const;
 
 interface Props {
   value: number | undefined;
@@ -26,12 +18,11 @@ export function MoodScale({ value, onChange }: Props) {
   const { t } = useTranslation('record');
   const styles = useStyles();
   useAnnouncement(value?.toString());
-  const nearestLevel =
-    value === undefined ? undefined : Math.round(value / LEVEL_SPACING) * LEVEL_SPACING;
+  const nearestLevel = value === undefined ? undefined : getMoodLevel(value);
   return (
     <>
       <View role="radiogroup" aria-label={t('mood.title')} style={styles.levels}>
-        {LEVELS.map((level) => (
+        {MOOD_LEVELS.map((level) => (
           <Choice
             key={level.value}
             role="radio"
@@ -40,10 +31,10 @@ export function MoodScale({ value, onChange }: Props) {
               <Icon
                 name={level.icon}
                 size={34}
-                color={level.value === nearestLevel ? 'text' : 'primary'}
+                color={level === nearestLevel ? 'text' : 'primary'}
               />
             }
-            isSelected={level.value === nearestLevel}
+            isSelected={level === nearestLevel}
             onPress={() => onChange(level.value)}
           />
         ))}

@@ -35,6 +35,8 @@ const useStyles = createStyles(({ colors, radius }) => ({
     width: 84,
     height: 84,
     borderRadius: radius.input,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
     backgroundColor: colors.surfaceMuted,
   },
 }));

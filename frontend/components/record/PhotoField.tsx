@@ -41,22 +41,26 @@ export function PhotoField({ symptomId }: { symptomId: string }) {
 
   return (
     <View style={styles.field}>
-      <Text variant="label">{t('photos.title')}</Text>
-      <Text variant="caption" color="textSecondary">
-        {t('photos.hint', { count: MAX_PHOTOS_PER_SYMPTOM })}
-      </Text>
-      <View style={styles.row}>
-        {item.photoIds.map((photoId, index) => (
-          <View key={photoId} style={styles.thumbnail}>
-            <Photo photoId={photoId} label={t('photos.label', { number: index + 1 })} />
-            <IconButton
-              label={t('photos.remove', { number: index + 1 })}
-              icon="trash-can-outline"
-              onPress={() => setPhotoIds(item.photoIds.filter((id) => id !== photoId))}
-            />
-          </View>
-        ))}
+      <View>
+        <Text variant="label">{t('photos.title')}</Text>
+        <Text variant="caption" color="textSecondary">
+          {t('photos.hint', { count: MAX_PHOTOS_PER_SYMPTOM })}
+        </Text>
       </View>
+      {item.photoIds.length > 0 && (
+        <View style={styles.row}>
+          {item.photoIds.map((photoId, index) => (
+            <View key={photoId} style={styles.thumbnail}>
+              <Photo photoId={photoId} label={t('photos.label', { number: index + 1 })} />
+              <IconButton
+                label={t('photos.remove', { number: index + 1 })}
+                icon="trash-can-outline"
+                onPress={() => setPhotoIds(item.photoIds.filter((id) => id !== photoId))}
+              />
+            </View>
+          ))}
+        </View>
+      )}
       {item.photoIds.length < MAX_PHOTOS_PER_SYMPTOM && (
         <View style={styles.row}>
           {(['camera', 'library'] as const).map((source) => (
@@ -88,7 +92,7 @@ export function PhotoField({ symptomId }: { symptomId: string }) {
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  field: { gap: spacing.xs, marginTop: spacing.sm },
+  field: { gap: spacing.sm, marginTop: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   thumbnail: { alignItems: 'center' },
   button: { flexGrow: 1, backgroundColor: colors.surfaceMuted },

@@ -5,7 +5,14 @@ import { View } from 'react-native';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useToday } from '../../hooks/useToday';
 import { useReports } from '../../services/report/queries';
-import { formatPeriod, listCharts, listFigures, type Report } from '../../utils/report';
+import {
+  formatPeriod,
+  hasValues,
+  listCharts,
+  listFigures,
+  type Report,
+  type ReportChart,
+} from '../../utils/report';
 import { buildReportDocument } from '../../utils/reportDocument';
 import { TrendChart } from '../chart/TrendChart';
 import {
@@ -88,17 +95,11 @@ export function CycleReportScreen() {
 function ReportCards({ report }: { report: Report }) {
   const { t } = useTranslation('report');
   const { gapEntryCount } = report.figures;
-  const [emotionChart, ...bodyCharts] = listCharts(report, t).map(({ caption, ...chart }) => (
-    <Card key={chart.title}>
-      <View>
-        <Heading>{chart.title}</Heading>
-        <Text variant="caption" color="textSecondary">
-          {caption}
-        </Text>
-      </View>
-      <TrendChart {...chart} />
-    </Card>
-  ));
+  const charts = listCharts(report, t);
+  const [emotionChart, ...bodyCharts] = charts.map(
+    (chart) => hasValues(chart) && <ChartCard key={chart.title} {...chart} />,
+  );
+  const emptyTitles = charts.filter((chart) => !hasValues(chart)).map(({ title }) => title);
   return (
     <>
       <FreshnessNotice />
@@ -117,7 +118,27 @@ function ReportCards({ report }: { report: Report }) {
       {emotionChart}
       <SymptomSummary report={report} />
       {bodyCharts}
+      {emptyTitles.length > 0 && (
+        <Notice
+          icon="chart-line"
+          message={t('charts.empty', { titles: emptyTitles.join(', ').toLowerCase() })}
+        />
+      )}
       <FigureTable report={report} />
     </>
+  );
+}
+
+function ChartCard({ caption, ...chart }: ReportChart) {
+  return (
+    <Card>
+      <View>
+        <Heading>{chart.title}</Heading>
+        <Text variant="caption" color="textSecondary">
+          {caption}
+        </Text>
+      </View>
+      <TrendChart {...chart} />
+    </Card>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsTextLarge } from '../../hooks/useFontScale';
 import { createStyles } from '../../hooks/useTheme';
 import { IconButton, LiveText, SegmentedControl } from '../ui';
 
@@ -14,8 +15,9 @@ interface Props {
 export function WeekPicker({ weekCount, weekIndex, onChange }: Props) {
   const { t } = useTranslation('report');
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   if (weekCount === 1) return null;
-  if (weekCount <= MAX_SEGMENT_COUNT) {
+  if (weekCount <= MAX_SEGMENT_COUNT && !isTextLarge) {
     const options = Array.from({ length: weekCount }, (_, index) => ({
       value: index,
       label: t('grid.week', { number: index + 1 }),
