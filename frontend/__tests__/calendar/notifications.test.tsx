@@ -170,6 +170,16 @@ it('repeats a notification about an unsent alert, with reminders off', async () 
   expect(notifier.scheduled.get('unsent/60')?.repeatsHourly).toBe(true);
 });
 
+it('schedules that notification as soon as the permission is granted', async () => {
+  const notifier = createNotifierStandIn();
+  await renderHarness(notifier);
+  await pressButton('Save alert');
+
+  await toggleSwitch('Survey reminder');
+
+  expect(notifier.scheduled.has('unsent/5')).toBe(true);
+});
+
 it('stops that notification once the alert is sent', async () => {
   const notifier = createNotifierStandIn({ permission: 'granted' });
   const { api } = await renderHarness(notifier);

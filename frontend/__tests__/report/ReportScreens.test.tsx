@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { CycleReportScreen } from '../../components/report/CycleReportScreen';
 import { ReportEffects } from '../../components/report/ReportEffects';
 import { ReportsScreen } from '../../components/report/ReportsScreen';
@@ -7,6 +8,13 @@ import { renderScreen } from '../support/renderScreen';
 import { buildReport, FIRST_CYCLE } from './fixtures';
 
 const report = buildReport({ 1: { nausea: 2 }, 2: {}, 9: { nausea: 1 } });
+
+/** Jest's React Native starts with a font scale of 2. */
+function setFontScale(fontScale: number) {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+}
+
+beforeEach(() => setFontScale(1));
 
 async function openReport(shown = report) {
   const sharePdf = jest.fn<Promise<void>, [PdfDocument]>().mockResolvedValue();
@@ -78,6 +86,14 @@ it('steps through the weeks of a long cycle', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Week after' }));
 
   expect(screen.getByText('Week 2 of 6')).toBeOnTheScreen();
+});
+
+it('steps through the weeks when the text is too large for three segments', async () => {
+  setFontScale(2);
+
+  await openReport();
+
+  expect(screen.getByText('Week 1 of 3')).toBeOnTheScreen();
 });
 
 it('shows no mean for a cycle with no entries', async () => {
