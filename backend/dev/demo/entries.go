@@ -44,7 +44,7 @@ func (s *site) loadEntries(ctx context.Context) error {
 				continue
 			}
 			write := s.buildEntry(p, date, random)
-			if _, err := entry.Save(p.Authenticate(ctx), s.withTime(write.RecordedAt), write); err != nil {
+			if _, err := entry.NewSaver(s.withTime(write.RecordedAt)).Save(p.Authenticate(ctx), write); err != nil {
 				return fmt.Errorf("save entry of %s on %s: %w", p.Code, write.Date, err)
 			}
 		}

@@ -60,7 +60,7 @@ func (s *site) loadFollowUp(ctx context.Context, p patient, event followUp) erro
 	// The write names no base revision, so it is merged with the day's earlier entry.
 	write := fixture.BuildEntry(s.getInstant(s.today.AddDate(0, 0, -event.daysAgo), 21, 20), event.item)
 	write.EmotionTemp = new(35)
-	receipt, err := entry.Save(p.Authenticate(ctx), s.withTime(write.RecordedAt), write)
+	receipt, err := entry.NewSaver(s.withTime(write.RecordedAt)).Save(p.Authenticate(ctx), write)
 	if err != nil {
 		return err
 	}

@@ -13,7 +13,6 @@ import (
 
 	"calendula/internal/api"
 	"calendula/internal/db"
-	"calendula/internal/localtime"
 	"calendula/internal/problem"
 	"calendula/internal/service"
 )
@@ -79,18 +78,6 @@ func Authenticate(ctx context.Context, deps *service.Dependencies, token string)
 		row.ExpiresAt = renewedExpiry
 	}
 	return buildPrincipal(sessionID, row), nil
-}
-
-// ReportTimeZone stores zoneName as the participant's zone, if it is a known zone and has changed.
-func ReportTimeZone(ctx context.Context, queries *db.Queries, principal *Principal, zoneName string) error {
-	if principal.ParticipantID == uuid.Nil || zoneName == "" || zoneName == principal.TimeZone {
-		return nil
-	}
-	if _, isKnown := localtime.LoadZone(zoneName); !isKnown {
-		return nil
-	}
-	principal.TimeZone = zoneName
-	return queries.SetParticipantTimeZone(ctx, db.SetParticipantTimeZoneParams{ID: principal.ParticipantID, TimeZone: zoneName})
 }
 
 func parseSessionID(token, secret string) (uuid.UUID, error) {

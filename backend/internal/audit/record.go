@@ -29,30 +29,35 @@ type Event struct {
 	Reason string
 }
 
-// Record appends event in tx, so that it commits with the change that it describes.
-func Record(ctx context.Context, tx service.Tx, event Event) error {
-	before, err := marshalOptional(event.Before)
-	if err != nil {
-		return fmt.Errorf("encode Before of %s: %w", event.Action, err)
-	}
-	after, err := marshalOptional(event.After)
-	if err != nil {
-		return fmt.Errorf("encode After of %s: %w", event.Action, err)
-	}
+// eventRow is an Event as InsertAuditEvents reads it.
+type eventRow struct {
+	SiteID        uuid.UUID `json:"site_id,omitzero"`
+	ActorID       uuid.UUID `json:"actor_id,omitzero"`
+	ParticipantID uuid.UUID `json:"participant_id,omitzero"`
+	Action        string    `json:"action"`
+	ResourceID    string    `json:"resource_id"`
+	Before        any       `json:"before,omitempty"`
+	After         any       `json:"after,omitempty"`
+	Reason        string    `json:"reason"`
+}
+
+// Record appends events in tx, so that they commit with the changes that they describe.
+func Record(ctx context.Context, tx service.Tx, events ...Event) error {
 	principal := access.GetPrincipal(ctx)
-	err = tx.InsertAuditEvent(ctx, db.InsertAuditEventParams{
-		OccurredAt:    tx.Now,
-		SiteID:        toNullable(cmp.Or(event.SiteID, principal.SiteID)),
-		ActorID:       toNullable(cmp.Or(event.ActorID, principal.AccountID)),
-		ParticipantID: toNullable(event.ParticipantID),
-		Action:        event.Action,
-		ResourceID:    event.ResourceID,
-		Before:        before,
-		After:         after,
-		Reason:        event.Reason,
-	})
+	rows := make([]eventRow, len(events))
+	for index, event := range events {
+		rows[index] = eventRow{
+			SiteID: cmp.Or(event.SiteID, principal.SiteID), ActorID: cmp.Or(event.ActorID, principal.AccountID),
+			ParticipantID: event.ParticipantID, Action: event.Action, ResourceID: event.ResourceID,
+			Before: event.Before, After: event.After, Reason: event.Reason,
+		}
+	}
+	encoded, err := json.Marshal(rows)
 	if err != nil {
-		return fmt.Errorf("record audit event %s: %w", event.Action, err)
+		return fmt.Errorf("encode audit events: %w", err)
+	}
+	if err := tx.InsertAuditEvents(ctx, db.InsertAuditEventsParams{OccurredAt: tx.Now, Events: encoded}); err != nil {
+		return fmt.Errorf("record audit events: %w", err)
 	}
 	return nil
 }
@@ -64,18 +69,4 @@ func RecordView(ctx context.Context, deps *service.Dependencies, participantID u
 	}
 	singleStatement := service.Tx{Queries: deps.Queries, Now: deps.Now()}
 	return Record(ctx, singleStatement, Event{Action: "participant.view", ParticipantID: participantID, ResourceID: resourceID})
-}
-
-func marshalOptional(value any) ([]byte, error) {
-	if value == nil {
-		return nil, nil
-	}
-	return json.Marshal(value)
-}
-
-func toNullable(id uuid.UUID) *uuid.UUID {
-	if id == uuid.Nil {
-		return nil
-	}
-	return &id
 }

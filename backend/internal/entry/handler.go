@@ -18,22 +18,21 @@ const defaultPageSize = 90
 
 // Handler implements the entry operations in openapi/entry.yaml.
 type Handler struct {
-	deps      *service.Dependencies
-	announcer *announcer
+	deps  *service.Dependencies
+	saver *Saver
 }
 
 // NewHandler returns a Handler.
 func NewHandler(deps *service.Dependencies) *Handler {
-	return &Handler{deps: deps, announcer: &announcer{deps: deps}}
+	return &Handler{deps: deps, saver: NewSaver(deps)}
 }
 
 // SaveEntry stores one revision of the caller's entry, and tells her care team.
 func (h *Handler) SaveEntry(ctx context.Context, request api.SaveEntryRequestObject) (api.SaveEntryResponseObject, error) {
-	receipt, err := Save(ctx, h.deps, *request.Body)
+	receipt, err := h.saver.Save(ctx, *request.Body)
 	if err != nil {
 		return nil, err
 	}
-	h.announcer.add(savedEntry{participantID: access.GetPrincipal(ctx).ParticipantID, entryID: receipt.EntryID})
 	return api.SaveEntry200JSONResponse(receipt), nil
 }
 

@@ -10,7 +10,7 @@ import (
 
 // buildMerge combines the current entry with a write that was not based on it. The merge has an id
 // of its own, so a further write from a phone that has not seen it is merged as well.
-func buildMerge(current api.Entry, write api.EntryWrite) api.EntryWrite {
+func buildMerge(current storedEntry, write api.EntryWrite) api.EntryWrite {
 	merge := write
 	merge.ID = uuid.Must(uuid.NewV7())
 	merge.BaseRevisionID = &current.RevisionID

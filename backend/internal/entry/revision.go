@@ -1,31 +1,59 @@
 package entry
 
 import (
-	"context"
-	"encoding/json"
-	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
 	"calendula/internal/alert"
 	"calendula/internal/api"
 	"calendula/internal/audit"
-	"calendula/internal/db"
 	"calendula/internal/localtime"
-	"calendula/internal/service"
 	"calendula/internal/urgency"
 )
 
-// revision is a write with its position in an entry's history.
+// revision is a submission with its position in an entry's history.
 type revision struct {
-	write   api.EntryWrite
+	submission
 	entryID uuid.UUID
 	number  int
 	isMerge bool
 	causes  []api.AlertCause
 	// previous is the entry as it was before this save, or nil for a new entry.
-	previous       *api.Entry
+	previous       *storedEntry
 	previousCauses []api.AlertCause
+}
+
+// storedEntry is an entry as ListSaveStates returns it.
+type storedEntry struct {
+	ID               uuid.UUID         `json:"id"`
+	RevisionID       uuid.UUID         `json:"revision_id"`
+	RevisionCount    int               `json:"revision_count"`
+	CatalogueVersion int               `json:"catalogue_version"`
+	EmotionTemp      *int              `json:"emotion_temp"`
+	Items            []api.SymptomItem `json:"items"`
+}
+
+// revisionRow is a revision as StoreRevisions reads it.
+type revisionRow struct {
+	ID               uuid.UUID         `json:"id"`
+	EntryID          uuid.UUID         `json:"entry_id"`
+	ParticipantID    uuid.UUID         `json:"participant_id"`
+	Date             string            `json:"date"`
+	Number           int               `json:"number"`
+	BaseRevisionID   *uuid.UUID        `json:"base_revision_id"`
+	IsMerge          bool              `json:"is_merge"`
+	IsPartial        bool              `json:"is_partial"`
+	CatalogueVersion int               `json:"catalogue_version"`
+	Items            []api.SymptomItem `json:"items"`
+	EmotionTemp      *int              `json:"emotion_temp"`
+	MaxGrade         int               `json:"max_grade"`
+	Urgency          api.Urgency       `json:"urgency"`
+	RecordedAt       time.Time         `json:"recorded_at"`
+	UTCOffsetMinutes int               `json:"utc_offset_minutes"`
+	TimeZone         string            `json:"time_zone"`
+	IsLate           bool              `json:"is_late"`
+	ClockSkewSeconds int64             `json:"clock_skew_seconds"`
 }
 
 // auditedContent is the part of a revision that the audit trail shows.
@@ -36,40 +64,25 @@ type auditedContent struct {
 	Items       []api.SymptomItem `json:"items"`
 }
 
-// store appends the revision with its audit row and its alert.
-func (r revision) store(ctx context.Context, tx service.Tx, participantID uuid.UUID) error {
+func (r revision) buildRow(receivedAt time.Time) revisionRow {
 	write := r.write
-	items, err := json.Marshal(write.Items)
-	if err != nil {
-		return fmt.Errorf("encode items: %w", err)
-	}
-	maxGrade := getMaxGrade(write.Items)
 	_, utcOffsetSeconds := write.RecordedAt.Zone()
-	err = tx.StoreRevision(ctx, db.StoreRevisionParams{
-		EntryID: r.entryID, ParticipantID: participantID, Date: write.Date.Time,
-		RevisionID: write.ID, RevisionNumber: r.number, BaseRevisionID: write.BaseRevisionID,
-		IsMerge: r.isMerge, IsPartial: write.IsPartial,
-		CatalogueVersion: write.CatalogueVersion, Items: items, EmotionTemp: write.EmotionTemp,
-		MaxGrade: maxGrade, Urgency: string(urgency.GetHighest(r.causes)),
-		RecordedAt: write.RecordedAt, UtcOffsetMinutes: utcOffsetSeconds / 60, TimeZone: write.TimeZone,
-		ReceivedAt:       tx.Now,
-		IsLate:           localtime.GetDate(tx.Now.In(write.RecordedAt.Location())).After(write.Date.Time),
-		ClockSkewSeconds: write.SentAt.Unix() - tx.Now.Unix(),
-	})
-	if err != nil {
-		return fmt.Errorf("store revision %s: %w", write.ID, err)
+	return revisionRow{
+		ID: write.ID, EntryID: r.entryID, ParticipantID: r.principal.ParticipantID, Date: write.Date.String(),
+		Number: r.number, BaseRevisionID: write.BaseRevisionID, IsMerge: r.isMerge, IsPartial: write.IsPartial,
+		CatalogueVersion: write.CatalogueVersion, Items: write.Items, EmotionTemp: write.EmotionTemp,
+		MaxGrade: getMaxGrade(write.Items), Urgency: urgency.GetHighest(r.causes),
+		RecordedAt: write.RecordedAt.UTC(), UTCOffsetMinutes: utcOffsetSeconds / 60, TimeZone: write.TimeZone,
+		IsLate:           localtime.GetDate(receivedAt.In(write.RecordedAt.Location())).After(write.Date.Time),
+		ClockSkewSeconds: write.SentAt.Unix() - receivedAt.Unix(),
 	}
-	if err := audit.Record(ctx, tx, r.buildAuditEvent(participantID)); err != nil {
-		return err
-	}
-	source := alert.Source{ParticipantID: participantID, EntryID: &r.entryID, MaxGrade: maxGrade, PreviousCauses: r.previousCauses}
-	return alert.Raise(ctx, tx, source, r.causes)
 }
 
-func (r revision) buildAuditEvent(participantID uuid.UUID) audit.Event {
+func (r revision) buildAuditEvent() audit.Event {
 	date := r.write.Date.String()
 	event := audit.Event{
-		Action: "entry.save", ParticipantID: participantID, ResourceID: r.entryID.String(),
+		Action: "entry.save", ActorID: r.principal.AccountID, SiteID: r.principal.SiteID,
+		ParticipantID: r.principal.ParticipantID, ResourceID: r.entryID.String(),
 		After: auditedContent{date, r.write.ID, r.write.EmotionTemp, r.write.Items},
 	}
 	if r.previous != nil {
@@ -79,6 +92,13 @@ func (r revision) buildAuditEvent(participantID uuid.UUID) audit.Event {
 		event.Action = "entry.merge"
 	}
 	return event
+}
+
+func (r revision) buildAlertSource() alert.Source {
+	return alert.Source{
+		ParticipantID: r.principal.ParticipantID, EntryID: &r.entryID,
+		MaxGrade: getMaxGrade(r.write.Items), PreviousCauses: r.previousCauses,
+	}
 }
 
 func getMaxGrade(items []api.SymptomItem) int {

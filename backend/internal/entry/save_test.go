@@ -207,6 +207,7 @@ func TestSaveEntryRefusesBadInputAndStoresNothing(t *testing.T) {
 		{withItem(fixture.BuildItem("nausea", 1, fixture.BuildChoice("fluids", "maybe"))), "invalid_answer", "items.0.answers.0"},
 		{withItem(fixture.BuildItem("fever", 1, fixture.BuildTemperature(382))), "invalid_answer", "items.0.answers.0"},
 		{editedNextDay, "entry_locked", "date"},
+		{fixture.BuildEntry(s.Now().AddDate(-s.Now().Year(), 0, 0)), "invalid_field", "date"},
 		{noMood, "invalid_field", "emotionTemp"},
 		{futureCatalogue, "unknown_catalogue_version", "catalogueVersion"},
 	}

@@ -17,6 +17,9 @@ const (
 	maxPhotosPerItem = 3
 	minCelsius       = 30
 	maxCelsius       = 45
+	// minYear and maxYear admit any phone's clock, however wrong.
+	minYear = 1900
+	maxYear = 9000
 )
 
 // validateWrite checks what the OpenAPI schema cannot. It requires no answer, because a refused
@@ -24,6 +27,9 @@ const (
 func validateWrite(symptoms api.Catalogue, write api.EntryWrite) error {
 	if !localtime.GetDate(write.RecordedAt).Equal(write.Date.Time) {
 		return problem.Invalid("date", "entry_locked", "date %s is not the local date of recordedAt", write.Date)
+	}
+	if year := write.Date.Year(); year < minYear || year > maxYear {
+		return problem.Invalid("date", "invalid_field", "the year of date must be %d to %d, got %d", minYear, maxYear, year)
 	}
 	if write.EmotionTemp == nil && !write.IsPartial {
 		return problem.Invalid("emotionTemp", "invalid_field", "emotionTemp is required unless isPartial is true")

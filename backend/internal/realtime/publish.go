@@ -18,7 +18,7 @@ const channelName = "realtime"
 // IDs is an event's payload. Clients fetch the data over HTTP, so it holds no health data.
 type IDs map[string]uuid.UUID
 
-// Room is a set of sockets. notify_care_team, in the migrations, builds the same names.
+// Room is a set of sockets. The query NotifyCareTeams builds the same names.
 type Room string
 
 // AccountRoom holds an account's sockets.
@@ -54,11 +54,16 @@ func Publish(ctx context.Context, queries *db.Queries, event string, ids IDs, ro
 func PublishToCareTeam(ctx context.Context, queries *db.Queries, event string, participantID uuid.UUID, ids IDs) error {
 	payload := IDs{"participantId": participantID}
 	maps.Copy(payload, ids)
-	encoded, err := json.Marshal(payload)
+	return PublishToCareTeams(ctx, queries, event, []IDs{payload})
+}
+
+// PublishToCareTeams sends event once for each payload, to the staff who may see its participantId.
+func PublishToCareTeams(ctx context.Context, queries *db.Queries, event string, payloads []IDs) error {
+	encoded, err := json.Marshal(payloads)
 	if err != nil {
-		return fmt.Errorf("encode payload of %s: %w", event, err)
+		return fmt.Errorf("encode payloads of %s: %w", event, err)
 	}
-	return queries.NotifyCareTeam(ctx, db.NotifyCareTeamParams{EventName: event, ParticipantID: participantID, Payload: encoded})
+	return queries.NotifyCareTeams(ctx, db.NotifyCareTeamsParams{EventName: event, Payloads: encoded})
 }
 
 // Disconnect closes the sockets in rooms. Their clients reconnect, which rechecks their sessions.

@@ -17,6 +17,7 @@ import (
 	"calendula/internal/audit"
 	"calendula/internal/problem"
 	"calendula/internal/service"
+	"calendula/internal/timezone"
 )
 
 const (
@@ -109,7 +110,7 @@ func (g *guard) authorize(r *http.Request, op operation) (context.Context, error
 	if err := access.Authorize(principal, op.level); err != nil {
 		return nil, err
 	}
-	if err := access.ReportTimeZone(ctx, g.deps.Queries, &principal, r.Header.Get(timeZoneHeader)); err != nil {
+	if err := timezone.Report(ctx, g.deps, &principal, r.Header.Get(timeZoneHeader)); err != nil {
 		return nil, err
 	}
 	ctx = access.WithPrincipal(ctx, principal)

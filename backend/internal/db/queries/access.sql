@@ -10,8 +10,8 @@ WHERE session.id = @session_id AND session.expires_at > @now AND account.deactiv
 -- name: RenewSession :exec
 UPDATE session SET expires_at = @expires_at WHERE id = @id;
 
--- name: SetParticipantTimeZone :exec
-UPDATE participant SET time_zone = @time_zone WHERE id = @id;
+-- name: SetParticipantTimeZone :execrows
+UPDATE participant SET time_zone = @time_zone WHERE id = @id AND time_zone <> @time_zone;
 
 -- name: CanStaffSeeParticipant :one
 SELECT EXISTS (

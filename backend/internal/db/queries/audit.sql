@@ -1,11 +1,11 @@
--- name: InsertAuditEvent :exec
--- site_id is in a subquery so that PostgreSQL keeps one cached plan. As a bare constant it would
--- fold the coalesce away, and the cheaper custom plan would be rebuilt on every save.
+-- name: InsertAuditEvents :exec
+-- events is a JSON array of audit.eventRow.
 INSERT INTO audit_event (occurred_at, site_id, actor_id, participant_id, action, resource_id, before, after, reason)
-VALUES (
-    @occurred_at,
-    coalesce((SELECT sqlc.narg(site_id)::uuid), (SELECT participant.site_id FROM participant WHERE participant.id = sqlc.narg(participant_id))),
-    @actor_id, sqlc.narg(participant_id), @action, @resource_id, @before, @after, @reason
+SELECT @occurred_at::timestamptz,
+       coalesce(event.site_id, (SELECT participant.site_id FROM participant WHERE participant.id = event.participant_id)),
+       event.actor_id, event.participant_id, event.action, event.resource_id, event.before, event.after, event.reason
+FROM jsonb_to_recordset(@events::jsonb) AS event (
+    site_id uuid, actor_id uuid, participant_id uuid, action text, resource_id text, before jsonb, after jsonb, reason text
 );
 
 -- name: InsertListView :exec

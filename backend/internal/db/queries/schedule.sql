@@ -1,5 +1,5 @@
 -- name: LockSchedule :one
--- Takes the same lock as LockDiary, so that no entry is tagged with a cycle that is being changed.
+-- Takes the same lock as LockDiaries, so that no entry is tagged with a cycle that is being changed.
 SELECT participant_code, status FROM participant WHERE id = @participant_id FOR NO KEY UPDATE;
 
 -- name: GetScheduleTimeZone :one

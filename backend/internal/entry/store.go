@@ -1,0 +1,82 @@
+package entry
+
+import (
+	"context"
+	"encoding/json"
+	"fmt"
+
+	"github.com/google/uuid"
+
+	"calendula/internal/access"
+	"calendula/internal/alert"
+	"calendula/internal/api"
+	"calendula/internal/audit"
+	"calendula/internal/db"
+	"calendula/internal/realtime"
+	"calendula/internal/service"
+)
+
+// storeAlone plans and stores s under its participant's lock, so no other save can conflict with it.
+func storeAlone(ctx context.Context, deps *service.Dependencies, s submission) (api.EntryReceipt, error) {
+	var receipt api.EntryReceipt
+	err := deps.RunTx(ctx, func(tx service.Tx) error {
+		if err := tx.LockDiaries(ctx, []uuid.UUID{s.principal.ParticipantID}); err != nil {
+			return fmt.Errorf("lock diary: %w", err)
+		}
+		plans, err := planSaves(ctx, tx.Queries, s)
+		if err != nil {
+			return err
+		}
+		receipt = plans[0].receipt
+		return storeRevisions(ctx, tx, plans[0].revisions)
+	})
+	return receipt, err
+}
+
+// storeTogether stores revisions, none of which alerts, in one round trip. They were planned without
+// a lock, so it fails on a constraint of entry_revision if another save has changed an entry since.
+func storeTogether(ctx context.Context, deps *service.Dependencies, revisions []revision) error {
+	participantIDs := make([]uuid.UUID, len(revisions))
+	for index, r := range revisions {
+		participantIDs[index] = r.principal.ParticipantID
+	}
+	return deps.RunBatch(ctx, func(tx service.Tx) error {
+		if err := tx.LockDiaries(ctx, participantIDs); err != nil {
+			return fmt.Errorf("lock diaries: %w", err)
+		}
+		return storeRevisions(ctx, tx, revisions)
+	})
+}
+
+// storeRevisions appends revisions with their audit rows and alerts, and tells the care teams.
+func storeRevisions(ctx context.Context, tx service.Tx, revisions []revision) error {
+	if len(revisions) == 0 {
+		return nil
+	}
+	var (
+		rows     []revisionRow
+		events   []audit.Event
+		payloads []realtime.IDs
+	)
+	for _, r := range revisions {
+		rows = append(rows, r.buildRow(tx.Now))
+		events = append(events, r.buildAuditEvent())
+		payloads = append(payloads, realtime.IDs{"participantId": r.principal.ParticipantID, "entryId": r.entryID})
+	}
+	encoded, err := json.Marshal(rows)
+	if err != nil {
+		return fmt.Errorf("encode revisions: %w", err)
+	}
+	if err := tx.StoreRevisions(ctx, db.StoreRevisionsParams{Revisions: encoded, ReceivedAt: tx.Now}); err != nil {
+		return fmt.Errorf("store revisions: %w", err)
+	}
+	if err := audit.Record(ctx, tx, events...); err != nil {
+		return err
+	}
+	for _, r := range revisions {
+		if err := alert.Raise(access.WithPrincipal(ctx, r.principal), tx, r.buildAlertSource(), r.causes); err != nil {
+			return err
+		}
+	}
+	return realtime.PublishToCareTeams(ctx, tx.Queries, "entry:saved", payloads)
+}

@@ -1,0 +1,39 @@
+-- Saves are stored in batches, so the summary updates all of a statement's participants at once.
+CREATE OR REPLACE FUNCTION update_diary_summary() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+    participant_ids uuid[] := ARRAY(SELECT DISTINCT participant_id FROM changed_entry);
+BEGIN
+    -- An upsert fires both triggers, usually one of them with no rows.
+    IF cardinality(participant_ids) = 0 THEN
+        RETURN NULL;
+    END IF;
+    UPDATE participant
+    SET latest_entry_date = latest.date,
+        latest_max_grade = coalesce(latest.max_grade, 0),
+        diary_updated_at = greatest(diary_updated_at, diary.updated_at),
+        grade_rises = (
+            SELECT jsonb_agg(jsonb_build_object(
+                'symptomId', item."symptomId", 'fromGrade', coalesce(earlier.grade, 0), 'toGrade', item.grade
+            ))
+            FROM jsonb_to_recordset(latest.items) AS item ("symptomId" text, grade integer)
+            LEFT JOIN jsonb_to_recordset(latest.previous_items) AS earlier ("symptomId" text, grade integer)
+                USING ("symptomId")
+            WHERE latest.previous_items IS NOT NULL AND item.grade - coalesce(earlier.grade, 0) >= 2
+        )
+    FROM (SELECT participant_id, max(received_at) AS updated_at FROM changed_entry GROUP BY participant_id) diary
+    LEFT JOIN LATERAL (
+        SELECT date, max_grade, items, lead(items) OVER (ORDER BY date DESC) AS previous_items
+        FROM entry
+        -- No zone is over a day ahead of UTC. A later date comes from a wrong phone clock, and
+        -- would stay the latest entry until that date.
+        WHERE participant_id = diary.participant_id AND date <= (received_at AT TIME ZONE 'UTC')::date + 1
+        ORDER BY date DESC LIMIT 1
+    ) latest ON true
+    -- The array keeps this an index lookup, whatever the size of the statement that cached the plan.
+    WHERE participant.id = diary.participant_id AND participant.id = ANY((SELECT participant_ids)::uuid[]);
+    RETURN NULL;
+END;
+$$;
+
+-- The query NotifyCareTeams replaces this.
+DROP FUNCTION notify_care_team;
