@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
+	"slices"
 	"sync/atomic"
 	"time"
 
@@ -89,8 +90,8 @@ func (h *Hub) HandleNotification(_ context.Context, notification *pgconn.Notific
 	if err := json.Unmarshal([]byte(notification.Payload), &msg); err != nil {
 		return fmt.Errorf("decode realtime message: %w", err)
 	}
-	// Socket.IO treats an empty room list as every socket.
-	if len(msg.Rooms) == 0 {
+	// Every instance receives every message. This also stops an empty list, which Socket.IO treats as every socket.
+	if !slices.ContainsFunc(msg.Rooms, h.hasSockets) {
 		return nil
 	}
 	target := h.sockets.To(toSocketRooms(msg.Rooms)...)
@@ -103,6 +104,11 @@ func (h *Hub) HandleNotification(_ context.Context, notification *pgconn.Notific
 		payload[name] = id.String()
 	}
 	return target.Emit(msg.Event, payload)
+}
+
+func (h *Hub) hasSockets(room Room) bool {
+	_, exists := h.sockets.Sockets().Adapter().Rooms().Load(socket.Room(room))
+	return exists
 }
 
 func toSocketRooms(rooms []Room) []socket.Room {

@@ -54,6 +54,17 @@ func TestPortalRouteFallsBackToIndex(t *testing.T) {
 	assert.Equal(t, "portal", string(s.Anonymous().Get("/portal/patients/1").Body))
 }
 
+func TestPortalFilesAreCompressed(t *testing.T) {
+	t.Parallel()
+	directory := t.TempDir()
+	require.NoError(t, os.WriteFile(filepath.Join(directory, "main.js"), []byte("export {};"), 0o600))
+	s := servertest.Start(t, map[string]string{"PORTAL_DIRECTORY": directory})
+
+	response := s.Anonymous().Send(http.MethodGet, "/portal/main.js", map[string]string{"Accept-Encoding": "gzip"}, nil)
+
+	assert.Equal(t, "gzip", response.Header.Get("Content-Encoding"))
+}
+
 func TestForwardedAddressCountsOnlyBehindTrustedProxy(t *testing.T) {
 	t.Parallel()
 	for trustedProxies, expectedKey := range map[string]string{"": "code:client:127.0.0.1", "127.0.0.0/8": "code:client:203.0.113.7"} {

@@ -1,12 +1,14 @@
 package server
 
 import (
+	"compress/gzip"
 	"io/fs"
 	"net/http"
 	"os"
 	"strings"
 
 	"github.com/go-chi/chi/v5"
+	"github.com/go-chi/chi/v5/middleware"
 )
 
 // mountPortal serves the built portal. A path that names no file is one of the portal's own routes.
@@ -15,7 +17,7 @@ func mountPortal(router chi.Router, directory string) {
 	redirect := http.RedirectHandler("/portal/", http.StatusFound)
 	router.Handle("/", redirect)
 	router.Handle("/portal", redirect)
-	router.Get("/portal/*", func(w http.ResponseWriter, r *http.Request) {
+	router.With(middleware.Compress(gzip.DefaultCompression)).Get("/portal/*", func(w http.ResponseWriter, r *http.Request) {
 		w.Header().Set("Content-Security-Policy", portalContentPolicy)
 		name := chi.URLParam(r, "*")
 		// Vite puts a content hash in the name of every file under assets/.

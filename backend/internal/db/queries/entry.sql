@@ -1,7 +1,8 @@
 -- name: LockDiaries :exec
--- Orders saves against each other, and against a change of the participant's cycles. Here and below,
--- an array is in a subquery so that PostgreSQL keeps one cached plan instead of planning for each length.
-SELECT FROM participant WHERE id = ANY((SELECT @participant_ids::uuid[])::uuid[]) ORDER BY id FOR NO KEY UPDATE;
+-- Orders saves against each other and against a change of cycles; the sort prevents deadlocks. Here and
+-- below, an array is in a subquery so that PostgreSQL caches one plan instead of planning for each length.
+SELECT (SELECT true FROM participant WHERE participant.id = sorted.participant_id FOR NO KEY UPDATE)
+FROM (SELECT unnest((SELECT @participant_ids::uuid[])) AS participant_id ORDER BY 1) sorted;
 
 -- name: ListSaveStates :many
 -- For each save: the site's limits, whether its revision exists, and its date's entry or NULL. Scalar
