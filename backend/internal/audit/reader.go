@@ -40,7 +40,7 @@ func NewReader(ctx context.Context, queries *db.Queries, siteID uuid.UUID, filte
 	if err := ValidateDateRange(filter.From, filter.To); err != nil {
 		return nil, err
 	}
-	zoneName, err := queries.GetAuditTimeZone(ctx, siteID)
+	zoneName, err := queries.GetSiteTimeZone(ctx, siteID)
 	if err != nil {
 		return nil, fmt.Errorf("read time zone of site %s: %w", siteID, err)
 	}
@@ -52,7 +52,7 @@ func NewReader(ctx context.Context, queries *db.Queries, siteID uuid.UUID, filte
 		params.Since = new(localtime.GetMidnight(filter.From.Time, zoneName))
 	}
 	if filter.To != nil {
-		params.Until = new(localtime.GetMidnight(filter.To.AddDate(0, 0, 1), zoneName))
+		params.Until = new(localtime.GetDayEnd(filter.To.Time, zoneName))
 	}
 	if filter.ParticipantCode != nil {
 		params.ParticipantIds, err = queries.ListAuditParticipantIDs(ctx, db.ListAuditParticipantIDsParams{SiteID: siteID, ParticipantCode: *filter.ParticipantCode})

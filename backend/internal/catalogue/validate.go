@@ -14,10 +14,10 @@ const temperatureQuestionID = "temperature"
 // ValidateSymptom checks what the OpenAPI schema cannot: that the phone can ask every question.
 func ValidateSymptom(symptom api.Symptom) error {
 	if symptom.Name == "" {
-		return buildBlankError("symptom.name")
+		return problem.Blank("symptom.name")
 	}
 	if index := slices.Index(symptom.GradeAnchors, ""); index >= 0 {
-		return buildBlankError(fmt.Sprintf("symptom.gradeAnchors.%d", index))
+		return problem.Blank(fmt.Sprintf("symptom.gradeAnchors.%d", index))
 	}
 	if symptom.EmergencyGrade < symptom.AlertGrade {
 		return problem.Invalid("symptom.emergencyGrade", "emergency_below_alert", "emergencyGrade %d is below alertGrade %d", symptom.EmergencyGrade, symptom.AlertGrade)
@@ -39,7 +39,7 @@ func validateQuestion(question api.Question, field string) error {
 	isScale := question.Type == api.QuestionTypeScale
 	switch {
 	case question.Text == "":
-		return buildBlankError(field + ".text")
+		return problem.Blank(field + ".text")
 	case question.ID == temperatureQuestionID && question.Type != api.QuestionTypeNumber:
 		return problem.Invalid(field+".type", "invalid_question", "question %q must have type number, got %s", question.ID, question.Type)
 	case isScale && (question.Min == nil || question.Max == nil || *question.Min >= *question.Max):
@@ -62,9 +62,9 @@ func validateOptions(question api.Question, field string) error {
 		case slices.ContainsFunc(question.Options[:index], func(other api.QuestionOption) bool { return other.ID == option.ID }):
 			return problem.Invalid(optionField+".id", "duplicate_id", "option id %q is used twice", option.ID)
 		case option.Label == "":
-			return buildBlankError(optionField + ".label")
+			return problem.Blank(optionField + ".label")
 		case option.Alert != nil && option.Alert.Summary == "":
-			return buildBlankError(optionField + ".alert.summary")
+			return problem.Blank(optionField + ".alert.summary")
 		case option.Alert != nil && option.Alert.Urgency == api.UrgencyNone:
 			return problem.Invalid(optionField+".alert.urgency", "invalid_field", "an alert's urgency must be urgent or emergency")
 		}
@@ -110,8 +110,4 @@ func findOption(question api.Question, optionID string) (api.QuestionOption, boo
 		}
 	}
 	return api.QuestionOption{}, false
-}
-
-func buildBlankError(field string) error {
-	return problem.Invalid(field, "invalid_field", "%s must not be blank", field)
 }

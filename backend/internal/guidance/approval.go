@@ -21,7 +21,7 @@ const earliestZoneName = "Pacific/Kiritimati"
 func (h *Handler) ApproveGuidance(ctx context.Context, request api.ApproveGuidanceRequestObject) (api.ApproveGuidanceResponseObject, error) {
 	approval := &request.Body.Approval
 	if approval.ApproverName = freetext.Clean(approval.ApproverName); approval.ApproverName == "" {
-		return nil, buildBlankError("approval.approverName")
+		return nil, problem.Blank("approval.approverName")
 	}
 	if approval.ApprovedOn.After(localtime.GetDateInZone(h.deps.Now(), earliestZoneName)) {
 		return nil, problem.Invalid("approval.approvedOn", "future_date", "approvedOn %s is in the future", approval.ApprovedOn)

@@ -19,11 +19,11 @@ import (
 
 const daysPerPage = 14
 
-// publication is the period in which patients were given one version. endedAt is nil while it lasts.
-type publication struct {
-	guidance  api.Guidance
-	startedAt time.Time
-	endedAt   *time.Time
+// Publication is the period in which patients were given one version. EndedAt is nil while it lasts.
+type Publication struct {
+	Guidance  api.Guidance
+	StartedAt time.Time
+	EndedAt   *time.Time
 }
 
 // ListParticipantMissions returns the missions that a participant was assigned and those that she did.
@@ -58,7 +58,7 @@ func (h *Handler) buildDays(ctx context.Context, participantID uuid.UUID, partic
 	if err != nil {
 		return nil, err
 	}
-	publications, err := listPublications(ctx, h.deps.Queries, participant.SiteID, getEndOfDate(firstDate, participant.TimeZone))
+	publications, err := listPublications(ctx, h.deps.Queries, participant.SiteID, localtime.GetDayEnd(firstDate, participant.TimeZone))
 	if err != nil {
 		return nil, err
 	}
@@ -73,38 +73,34 @@ func (h *Handler) buildDays(ctx context.Context, participantID uuid.UUID, partic
 		if err := json.Unmarshal(entry.Items, &items); err != nil {
 			return nil, fmt.Errorf("decode items of the entry dated %s: %w", entry.Date.Format(time.DateOnly), err)
 		}
-		library := getLibraryAt(publications, getEndOfDate(entry.Date, participant.TimeZone))
+		library := AppendPublished(nil, publications, localtime.GetDayEnd(entry.Date, participant.TimeZone))
 		assigned := MatchMissions(library, ListRecordedSymptoms(symptoms, limits, items))
 		days[index] = api.MissionDay{Date: types.Date{Time: entry.Date}, Missions: applyCompletions(assigned, completions, entry.Date)}
 	}
 	return days, nil
 }
 
-func getEndOfDate(date time.Time, zoneName string) time.Time {
-	return localtime.GetMidnight(date.AddDate(0, 0, 1), zoneName)
-}
-
-func listPublications(ctx context.Context, queries *db.Queries, siteID uuid.UUID, since time.Time) ([]publication, error) {
+func listPublications(ctx context.Context, queries *db.Queries, siteID uuid.UUID, since time.Time) ([]Publication, error) {
 	rows, err := queries.ListGuidancePublications(ctx, db.ListGuidancePublicationsParams{SiteID: siteID, Since: since})
 	if err != nil {
 		return nil, fmt.Errorf("list guidance publications: %w", err)
 	}
-	publications := make([]publication, len(rows))
+	publications := make([]Publication, len(rows))
 	for index, row := range rows {
 		guidance, err := decodeGuidance(row.ID, row.Version, row.Content)
 		if err != nil {
 			return nil, err
 		}
-		publications[index] = publication{guidance: guidance, startedAt: row.StartedAt, endedAt: row.EndedAt}
+		publications[index] = Publication{Guidance: guidance, StartedAt: row.StartedAt, EndedAt: row.EndedAt}
 	}
 	return publications, nil
 }
 
-func getLibraryAt(publications []publication, instant time.Time) []api.Guidance {
-	var library []api.Guidance
+// AppendPublished appends to library the guidance among publications that patients were given at instant.
+func AppendPublished(library []api.Guidance, publications []Publication, instant time.Time) []api.Guidance {
 	for _, p := range publications {
-		if !p.startedAt.After(instant) && (p.endedAt == nil || p.endedAt.After(instant)) {
-			library = append(library, p.guidance)
+		if !p.StartedAt.After(instant) && (p.EndedAt == nil || p.EndedAt.After(instant)) {
+			library = append(library, p.Guidance)
 		}
 	}
 	return library

@@ -49,7 +49,7 @@ func cleanContent(content *api.GuidanceContent) {
 func validateContent(content api.GuidanceContent) error {
 	switch {
 	case content.Title == "":
-		return buildBlankError("content.title")
+		return problem.Blank("content.title")
 	case content.MinGrade > content.MaxGrade:
 		return problem.Invalid("content.maxGrade", "invalid_grade_range", "maxGrade %d is below minGrade %d", content.MaxGrade, content.MinGrade)
 	case content.Kind == api.GuidanceKindCards && (len(content.Cards) == 0 || content.Video != nil):
@@ -61,10 +61,10 @@ func validateContent(content api.GuidanceContent) error {
 	}
 	for index, card := range content.Cards {
 		if card.Title == "" {
-			return buildBlankError(fmt.Sprintf("content.cards.%d.title", index))
+			return problem.Blank(fmt.Sprintf("content.cards.%d.title", index))
 		}
 		if card.Text == "" {
-			return buildBlankError(fmt.Sprintf("content.cards.%d.text", index))
+			return problem.Blank(fmt.Sprintf("content.cards.%d.text", index))
 		}
 	}
 	return nil
@@ -75,7 +75,7 @@ func validateCaptions(video api.GuidanceVideo) error {
 	for index, caption := range video.Captions {
 		field := fmt.Sprintf("content.video.captions.%d", index)
 		if caption.Text == "" {
-			return buildBlankError(field + ".text")
+			return problem.Blank(field + ".text")
 		}
 		if caption.StartSeconds < previousEndSeconds || caption.StartSeconds >= min(caption.EndSeconds, video.DurationSeconds) {
 			return problem.Invalid(field+".startSeconds", "invalid_caption_time",
@@ -127,8 +127,4 @@ func validateMediaReferences(ctx context.Context, queries *db.Queries, siteID uu
 		}
 	}
 	return nil
-}
-
-func buildBlankError(field string) error {
-	return problem.Invalid(field, "invalid_field", "%s must not be blank", field)
 }

@@ -26,6 +26,14 @@ func LoadZone(name string) (*time.Location, bool) {
 	return zone, true
 }
 
+// GetZone returns the IANA time zone with that name, or UTC if it is unknown.
+func GetZone(name string) *time.Location {
+	if zone, isKnown := LoadZone(name); isKnown {
+		return zone
+	}
+	return time.UTC
+}
+
 // GetDate returns the calendar date of instant in instant's own location.
 func GetDate(instant time.Time) time.Time {
 	year, month, day := instant.Date()
@@ -34,11 +42,17 @@ func GetDate(instant time.Time) time.Time {
 
 // GetDateInZone returns the calendar date of instant in the named zone, or in UTC if it is unknown.
 func GetDateInZone(instant time.Time, zoneName string) time.Time {
-	zone, ok := LoadZone(zoneName)
-	if !ok {
-		zone = time.UTC
-	}
-	return GetDate(instant.In(zone))
+	return GetDate(instant.In(GetZone(zoneName)))
+}
+
+// GetMidnight returns the instant at which date begins in the named zone, or in UTC if it is unknown.
+func GetMidnight(date time.Time, zoneName string) time.Time {
+	return time.Date(date.Year(), date.Month(), date.Day(), 0, 0, 0, 0, GetZone(zoneName))
+}
+
+// GetDayEnd returns the midnight at which date ends.
+func GetDayEnd(date time.Time, zoneName string) time.Time {
+	return GetMidnight(date.AddDate(0, 0, 1), zoneName)
 }
 
 // CountDays returns the number of days from one date to another.

@@ -45,7 +45,7 @@ func (h *Handler) listIDs(ctx context.Context, filter api.ListParticipantsParams
 		params.Search = freetext.Clean(*filter.Search)
 	}
 	if filter.HasTreatmentThisWeek {
-		siteZone, err := h.deps.Queries.GetCaseloadTimeZone(ctx, principal.SiteID)
+		siteZone, err := h.deps.Queries.GetSiteTimeZone(ctx, principal.SiteID)
 		if err != nil {
 			return nil, fmt.Errorf("read time zone of site %s: %w", principal.SiteID, err)
 		}

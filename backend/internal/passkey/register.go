@@ -51,7 +51,7 @@ func (h *Handler) BeginPasskeyRegistration(ctx context.Context, _ api.BeginPassk
 func (h *Handler) RegisterPasskey(ctx context.Context, request api.RegisterPasskeyRequestObject) (api.RegisterPasskeyResponseObject, error) {
 	name := freetext.Clean(request.Body.Name)
 	if name == "" {
-		return nil, problem.Invalid("name", "invalid_field", "name must not be blank")
+		return nil, problem.Blank("name")
 	}
 	owner, err := h.loadRegistrant(ctx)
 	if err != nil {

@@ -35,6 +35,11 @@ func Invalid(field, code, format string, args ...any) *Error {
 	return err
 }
 
+// Blank returns a 422 error for a field that holds no text.
+func Blank(field string) *Error {
+	return Invalid(field, "invalid_field", "%s must not be blank", field)
+}
+
 // NotFound returns a 404 error. It also answers for a resource that the caller may not see.
 func NotFound(resource string) *Error {
 	return New(http.StatusNotFound, "not_found", "%s was not found", resource)

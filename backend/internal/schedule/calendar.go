@@ -126,7 +126,7 @@ func storePersonalEvent(ctx context.Context, tx service.Tx, event db.UpsertPerso
 func validatePersonalEvent(event db.UpsertPersonalEventParams) error {
 	switch {
 	case event.Title == "":
-		return problem.Invalid("content.title", "invalid_field", "content.title must not be blank")
+		return problem.Blank("content.title")
 	case !event.EndAt.After(event.StartAt):
 		return problem.Invalid("content.end", "end_before_start", "content.end must be after content.start")
 	case event.EndAt.After(event.StartAt.AddDate(0, 0, maxPersonalEventDays)):

@@ -26,7 +26,7 @@ func NewHandler(deps *service.Dependencies) *Handler { return &Handler{deps: dep
 
 // loadSiteZone returns the time zone of the caller's site, in which staff read and write times.
 func (h *Handler) loadSiteZone(ctx context.Context) (*time.Location, error) {
-	name, err := h.deps.Queries.GetScheduleTimeZone(ctx, access.GetPrincipal(ctx).SiteID)
+	name, err := h.deps.Queries.GetSiteTimeZone(ctx, access.GetPrincipal(ctx).SiteID)
 	if err != nil {
 		return nil, fmt.Errorf("read site time zone: %w", err)
 	}

@@ -24,7 +24,7 @@ type eventTemplate struct {
 func parseTemplate(details api.ScheduledEventDetails) (eventTemplate, error) {
 	title := freetext.Clean(details.Title)
 	if title == "" {
-		return eventTemplate{}, problem.Invalid("details.title", "invalid_field", "details.title must not be blank")
+		return eventTemplate{}, problem.Blank("details.title")
 	}
 	start, startErr := time.Parse(clockLayout, details.StartTime)
 	end, endErr := time.Parse(clockLayout, details.EndTime)

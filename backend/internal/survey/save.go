@@ -74,7 +74,7 @@ func submitSurvey(ctx context.Context, tx service.Tx, survey db.Survey, question
 		return problem.Invalid("recordedAt", "survey_closed", "the survey is open from %s to %s",
 			survey.DueDate.Format(time.DateOnly), getLastDate(survey.DueDate).Format(time.DateOnly))
 	}
-	score, _ := ComputeScore(questions, write.Answers)
+	score, _ := computeScore(questions, write.Answers)
 	submitted := survey
 	submitted.Status, submitted.DueDate, submitted.Score = statusSubmitted, dueDate, &score
 	return storeAnswers(ctx, tx, "survey.submit", survey, submitted, write)

@@ -6,9 +6,9 @@ import (
 	"calendula/internal/api"
 )
 
-// ComputeScore returns the mean of the answers to questions, each rescaled from 0 (worst) to 100
+// computeScore returns the mean of the answers to questions, each rescaled from 0 (worst) to 100
 // (best). Skipped questions are left out; hasAnswers is false if all were skipped.
-func ComputeScore(questions []api.SurveyQuestion, answers []api.SurveyAnswer) (score float64, hasAnswers bool) {
+func computeScore(questions []api.SurveyQuestion, answers []api.SurveyAnswer) (score float64, hasAnswers bool) {
 	sum, answerCount := 0.0, 0
 	for _, answer := range answers {
 		question, exists := findQuestion(questions, answer.QuestionID)
@@ -36,7 +36,7 @@ func computeDomainScores(questions []api.SurveyQuestion, answers []api.SurveyAns
 	}
 	scores := map[string]float64{}
 	for domain, domainQuestions := range questionsByDomain {
-		if score, hasAnswers := ComputeScore(domainQuestions, answers); hasAnswers {
+		if score, hasAnswers := computeScore(domainQuestions, answers); hasAnswers {
 			scores[string(domain)] = score
 		}
 	}

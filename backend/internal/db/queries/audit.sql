@@ -74,6 +74,3 @@ WHERE site_id = @site_id AND (approved_at IS NOT NULL OR NOT @is_approved::boole
   AND strpos(lower(participant_code || ' ' || name), lower(@search::text)) > 0
 ORDER BY participant_code, enrolled_at DESC
 LIMIT 20;
-
--- name: GetAuditTimeZone :one
-SELECT time_zone FROM site WHERE id = @site_id;

@@ -96,9 +96,6 @@ SELECT participant_id, causes FROM alert WHERE participant_id = ANY(@ids::uuid[]
 SELECT participant_id, max(created_at)::timestamptz AS missed_at FROM unreturned_call
 WHERE participant_id = ANY(@ids::uuid[]) GROUP BY participant_id;
 
--- name: GetCaseloadTimeZone :one
-SELECT time_zone FROM site WHERE id = @site_id;
-
 -- name: CountCaseload :one
 SELECT count(*)::integer AS active_count,
        (count(*) FILTER (WHERE recorded_until > @now::timestamptz))::integer AS recorded_today_count,

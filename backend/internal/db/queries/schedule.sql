@@ -2,9 +2,6 @@
 -- Takes the same lock as LockDiaries, so that no entry is tagged with a cycle that is being changed.
 SELECT participant_code, status FROM participant WHERE id = @participant_id FOR NO KEY UPDATE;
 
--- name: GetScheduleTimeZone :one
-SELECT time_zone FROM site WHERE id = @site_id;
-
 -- name: ListRecordedDates :many
 SELECT date FROM entry WHERE participant_id = @participant_id ORDER BY date;
 

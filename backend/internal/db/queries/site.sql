@@ -20,6 +20,9 @@ RETURNING id;
 -- name: ListTrialSiteIDs :many
 SELECT id FROM site WHERE trial_id = @trial_id ORDER BY id;
 
+-- name: GetSiteTimeZone :one
+SELECT time_zone FROM site WHERE id = @site_id;
+
 -- name: LockSiteSettings :one
 SELECT * FROM site WHERE id = @id FOR NO KEY UPDATE;
 

@@ -15,6 +15,7 @@ import (
 	"calendula/internal/catalogue"
 	"calendula/internal/cycle"
 	"calendula/internal/db"
+	"calendula/internal/guidance"
 	"calendula/internal/problem"
 )
 
@@ -52,7 +53,7 @@ type Dataset struct {
 	queryLock             sync.Mutex
 	queries               *db.Queries
 	firstDate, lastDate   time.Time
-	publicationsBySymptom map[string][]*publication
+	publicationsBySymptom map[string][]guidance.Publication
 }
 
 // Load reads the participants and definitions. queries must stay on one snapshot while the Dataset is in use.

@@ -25,26 +25,19 @@ type Mission struct {
 	DoneAt     *time.Time
 }
 
-// publication is the period in which participants were given one version. endedAt is nil while it lasts.
-type publication struct {
-	guidance  api.Guidance
-	startedAt time.Time
-	endedAt   *time.Time
-}
-
 // loadPublications groups the site's publications by symptom id.
-func loadPublications(ctx context.Context, queries *db.Queries, siteID uuid.UUID) (map[string][]*publication, error) {
+func loadPublications(ctx context.Context, queries *db.Queries, siteID uuid.UUID) (map[string][]guidance.Publication, error) {
 	rows, err := queries.ListExportPublications(ctx, siteID)
 	if err != nil {
 		return nil, fmt.Errorf("list guidance publications: %w", err)
 	}
-	publications := map[string][]*publication{}
+	publications := map[string][]guidance.Publication{}
 	for _, row := range rows {
-		p := &publication{guidance: api.Guidance{ID: row.ID, Version: row.Version}, startedAt: row.StartedAt, endedAt: row.EndedAt}
-		if err := json.Unmarshal(row.Content, &p.guidance.Content); err != nil {
+		p := guidance.Publication{Guidance: api.Guidance{ID: row.ID, Version: row.Version}, StartedAt: row.StartedAt, EndedAt: row.EndedAt}
+		if err := json.Unmarshal(row.Content, &p.Guidance.Content); err != nil {
 			return nil, fmt.Errorf("decode version %d of guidance %s: %w", row.Version, row.ID, err)
 		}
-		symptomID := p.guidance.Content.SymptomID
+		symptomID := p.Guidance.Content.SymptomID
 		publications[symptomID] = append(publications[symptomID], p)
 	}
 	return publications, nil
@@ -80,17 +73,13 @@ func ListMissions(ctx context.Context, r *Records) ([]Mission, error) {
 
 // matchMissions matches day against the library as it was when that date ended, as the portal does.
 func (r *Records) matchMissions(day SymptomDay) []api.Mission {
-	dayEnd := localtime.GetMidnight(day.Date.AddDate(0, 0, 1), r.Participant.TimeZone)
+	dayEnd := localtime.GetDayEnd(day.Date, r.Participant.TimeZone)
 	items := make([]api.SymptomItem, len(day.Symptoms))
 	const typicalLibrarySize = 32
 	library := make([]api.Guidance, 0, typicalLibrarySize)
 	for index, symptom := range day.Symptoms {
 		items[index] = symptom.Item
-		for _, p := range r.dataset.publicationsBySymptom[symptom.Item.SymptomID] {
-			if !p.startedAt.After(dayEnd) && (p.endedAt == nil || p.endedAt.After(dayEnd)) {
-				library = append(library, p.guidance)
-			}
-		}
+		library = guidance.AppendPublished(library, r.dataset.publicationsBySymptom[symptom.Item.SymptomID], dayEnd)
 	}
 	limits := urgency.TemperatureLimits{HighCelsius: r.dataset.Site.HighTemperatureCelsius, LowCelsius: r.dataset.Site.LowTemperatureCelsius}
 	return guidance.MatchMissions(library, guidance.ListRecordedSymptoms(r.dataset.getCatalogue(day.catalogueVersion), limits, items))
@@ -98,9 +87,9 @@ func (r *Records) matchMissions(day SymptomDay) []api.Mission {
 
 func (d *Dataset) findGuidance(id uuid.UUID, version int) *api.Guidance {
 	for _, publications := range d.publicationsBySymptom {
-		for _, p := range publications {
-			if p.guidance.ID == id && p.guidance.Version == version {
-				return &p.guidance
+		for index := range publications {
+			if published := &publications[index].Guidance; published.ID == id && published.Version == version {
+				return published
 			}
 		}
 	}

@@ -39,12 +39,8 @@ func listVitalSignFindings(ctx context.Context, records *dataset.Records) ([]fin
 
 func appendReading(findings []finding, reading dataset.Reading) []finding {
 	row := reading.Row
-	zone, exists := localtime.LoadZone(row.TimeZone)
-	if !exists {
-		zone = time.UTC
-	}
 	base := finding{
-		Day: reading.Day, groupID: row.ID.String(), dateTime: row.MeasuredAt.In(zone).Format(time.RFC3339),
+		Day: reading.Day, groupID: row.ID.String(), dateTime: row.MeasuredAt.In(localtime.GetZone(row.TimeZone)).Format(time.RFC3339),
 		qualifiers: []qualifier{{"SOURCE", "Source of the Reading", strings.ToUpper(row.Source), "Collected"}},
 	}
 	if row.TimeQuality != string(api.ReadingTimeQualityExact) {
