@@ -39,9 +39,9 @@ func (h *Handler) ListAgenda(ctx context.Context, request api.ListAgendaRequestO
 	if err != nil {
 		return nil, err
 	}
-	query := request.Params
+	query, principal := request.Params, access.GetPrincipal(ctx)
 	params := db.ListAgendaEventsParams{
-		AccountID: access.GetPrincipal(ctx).AccountID, RowLimit: agendaPageSize + 1,
+		AccountID: principal.AccountID, SiteID: principal.SiteID, IsCoordinator: principal.Role == api.RoleCoordinator, RowLimit: agendaPageSize + 1,
 		AfterStart: getInstant(query.From.Time, 0, zone), BeforeStart: getInstant(query.From.AddDate(0, 0, query.DayCount), 0, zone),
 	}
 	if query.AfterStart != nil && query.AfterID != nil {

@@ -20,16 +20,25 @@ WHERE participant.status = 'rejected'
 RETURNING id;
 
 -- name: ListEnrolments :many
-SELECT sqlc.embed(participant), account.email, count(*) OVER ()::int AS total_count
-FROM participant
+-- Only the page's participants are read whole.
+WITH matched AS (
+    SELECT participant.id, participant_code, status_changed_at,
+           CASE WHEN @group_name::text = 'waiting' THEN coalesce(withdrawal_requested_at, enrolled_at) END AS waiting_since
+    FROM participant
+    LEFT JOIN account searched ON searched.id = participant.account_id AND @search::text <> ''
+    WHERE participant.site_id = @site_id
+      AND CASE WHEN @group_name = 'waiting' THEN status = 'pending' OR withdrawal_requested_at IS NOT NULL
+               ELSE status = @group_name END
+      AND (@search = '' OR strpos(lower(concat_ws(' ', participant_code, participant.name, searched.email)), lower(@search)) > 0)
+), page AS (
+    SELECT * FROM matched ORDER BY waiting_since, status_changed_at DESC, participant_code, id
+    LIMIT @row_limit::int OFFSET @row_offset::int
+)
+SELECT sqlc.embed(participant), account.email, (SELECT count(*) FROM matched)::int AS total_count
+FROM page
+JOIN participant ON participant.id = page.id
 JOIN account ON account.id = participant.account_id
-WHERE participant.site_id = @site_id
-  AND CASE WHEN @group_name::text = 'waiting' THEN status = 'pending' OR withdrawal_requested_at IS NOT NULL
-           ELSE status = @group_name END
-  AND strpos(lower(concat_ws(' ', participant_code, participant.name, account.email)), lower(@search)) > 0
-ORDER BY CASE WHEN @group_name = 'waiting' THEN coalesce(withdrawal_requested_at, enrolled_at) END,
-         status_changed_at DESC, participant_code, participant.id
-LIMIT @row_limit::int OFFSET @row_offset::int;
+ORDER BY page.waiting_since, page.status_changed_at DESC, page.participant_code, page.id;
 
 -- name: CountEnrolments :one
 SELECT count(*) FILTER (WHERE status = 'pending' OR withdrawal_requested_at IS NOT NULL)::int AS waiting,

@@ -1,13 +1,21 @@
 -- name: ListRosterRows :many
+-- Without a search, only the page's rows are joined to their participants.
+WITH matched AS (
+    SELECT roster_row.id, roster_row.participant_code FROM roster_row
+    LEFT JOIN participant searched
+        ON searched.participant_code = roster_row.participant_code AND searched.status <> 'rejected' AND @search::text <> ''
+    WHERE roster_row.site_id = @site_id
+      AND (@search = '' OR strpos(lower(roster_row.participant_code || ' ' || coalesce(searched.name, roster_row.name)), lower(@search)) > 0)
+), page AS (
+    SELECT id FROM matched ORDER BY participant_code LIMIT @row_limit::int OFFSET @row_offset::int
+)
 SELECT roster_row.id, roster_row.participant_code, roster_row.birth_date,
        coalesce(participant.name, roster_row.name) AS name, coalesce(participant.phone, roster_row.phone) AS phone,
-       participant.id AS participant_id, participant.status, count(*) OVER ()::int AS total_count
-FROM roster_row
+       participant.id AS participant_id, participant.status, (SELECT count(*) FROM matched)::int AS total_count
+FROM page
+JOIN roster_row ON roster_row.id = page.id
 LEFT JOIN participant ON participant.participant_code = roster_row.participant_code AND participant.status <> 'rejected'
-WHERE roster_row.site_id = @site_id
-  AND strpos(lower(roster_row.participant_code || ' ' || coalesce(participant.name, roster_row.name)), lower(@search)) > 0
-ORDER BY roster_row.participant_code
-LIMIT @row_limit::int OFFSET @row_offset::int;
+ORDER BY roster_row.participant_code;
 
 -- name: LockRosterRow :one
 SELECT * FROM roster_row WHERE id = @id AND site_id = @site_id FOR UPDATE;

@@ -9,11 +9,15 @@ SELECT date FROM entry WHERE participant_id = @participant_id ORDER BY date;
 SELECT * FROM scheduled_event WHERE participant_id = @participant_id ORDER BY start_at, id;
 
 -- name: ListAgendaEvents :many
+-- A coordinator's access is tested by site, because a join with staff_participant would look up
+-- the events of every participant.
 SELECT sqlc.embed(scheduled_event), participant.name, participant.participant_code
 FROM scheduled_event
 JOIN participant ON participant.id = scheduled_event.participant_id
-JOIN staff_participant ON staff_participant.participant_id = participant.id
-WHERE staff_participant.account_id = @account_id AND participant.status = 'active'
+WHERE participant.site_id = @site_id AND participant.status = 'active'
+  AND (@is_coordinator::boolean OR scheduled_event.participant_id = ANY(ARRAY(
+      SELECT staff_participant.participant_id FROM staff_participant WHERE staff_participant.account_id = @account_id::uuid
+  )))
   AND (scheduled_event.start_at, scheduled_event.id) > (@after_start::timestamptz, @after_id::uuid)
   AND scheduled_event.start_at < @before_start::timestamptz
 ORDER BY scheduled_event.start_at, scheduled_event.id
