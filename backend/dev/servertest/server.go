@@ -126,7 +126,7 @@ func (s *Server) CreateSite() uuid.UUID {
 func (s *Server) CreateStaff(siteID uuid.UUID, role api.Role) *Client {
 	person, err := fixture.CreateStaff(s.t.Context(), s.Deps, siteID, role, "Test "+string(role), fixture.GenerateEmail(string(role)))
 	require.NoError(s.t, err)
-	return s.signIn(person)
+	return s.SignIn(person)
 }
 
 // CreatePatient inserts an active participant in the care of s.Clinician, and signs her in.
@@ -138,13 +138,14 @@ func (s *Server) CreatePatient() *Client {
 func (s *Server) CreateParticipant(participant fixture.Participant) *Client {
 	person, err := fixture.CreateParticipant(s.t.Context(), s.Deps, participant)
 	require.NoError(s.t, err)
-	return s.signIn(person)
+	return s.SignIn(person)
 }
 
 // Anonymous returns a client with no session.
 func (s *Server) Anonymous() *Client { return &Client{server: s} }
 
-func (s *Server) signIn(person fixture.Person) *Client {
+// SignIn returns a client with a new session for person.
+func (s *Server) SignIn(person fixture.Person) *Client {
 	client := &Client{Person: person, server: s}
 	client.RenewSession()
 	return client
