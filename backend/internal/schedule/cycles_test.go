@@ -194,6 +194,16 @@ func TestCancelCyclesTagsTheirEntriesWithThePreviousCycle(t *testing.T) {
 	assert.Equal(t, 1, s.countEntries(cycles[0]))
 }
 
+func TestCancellingTheOnlyCycleKeepsItsEntries(t *testing.T) {
+	s := startScenario(t)
+	cycles := s.planCycles("AC", "2027-01-08", 14, 1)
+	s.saveEntries("2027-01-10")
+
+	s.Coordinator.Post(s.getCyclePath(cycles[0])+"/cancellation", object{}).RequireSuccess()
+
+	assert.Equal(t, 1, s.CountRows("entry WHERE participant_id = $1 AND cycle_id IS NULL", s.patient.ParticipantID))
+}
+
 func TestCancelCyclesRefusesOneThatHasEnded(t *testing.T) {
 	s := startScenario(t)
 	cycles := s.planCycles("AC", "2026-12-29", 14, 2)
