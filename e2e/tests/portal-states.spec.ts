@@ -179,7 +179,10 @@ test("another care team's patient is refused", async ({ site, openPortal }) => {
   await checkScreen(portal, 'patients-refused');
 });
 
-test('a list that failed to refresh stays, under a warning', async ({ site, openPortal }) => {
+test('a list that failed to refresh stays under a warning until a retry succeeds', async ({
+  site,
+  openPortal,
+}) => {
   const patient = await site.createPatient();
   const portal = await openPortal(site.clinician);
   await expect(portal.getByRole('link', { name: 'Margaret Ellis' })).toBeVisible();
@@ -190,6 +193,9 @@ test('a list that failed to refresh stays, under a warning', async ({ site, open
   await expect(portal.getByRole('alert')).toContainText('may be out of date');
   await expect(portal.getByRole('link', { name: 'Margaret Ellis' })).toBeVisible();
   await checkScreen(portal, 'patients-stale');
+  await portal.unrouteAll();
+  await portal.getByRole('button', { name: 'Try again' }).click();
+  await expect(portal.getByRole('img', { name: 'Today: Grade 0' })).toBeVisible();
 });
 
 test("a tablet's menu opens a page and closes", async ({ site, openPortal }) => {

@@ -13,6 +13,10 @@ body {
   box-shadow: 0 0 0 1px var(--input-bd);
 }
 
+.mantine-NativeSelect-input {
+  text-overflow: ellipsis;
+}
+
 .mantine-Alert-body {
   gap: 4px;
 }

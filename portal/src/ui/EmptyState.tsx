@@ -21,7 +21,7 @@ export function EmptyState({ icon, title, message, isFailure, children }: Props)
       </ThemeIcon>
       <Title order={2}>{title}</Title>
       {message && (
-        <Text c="dimmed" maw={440} mb="xs">
+        <Text c="dimmed" maw={440} mb="xs" style={{ textWrap: 'balance' }}>
           {message}
         </Text>
       )}

@@ -4,18 +4,18 @@ import type { FlatNamespace } from 'i18next';
 import { useErrorMessage } from '../services/errors';
 import { Icon } from './Icon';
 
-interface Props {
+/** Shows a failed request in the wording of `namespace`, or nothing if `error` is null. */
+export function ErrorAlert({
+  error,
+  namespace,
+}: {
   error: Error | null;
   namespace?: FlatNamespace;
-  title?: string;
-}
-
-/** Shows a failed request in the wording of `namespace`, or nothing if `error` is null. */
-export function ErrorAlert({ error, namespace, title }: Props) {
+}) {
   const getErrorMessage = useErrorMessage(namespace);
   if (!error) return null;
   return (
-    <Alert color="red" title={title} icon={<Icon path={mdiAlertCircleOutline} />}>
+    <Alert color="red" icon={<Icon path={mdiAlertCircleOutline} />}>
       {getErrorMessage(error)}
     </Alert>
   );

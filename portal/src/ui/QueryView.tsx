@@ -1,10 +1,10 @@
-import { Button, Skeleton, Stack } from '@mantine/core';
+import { Alert, Button, Group, Skeleton, Stack, Text } from '@mantine/core';
 import { mdiCloudAlertOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../services/errors';
 import { EmptyState } from './EmptyState';
-import { ErrorAlert } from './ErrorAlert';
+import { Icon } from './Icon';
 
 interface Props<Data> {
   query: { data: Data | undefined; error: Error | null; refetch: () => unknown };
@@ -16,10 +16,27 @@ interface Props<Data> {
 export function QueryView<Data>({ query, skeletonHeights = [84, 240], children }: Props<Data>) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const retryButton = (
+    <Button variant="default" onClick={() => void query.refetch()}>
+      {t('actions.retry')}
+    </Button>
+  );
   if (query.data !== undefined) {
     return (
       <>
-        <ErrorAlert error={query.error} title={t('refreshFailed')} />
+        {query.error && (
+          <Alert color="red" icon={<Icon path={mdiCloudAlertOutline} />}>
+            <Group justify="space-between">
+              <div>
+                <Text size="sm" fw={700}>
+                  {t('refreshFailed')}
+                </Text>
+                <Text size="sm">{getErrorMessage(query.error)}</Text>
+              </div>
+              {retryButton}
+            </Group>
+          </Alert>
+        )}
         {children(query.data)}
       </>
     );
@@ -32,9 +49,7 @@ export function QueryView<Data>({ query, skeletonHeights = [84, 240], children }
         title={t('loadFailed')}
         message={getErrorMessage(query.error)}
       >
-        <Button variant="default" onClick={() => void query.refetch()}>
-          {t('actions.retry')}
-        </Button>
+        {retryButton}
       </EmptyState>
     );
   }
