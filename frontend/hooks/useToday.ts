@@ -24,6 +24,11 @@ function subscribeToClock(onChange: () => void) {
   };
 }
 
+/** Returns the phone's local hour, from 0 to 23, and re-renders when it changes. */
+export function useHour(): number {
+  return useSyncExternalStore(subscribeToClock, () => new Date().getHours());
+}
+
 /** Returns the phone's local date, and re-renders when it changes. */
 export function useToday(): IsoDate {
   return useSyncExternalStore(subscribeToClock, () => toIsoDate(new Date()));

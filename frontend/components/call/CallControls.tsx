@@ -1,12 +1,10 @@
 import type { CurrentCall } from '@calendula/common';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themes } from '../../constants/theme';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { createStyles } from '../../hooks/useTheme';
 import { Icon, Text, Touchable, type IconName } from '../ui';
-
-const DOUBLE_TAP_MS = 600;
 
 // The call screen is dark in both themes, so its buttons keep one set of fills.
 const { colors: fills } = themes.light;
@@ -54,7 +52,7 @@ export function IncomingControls({ current: { session, mode } }: Props) {
 export function CallControls({ current }: Props) {
   const { t } = useTranslation('call');
   const { session, mode, hasJoined, isMicrophoneOn, isCameraOn, isCameraRefused } = current;
-  const isJustAnswered = useIsJustAnswered(current);
+  const isJustAnswered = useDoubleTapGuard() && !current.isCaller;
   return (
     <View style={useStyles().row}>
       <RoundButton
@@ -89,15 +87,6 @@ export function CallControls({ current }: Props) {
       />
     </View>
   );
-}
-
-function useIsJustAnswered({ isCaller }: CurrentCall) {
-  const [isJustAnswered, setIsJustAnswered] = useState(!isCaller);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsJustAnswered(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isJustAnswered;
 }
 
 interface RoundButtonProps {

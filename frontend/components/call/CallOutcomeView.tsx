@@ -1,20 +1,11 @@
-import { formatCallDuration, type CallOutcome, type CurrentCall } from '@calendula/common';
+import { type CallOutcome, type CurrentCall } from '@calendula/common';
 import { useTranslation } from 'react-i18next';
-import { useEnrolment } from '../../context/AccountContext';
 import { useStartCall } from '../../services/call/hooks';
 import { openSystemSettings } from '../../services/permissions';
-import { useDialler } from '../help/useDialler';
-import {
-  Button,
-  EmptyState,
-  Icon,
-  ListRow,
-  navigateBack,
-  Notice,
-  Screen,
-  type IconName,
-  type Tone,
-} from '../ui';
+import { UrgentLineRow } from '../help/UrgentLineRow';
+import { Button, EmptyState, navigateBack, Screen, type IconName, type Tone } from '../ui';
+
+const MINUTE_MS = 60_000;
 
 type NextStep = 'retry' | 'callBack' | 'openSettings';
 
@@ -44,7 +35,10 @@ export function CallOutcomeView({ current, outcome }: Props) {
   const { call, connectedAt, finishedAt = 0 } = current;
   const message =
     outcome === 'ended' && connectedAt !== undefined
-      ? t('spokeFor', { name: call?.staffName, time: formatCallDuration(finishedAt - connectedAt) })
+      ? t('spokeFor', {
+          name: call?.staffName,
+          count: Math.floor((finishedAt - connectedAt) / MINUTE_MS),
+        })
       : t(`outcomes.${outcome}.message`);
   const footer = (
     <>
@@ -75,27 +69,5 @@ export function CallOutcomeView({ current, outcome }: Props) {
       />
       <UrgentLineRow />
     </Screen>
-  );
-}
-
-function UrgentLineRow() {
-  const { t } = useTranslation(['call', 'common']);
-  const number = useEnrolment().site.contacts.urgentPhone;
-  const { dialNumber, failedNumber } = useDialler();
-  if (!number) return null;
-  return (
-    <>
-      <ListRow
-        title={t('common:contacts.call', { number })}
-        subtitle={t('urgentHint')}
-        icon="phone-alert"
-        tone="danger"
-        trailing={<Icon name="phone" color="primary" />}
-        onPress={() => dialNumber(number)}
-      />
-      {!!failedNumber && (
-        <Notice tone="danger" message={t('common:contacts.dialFailed', { number })} />
-      )}
-    </>
   );
 }

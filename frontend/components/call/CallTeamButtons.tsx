@@ -1,17 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { createStyles } from '../../hooks/useTheme';
 import { useCallOverview, useStartCall } from '../../services/call/hooks';
 import { Button, Card, Heading, Notice, Text } from '../ui';
 
 export function CallTeamButtons() {
   const { t } = useTranslation('call');
-  const styles = useStyles();
   const startCall = useStartCall();
   if (useCallOverview().data?.isAvailable === false) {
     return <Notice icon="phone-off-outline" message={t('team.unavailable')} />;
   }
   return (
-    <Card style={styles.card}>
+    <Card>
       <Heading>{t('team.title')}</Heading>
       <Text color="textSecondary">{t('team.message')}</Text>
       <Button label={t('mode.voice')} icon="phone" onPress={() => startCall('voice')} />
@@ -24,5 +22,3 @@ export function CallTeamButtons() {
     </Card>
   );
 }
-
-const useStyles = createStyles(({ radius }) => ({ card: { borderRadius: radius.tile } }));

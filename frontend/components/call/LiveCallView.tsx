@@ -29,7 +29,7 @@ export function LiveCallView({ current }: { current: CurrentCall }) {
       <LinearGradient colors={[colors.heroStart, colors.heroEnd]} style={StyleSheet.absoluteFill} />
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <View style={styles.header}>
-          <Heading variant="title" color="onHero" isCentered maxFontSizeMultiplier={1.5}>
+          <Heading variant="title" color="onHero" isCentered>
             {call?.staffName ?? t('careTeam')}
           </Heading>
           {phase === 'active' && connectedAt !== undefined ? (

@@ -1,9 +1,7 @@
 import { formatDate, type Call } from '@calendula/common';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { createStyles } from '../../hooks/useTheme';
 import {
   useCallController,
   useCallOverview,
@@ -11,7 +9,7 @@ import {
   useResolveMissedCall,
   useStartCall,
 } from '../../services/call/hooks';
-import { Button, Card, IconButton, IconCircle, Notice, Text } from '../ui';
+import { Button, Card, IconButton, Notice, RowContent } from '../ui';
 
 /** Leads back to a call that is still open, as after a restart, or to the last missed one. */
 export function MissedCallNotice() {
@@ -35,27 +33,25 @@ export function MissedCallNotice() {
 
 function MissedCallCard({ call }: { call: Call }) {
   const { t } = useTranslation('call');
-  const styles = useStyles();
   const getErrorMessage = useErrorMessage();
   const startCall = useStartCall();
   const resolving = useResolveMissedCall();
   return (
     <Card>
-      <View style={styles.row}>
-        <IconCircle name="phone-missed" tone="accent" />
-        <View style={styles.texts}>
-          <Text variant="label">{t('missed.title', { name: call.staffName })}</Text>
-          <Text variant="caption" color="textSecondary">
-            {`${formatDate(call.createdAt, 'dayMonth')}, ${formatDate(call.createdAt, 'time')}`}
-          </Text>
-        </View>
-        <IconButton
-          label={t('missed.dismiss')}
-          icon="close"
-          isDisabled={resolving.isPending}
-          onPress={() => resolving.mutate(call.id)}
-        />
-      </View>
+      <RowContent
+        title={t('missed.title', { name: call.staffName })}
+        subtitle={formatDate(call.createdAt, 'dateTime')}
+        icon="phone-missed"
+        tone="accent"
+        trailing={
+          <IconButton
+            label={t('missed.dismiss')}
+            icon="close"
+            isDisabled={resolving.isPending}
+            onPress={() => resolving.mutate(call.id)}
+          />
+        }
+      />
       {resolving.error && <Notice tone="danger" message={getErrorMessage(resolving.error)} />}
       <Button
         label={t('actions.callBack')}
@@ -66,8 +62,3 @@ function MissedCallCard({ call }: { call: Call }) {
     </Card>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1, gap: 2 },
-}));

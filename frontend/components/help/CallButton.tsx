@@ -1,5 +1,6 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
+import { preventLineBreaks } from '../../utils/phoneNumber';
 import { Button, Notice } from '../ui';
 import { useDialler } from './useDialler';
 
@@ -14,7 +15,7 @@ export function CallButton({ number, label, variant = 'danger', icon = 'phone' }
   return (
     <>
       <Button
-        label={label ?? t('contacts.call', { number })}
+        label={label ?? t('contacts.call', { number: preventLineBreaks(number) })}
         variant={variant}
         icon={icon}
         onPress={() => dialNumber(number)}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSessionState } from '../../context/SessionContext';
-import { Button, Icon, IconButton, ListRow, Notice, Sheet, Text } from '../ui';
+import { Button, Icon, IconButton, ListGroup, ListRow, Notice, Sheet, Text } from '../ui';
 import { useDialler } from './useDialler';
 
 /** The site's phone numbers. They are kept on the phone, so this works offline and signed out. */
@@ -27,7 +27,8 @@ export function ContactList() {
     },
     {
       name: contacts.staffName || t('contacts.staff'),
-      hint: contacts.staffEmail,
+      // A zero-width space lets large text wrap the address before its @.
+      hint: contacts.staffEmail.replace('@', '\u200B@'),
       number: contacts.staffPhone,
       icon: 'account-group',
       tone: 'neutral',
@@ -42,19 +43,21 @@ export function ContactList() {
   ] as const;
   return (
     <>
-      {rows
-        .filter(({ number }) => number)
-        .map(({ name, hint, number, icon, tone }) => (
-          <ListRow
-            key={icon}
-            title={`${name}\n${number}`}
-            subtitle={hint}
-            icon={icon}
-            tone={tone}
-            trailing={<Icon name="phone" color="primary" />}
-            onPress={() => dialNumber(number)}
-          />
-        ))}
+      <ListGroup>
+        {rows
+          .filter(({ number }) => number)
+          .map(({ name, hint, number, icon, tone }) => (
+            <ListRow
+              key={icon}
+              title={`${name}\n${number}`}
+              subtitle={hint}
+              icon={icon}
+              tone={tone}
+              trailing={<Icon name="phone" color="primary" />}
+              onPress={() => dialNumber(number)}
+            />
+          ))}
+      </ListGroup>
       {!!failedNumber && (
         <Notice tone="danger" message={t('contacts.dialFailed', { number: failedNumber })} />
       )}

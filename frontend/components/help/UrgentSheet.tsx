@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useEnrolment } from '../../context/AccountContext';
+import { preventLineBreaks } from '../../utils/phoneNumber';
 import { Button, Notice, Sheet, Text } from '../ui';
 import { useDialler } from './useDialler';
 
@@ -18,8 +19,6 @@ interface Props {
   onClose: () => void;
   onHidden?: () => void;
 }
-
-const preventLineBreaks = (text: string) => text.replaceAll(' ', '\u00A0');
 
 /** Tells the patient to phone now. It needs no network. */
 export function UrgentSheet(props: Props) {
@@ -55,7 +54,7 @@ export function UrgentSheet(props: Props) {
       )}
       {showsCrisisContact && !!crisisPhone && (
         <Button
-          label={t('urgent.callCrisis', { number: crisisPhone })}
+          label={t('urgent.callCrisis', { number: preventLineBreaks(crisisPhone) })}
           variant="secondary"
           icon="hand-heart"
           onPress={() => dialNumber(crisisPhone)}
@@ -74,7 +73,7 @@ export function UrgentSheet(props: Props) {
       </Text>
       {isEmergency && (
         <Button
-          label={t('urgent.callTeam', { number: urgentPhone })}
+          label={t('urgent.callTeam', { number: preventLineBreaks(urgentPhone) })}
           variant="plain"
           icon="phone"
           onPress={() => dialNumber(urgentPhone)}

@@ -49,11 +49,11 @@ export function Button(props: ButtonProps) {
         />
       )}
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isBusy && <Icon name={icon} size={22} color={color} />}
+      {icon && !isBusy && !isTextLarge && <Icon name={icon} size={22} color={color} />}
       <Text variant="label" color={color} isCentered style={styles.label}>
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={22} color={color} />}
+      {trailingIcon && !isTextLarge && <Icon name={trailingIcon} size={22} color={color} />}
     </Touchable>
   );
 }

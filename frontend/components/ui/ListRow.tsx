@@ -2,7 +2,7 @@ import { createContext, use, type PropsWithChildren, type ReactNode } from 'reac
 import { View } from 'react-native';
 import { useIsTextLarge } from '../../hooks/useFontScale';
 import { createStyles } from '../../hooks/useTheme';
-import { Icon, IconCircle, type IconName, type Tone } from './Icon';
+import { Icon, IconCircle, TONES, type IconName, type Tone } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -11,6 +11,8 @@ const IsGroupedContext = createContext(false);
 interface ContentProps {
   title: string;
   subtitle?: string;
+  /** A state, in strong type between the title and the subtitle. */
+  status?: string;
   /** Left out when the text is large and needs its space. */
   icon?: IconName;
   tone?: Tone;
@@ -21,7 +23,8 @@ interface ContentProps {
 }
 
 /** A row's icon and text without its frame, as at the top of a card. */
-export function RowContent({ title, subtitle, icon, tone, leading, trailing }: ContentProps) {
+export function RowContent(props: ContentProps) {
+  const { title, subtitle, status, icon, tone = 'neutral', leading, trailing } = props;
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
   return (
@@ -29,6 +32,11 @@ export function RowContent({ title, subtitle, icon, tone, leading, trailing }: C
       {leading ?? (icon && !isTextLarge && <IconCircle name={icon} tone={tone} />)}
       <View style={styles.texts}>
         <Text variant="label">{title}</Text>
+        {!!status && (
+          <Text variant="captionStrong" color={TONES[tone].foreground}>
+            {status}
+          </Text>
+        )}
         {!!subtitle && (
           <Text variant="caption" color="textSecondary">
             {subtitle}
@@ -41,13 +49,17 @@ export function RowContent({ title, subtitle, icon, tone, leading, trailing }: C
 }
 
 export function ListRow({ onPress, ...content }: ContentProps & { onPress?: () => void }) {
-  const { title, subtitle, trailing = onPress && <Icon name="chevron-right" /> } = content;
+  const { title, subtitle, status, trailing = onPress && <Icon name="chevron-right" /> } = content;
   const styles = useStyles();
   const style = [styles.row, use(IsGroupedContext) ? styles.divided : styles.frame];
   const row = <RowContent {...content} trailing={trailing} />;
   if (!onPress) return <View style={style}>{row}</View>;
   return (
-    <Touchable label={subtitle ? `${title}, ${subtitle}` : title} onPress={onPress} style={style}>
+    <Touchable
+      label={[title, status, subtitle].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={style}
+    >
       {row}
     </Touchable>
   );

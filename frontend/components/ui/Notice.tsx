@@ -33,7 +33,11 @@ export function Notice({ tone = 'neutral', icon, title, message, onPress }: Prop
     <View
       role={tone === 'danger' && !onPress ? 'alert' : undefined}
       aria-live="polite"
-      style={[styles.notice, { backgroundColor: colors[fill] }]}
+      style={[
+        styles.notice,
+        tone === 'danger' && styles.outlined,
+        { backgroundColor: colors[fill] },
+      ]}
     >
       {!isTextLarge && <Icon name={icon ?? DEFAULT_ICONS[tone]} color={foreground} />}
       <Text style={styles.message}>
@@ -51,7 +55,7 @@ export function Notice({ tone = 'neutral', icon, title, message, onPress }: Prop
   );
 }
 
-const useStyles = createStyles(({ radius, spacing }) => ({
+const useStyles = createStyles(({ colors, radius, spacing }) => ({
   notice: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -60,5 +64,7 @@ const useStyles = createStyles(({ radius, spacing }) => ({
     paddingVertical: spacing.md,
     borderRadius: radius.row,
   },
+  // The danger fill alone is close to the screen's ground.
+  outlined: { borderWidth: 1.5, borderColor: colors.danger },
   message: { flex: 1, lineHeight: 22 },
 }));

@@ -1,7 +1,8 @@
-import { useRef, useState, type ReactNode, type RefObject } from 'react';
+import { useRef, type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFocusedFieldScroll } from '../../hooks/useFocusedFieldScroll';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { createStyles, useTheme } from '../../hooks/useTheme';
 
 interface ScreenProps {
@@ -27,11 +28,7 @@ export function Screen(props: ScreenProps) {
   const defaultScrollRef = useRef<ScrollView>(null);
   const scrollViewRef = scrollRef ?? defaultScrollRef;
   const scrollViewProps = useFocusedFieldScroll(scrollViewRef);
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  const refreshContent = () => {
-    setIsRefreshing(true);
-    void onRefresh?.().finally(() => setIsRefreshing(false));
-  };
+  const refreshProps = usePullToRefresh(async () => onRefresh?.());
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -49,9 +46,7 @@ export function Screen(props: ScreenProps) {
             styles.content,
             { paddingBottom: spacing.xl + (footer ? 0 : bottomInset) },
           ]}
-          refreshControl={
-            onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refreshContent} />
-          }
+          refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
         >
           {children}
         </ScrollView>

@@ -9,15 +9,29 @@ const MAX_LARGE_FONT_SCALE = 1.5;
 
 interface Props extends TextInputProps {
   label: string;
+  /** `captionStrong` suits one field of a labelled group. */
+  labelVariant?: 'label' | 'captionStrong';
   hint?: string;
   error?: string;
+  /** Marks the field without a message, for a group that shows one error. */
+  isInvalid?: boolean;
   /** Shows the value in large type, for numbers and codes. */
   isLarge?: boolean;
   containerStyle?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hint, error, isLarge, containerStyle, style, ...props }: Props) {
+export function TextField({
+  label,
+  labelVariant = 'label',
+  hint,
+  error,
+  isInvalid = !!error,
+  isLarge,
+  containerStyle,
+  style,
+  ...props
+}: Props) {
   const { colors } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -28,14 +42,14 @@ export function TextField({ label, hint, error, isLarge, containerStyle, style, 
       isLarge && styles.large,
       props.multiline && styles.multiline,
       isFocused && styles.focused,
-      !!error && styles.invalid,
+      isInvalid && styles.invalid,
       style,
     ],
     scaling,
   );
   return (
     <View style={[styles.field, containerStyle]}>
-      <Text variant="label">{label}</Text>
+      <Text variant={labelVariant}>{label}</Text>
       {!!hint && (
         <Text variant="caption" color="textSecondary">
           {hint}

@@ -8,6 +8,7 @@ export * from './ErrorText';
 export * from './Flower';
 export * from './GradeBadge';
 export * from './Header';
+export * from './HeroCard';
 export * from './Icon';
 export * from './ListRow';
 export * from './LiveText';
