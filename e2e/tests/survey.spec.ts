@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { checkScreen } from '../support/checkScreen';
 import { expect, test } from '../support/fixtures';
 import { getNoonDaysAgo, planCycleAround } from '../support/reportCycles';
+import { checkRequestStates } from '../support/requestStates';
 import { signInToDemo } from '../support/site';
 import { buildEnvelope } from '../support/writes';
 
@@ -62,6 +63,8 @@ test('a survey submitted offline on day 7 counts when it is uploaded on day 9', 
   await app.route(`${stack.apiUrl}/**`, (route) => route.abort());
 
   for (let answerCount = 0; answerCount < 12; answerCount++) await answerQuestion(app, 'Every day');
+  await expect(app.getByRole('button', { name: 'Send my answers' })).toBeEnabled();
+  await expect(app.getByRole('button', { name: 'Send my answers' })).toBeInViewport();
   await checkScreen(app, 'survey-review');
   await app.getByRole('button', { name: 'Send my answers' }).click();
   await expect(
@@ -94,6 +97,30 @@ test('each answer survives a restart', async ({ site, openApp }) => {
   await app.getByRole('button', { name: 'Previous' }).click();
 
   await expect(app.getByRole('radio', { name: 'On a day or two' })).toBeChecked();
+});
+
+test('the surveys load after a failure and a retry', async ({ stack, site, openApp }) => {
+  const patient = await site.createPatient();
+
+  const app = await checkRequestStates({
+    openScreen: (prepare) => openApp(patient, { path: '/survey', prepare }),
+    url: `${stack.apiUrl}/surveys`,
+    name: 'survey',
+  });
+
+  await expect(app.getByText('No survey yet')).toBeVisible();
+  await checkScreen(app, 'survey-empty');
+});
+
+test('a survey cannot be started before its cycle', async ({ site, openApp }) => {
+  const patient = await site.createPatient();
+  await planCycleAround(site, patient, -3);
+
+  const app = await openApp(patient, { path: '/survey' });
+
+  await expect(app.getByText("This survey isn't open yet")).toBeVisible();
+  await expect(app.getByRole('button', { name: 'Start' })).toHaveCount(0);
+  await checkScreen(app, 'survey-not-open');
 });
 
 test('a clinician reads scores by cycle and the answers', async ({ stack, openPortal }) => {
@@ -132,7 +159,7 @@ test("a coordinator's licensed set reaches an open app", async ({ site, openApp,
   await portal.getByLabel('Answers, one a line').fill('No\nYes');
   await portal.getByRole('button', { name: 'Add a question' }).click();
   await portal.getByLabel('Wording').last().fill('Did you eat well?');
-  await portal.getByRole('button', { name: 'Move question 2 up' }).click();
+  await portal.getByRole('button', { name: 'Move up: Question 2' }).click();
   await portal.getByRole('button', { name: 'Publish' }).click();
   await portal.getByRole('dialog').getByRole('button', { name: 'Publish' }).click();
 
@@ -150,7 +177,7 @@ test('leaving the editor asks before it discards changes', async ({ site, openPo
   await portal.getByRole('link', { name: 'Patients' }).click();
   await portal
     .getByRole('dialog', { name: 'Discard your changes?' })
-    .getByRole('button', { name: 'Cancel' })
+    .getByRole('button', { name: 'Keep editing' })
     .click();
 
   await expect(portal.getByLabel('Title')).toHaveValue('Changed');

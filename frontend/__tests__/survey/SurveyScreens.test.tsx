@@ -55,6 +55,7 @@ async function answerFirstQuestionOnly() {
   await pressControl('radio', 'Yes');
   await pressControl('button', 'Next');
   await pressControl('button', 'Skip');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
 }
 
 describe('the tile', () => {
@@ -130,11 +131,23 @@ it('does not say that an offline submission was sent', async () => {
   expect(screen.queryByText(/have been sent/)).toBeNull();
 });
 
+it('does not submit on the second tap of a double tap', async () => {
+  await openForm();
+  await pressControl('radio', 'Yes');
+  await pressControl('button', 'Next');
+
+  await pressControl('button', 'Skip');
+  await pressControl('button', 'Send my answers');
+
+  expect(screen.getByText('Check your answers')).toBeOnTheScreen();
+});
+
 it('cannot be submitted with no answer', async () => {
   await openForm();
 
   await pressControl('button', 'Skip');
   await pressControl('button', 'Skip');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
 
   expect(screen.getByRole('button', { name: 'Send my answers' })).toBeDisabled();
 });

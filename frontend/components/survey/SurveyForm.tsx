@@ -1,13 +1,14 @@
-import type { Schema } from '@calendula/common';
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View, type ScrollView } from 'react-native';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { createStyles } from '../../hooks/useTheme';
 import type { SurveyContent } from '../../services/survey/draft';
 import { findAnswerLabel } from '../../utils/survey';
-import { Button, Choice, Heading, Notice, ProgressBar, Screen, StackHeader, Text } from '../ui';
+import { Button, Heading, Notice, ProgressBar, Screen, StackHeader, Text } from '../ui';
 import { AnswerList } from './AnswerList';
+import { AnswerScale } from './AnswerScale';
 import { useSurveyForm, type SurveyFormProps } from './useSurveyForm';
 
 /** Returns the page after the last answered question. The review page follows the last question. */
@@ -54,28 +55,33 @@ export function SurveyForm(props: SurveyFormProps) {
     </>
   );
   const isAnswered = question && findAnswerLabel(question, content.answers) !== undefined;
-  const storageNotice = form.hasStorageFailed && (
-    <Notice tone="danger" message={t('common:errors.storage')} />
-  );
-  const footer = question && (
+  const footer = (
     <>
-      {storageNotice}
-      <View style={styles.buttons}>
-        {pageIndex > 0 && (
+      {form.hasStorageFailed && <Notice tone="danger" message={t('common:errors.storage')} />}
+      {question ? (
+        <View style={styles.buttons}>
+          {pageIndex > 0 && (
+            <Button
+              label={t('previous')}
+              variant="secondary"
+              onPress={() => showPage(pageIndex - 1)}
+            />
+          )}
           <Button
-            label={t('previous')}
-            variant="secondary"
-            onPress={() => showPage(pageIndex - 1)}
+            label={t(isAnswered ? 'common:actions.next' : 'skip')}
+            variant={isAnswered ? 'primary' : 'secondary'}
+            trailingIcon="arrow-right"
+            onPress={() => showPage(isEditingFromReview ? questions.length : pageIndex + 1)}
+            style={styles.mainButton}
           />
-        )}
-        <Button
-          label={t(isAnswered ? 'common:actions.next' : 'skip')}
-          variant={isAnswered ? 'primary' : 'secondary'}
-          trailingIcon="arrow-right"
-          onPress={() => showPage(isEditingFromReview ? questions.length : pageIndex + 1)}
-          style={styles.mainButton}
+        </View>
+      ) : (
+        <SubmitButton
+          hasAnswers={hasAnswers}
+          isBusy={form.isSubmitting}
+          onPress={form.submitAnswers}
         />
-      </View>
+      )}
     </>
   );
 
@@ -89,7 +95,7 @@ export function SurveyForm(props: SurveyFormProps) {
               {introduction}
             </Text>
           )}
-          <Scale
+          <AnswerScale
             question={question}
             answers={content.answers}
             onChange={(value) => form.answerQuestion(question.id, value)}
@@ -101,14 +107,6 @@ export function SurveyForm(props: SurveyFormProps) {
           <Text color="textSecondary">{t('review.message')}</Text>
           <Notice message={t(hasAnswers ? 'review.notUrgent' : 'review.noAnswers')} />
           <AnswerList content={content} onEdit={(index) => showPage(index, true)} />
-          {storageNotice}
-          {/* Submitting is final. In the footer, a double tap on "Next" would press this. */}
-          <Button
-            label={t('review.submit')}
-            isDisabled={!hasAnswers}
-            isBusy={form.isSubmitting}
-            onPress={form.submitAnswers}
-          />
         </>
       )}
       <Button
@@ -121,40 +119,28 @@ export function SurveyForm(props: SurveyFormProps) {
   );
 }
 
-interface ScaleProps {
-  question: Schema<'SurveyQuestion'>;
-  answers: Schema<'SurveyAnswer'>[];
-  /** Null withdraws the answer. */
-  onChange: (value: number | null) => void;
+interface SubmitButtonProps {
+  hasAnswers: boolean;
+  isBusy: boolean;
+  onPress: () => void;
 }
 
-function Scale({ question, answers, onChange }: ScaleProps) {
+/** Submitting is final, and this button replaces "Next" under the thumb. */
+function SubmitButton({ hasAnswers, isBusy, onPress }: SubmitButtonProps) {
   const { t } = useTranslation('survey');
-  const styles = useStyles();
-  const chosenLabel = findAnswerLabel(question, answers);
+  const isGuarded = useDoubleTapGuard();
   return (
-    <>
-      <View role="radiogroup" aria-label={question.text} style={styles.choices}>
-        {question.labels.map((label, value) => (
-          <Choice
-            key={label}
-            role="radio"
-            label={label}
-            isSelected={label === chosenLabel}
-            onPress={() => onChange(value)}
-          />
-        ))}
-      </View>
-      {chosenLabel !== undefined && (
-        <Button label={t('clear')} variant="plain" onPress={() => onChange(null)} />
-      )}
-    </>
+    <Button
+      label={t('review.submit')}
+      isDisabled={!hasAnswers || isGuarded}
+      isBusy={isBusy}
+      onPress={onPress}
+    />
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
   progress: { paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
-  choices: { gap: spacing.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   bottomButton: { marginTop: 'auto' },
   mainButton: { flexGrow: 1 },
