@@ -15,8 +15,11 @@ test('a first run leads through the introduction to a pasted code', async ({ sta
   await app.getByRole('button', { name: 'Next' }).waitFor();
   await checkScreen(app, 'introduction');
   await app.getByRole('button', { name: 'Next' }).click();
+  await expect(app.getByText('Your care team reads it')).toBeVisible();
+  await checkScreen(app, 'introduction-readers');
   await app.getByRole('button', { name: 'Next' }).click();
   await expect(app.getByText('It is not for emergencies')).toBeVisible();
+  await checkScreen(app, 'introduction-emergencies');
   await app.getByRole('button', { name: 'I understand' }).click();
   await app.getByLabel('E-mail address').fill(email);
   await checkScreen(app, 'sign-in');
@@ -30,6 +33,53 @@ test('a first run leads through the introduction to a pasted code', async ({ sta
 
   await expect(app.getByRole('heading', { name: 'Join your trial' })).toBeVisible();
   await checkScreen(app, 'enrolment');
+});
+
+test('sign-in explains a missing connection and a wrong code', async ({ stack, openApp }) => {
+  const email = generateEmail();
+  const app = await openApp(undefined, { path: '/sign-in' });
+  await app.getByLabel('E-mail address').fill(email);
+  await app.context().setOffline(true);
+  await app.getByRole('button', { name: 'Send me a code' }).click();
+  await expect(app.getByText("We can't reach Calendula.")).toBeVisible();
+  await checkScreen(app, 'sign-in-offline');
+  await app.context().setOffline(false);
+  await app.getByRole('button', { name: 'Send me a code' }).click();
+
+  const code = await readSignInCode(stack, email);
+  await app.getByLabel('Six-digit code').fill(code === '000000' ? '111111' : '000000');
+
+  await expect(app.getByText("That code isn't right.")).toBeVisible();
+  await checkScreen(app, 'sign-in-code-wrong');
+});
+
+test('enrolment scrolls to the first field with an error', async ({ stack, openApp }) => {
+  const app = await openApp(undefined, { viewport: { width: 320, height: 480 } });
+  await signInToApp(app, stack, generateEmail());
+  await app.getByLabel('Participant code').fill('LDN-0201');
+  await app.getByLabel('Day', { exact: true }).fill('14');
+  await app.getByLabel('Month').fill('3');
+  await app.getByLabel('Year').fill('1961');
+
+  await app.getByRole('button', { name: 'Ask to join' }).click();
+
+  await expect(app.getByText('Tick this box to continue.')).toBeInViewport();
+});
+
+test('enrolment names each missing answer, and shows the privacy notice', async ({
+  stack,
+  openApp,
+}) => {
+  const app = await openApp();
+  await signInToApp(app, stack, generateEmail());
+
+  await app.getByRole('button', { name: 'Ask to join' }).click();
+  await expect(app.getByRole('alert')).toHaveCount(3);
+  await checkScreen(app, 'enrolment-errors');
+
+  await app.getByRole('button', { name: 'Read the privacy notice' }).click();
+  await expect(app.getByRole('heading', { name: 'Who sees it' })).toBeVisible();
+  await checkScreen(app, 'enrolment-privacy');
 });
 
 test('a code that is not on the roster gets one generic message', async ({ stack, openApp }) => {

@@ -4,7 +4,7 @@ import { isClosedStatus } from '../../utils/destination';
 import { ContactList } from '../help/ContactList';
 import { Button, EmptyState, Screen } from '../ui';
 
-const ICONS = { suspended: 'pause', withdrawn: 'exit-run', completed: 'flower-outline' } as const;
+const ICONS = { suspended: 'pause', withdrawn: 'door-open', completed: 'flower-outline' } as const;
 
 /** Shown, signed out, after the trial staff have suspended, withdrawn or completed the account. */
 export function ClosedScreen() {

@@ -1,3 +1,4 @@
+import { ApiError } from '@calendula/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../context/SessionContext';
@@ -23,6 +24,7 @@ export function CodeScreen({ email, requestCode, onBack }: Props) {
   const { isPending, error, runRequest } = useRequest();
   const [code, setCode] = useState('');
   const [isResent, setIsResent] = useState(false);
+  const isFieldError = error instanceof ApiError && !error.isTransient;
 
   const verifyCode = (fullCode: string) =>
     runRequest(async () => {
@@ -65,10 +67,11 @@ export function CodeScreen({ email, requestCode, onBack }: Props) {
         autoComplete="one-time-code"
         autoFocus
         value={code}
-        error={error ? getErrorMessage(error) : undefined}
+        error={isFieldError ? getErrorMessage(error) : undefined}
         onChangeText={changeCode}
         style={styles.code}
       />
+      {!!error && !isFieldError && <Notice tone="danger" message={getErrorMessage(error)} />}
       {isResent && <Notice tone="success" message={t('code.resent')} />}
       <Button
         label={t('code.resend')}

@@ -1,3 +1,4 @@
+import { ApiError } from '@calendula/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../context/SessionContext';
@@ -5,7 +6,7 @@ import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useRequest } from '../../hooks/useRequest';
 import { useStepBack } from '../../hooks/useStepBack';
 import { ContactButton } from '../help/ContactList';
-import { Button, Heading, Screen, StackHeader, Text, TextField } from '../ui';
+import { Button, Heading, Notice, Screen, StackHeader, Text, TextField } from '../ui';
 import { CodeScreen } from './CodeScreen';
 
 export function SignInScreen() {
@@ -19,6 +20,8 @@ export function SignInScreen() {
   const submitEmail = () => runRequest(() => requestCode().then(() => setIsCodeSent(true)));
   const showEmailStep = () => setIsCodeSent(false);
   useStepBack(isCodeSent, showEmailStep);
+
+  const isFieldError = error instanceof ApiError && !error.isTransient;
 
   if (isCodeSent) {
     return <CodeScreen email={email.trim()} requestCode={requestCode} onBack={showEmailStep} />;
@@ -47,10 +50,11 @@ export function SignInScreen() {
         maxLength={254}
         enterKeyHint="send"
         value={email}
-        error={error ? getErrorMessage(error) : undefined}
+        error={isFieldError ? getErrorMessage(error) : undefined}
         onChangeText={setEmail}
         onSubmitEditing={submitEmail}
       />
+      {!!error && !isFieldError && <Notice tone="danger" message={getErrorMessage(error)} />}
     </Screen>
   );
 }

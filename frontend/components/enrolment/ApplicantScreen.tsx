@@ -4,7 +4,7 @@ import { useAccount } from '../../context/AccountContext';
 import { useSession } from '../../context/SessionContext';
 import { ContactList } from '../help/ContactList';
 import { SignedIn } from '../shell/SignedIn';
-import { Button, EmptyState, Notice, Screen } from '../ui';
+import { Button, EmptyState, Notice, Screen, Text } from '../ui';
 import { EnrolmentForm } from './EnrolmentForm';
 
 /** Everything before approval. The socket refetches the account, so approval moves on by itself. */
@@ -50,11 +50,11 @@ function ApplicationStatus() {
   }
   return (
     <Screen>
-      <EmptyState
-        icon="timer-sand"
-        title={t('pending.title')}
-        message={t('pending.message', { code: participant.participantCode })}
-      />
+      <EmptyState icon="timer-sand" title={t('pending.title')} message={t('pending.message')}>
+        <Text variant="captionStrong" isCentered>
+          {t('pending.code', { code: participant.participantCode })}
+        </Text>
+      </EmptyState>
       <Notice icon="phone-outline" message={t('pending.unwell')} />
       <ContactList />
       {signOutButton}

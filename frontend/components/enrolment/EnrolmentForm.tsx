@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { useAccount, useAccountServices } from '../../context/AccountContext';
 import { useSession } from '../../context/SessionContext';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
@@ -11,23 +11,10 @@ import { getTimeZone } from '../../services/timeZone';
 import { parseBirthDate } from '../../utils/birthDate';
 import { ContactButton } from '../help/ContactList';
 import { PRIVACY_NOTICE_VERSION, PrivacyNotice } from '../settings/PrivacyNotice';
-import {
-  Button,
-  Choice,
-  ErrorText,
-  Notice,
-  Screen,
-  Sheet,
-  TabHeader,
-  Text,
-  TextField,
-} from '../ui';
+import { Button, Choice, ErrorText, Notice, Screen, Sheet, TabHeader, TextField } from '../ui';
+import { BirthDateField } from './BirthDateField';
 
-const DATE_FIELDS = [
-  { name: 'day', maxLength: 2 },
-  { name: 'month', maxLength: 2 },
-  { name: 'year', maxLength: 4 },
-] as const;
+type FieldName = 'code' | 'birthDate' | 'acceptance';
 
 export function EnrolmentForm({ onSubmitted }: { onSubmitted: () => void }) {
   const { t } = useTranslation(['auth', 'common']);
@@ -42,6 +29,13 @@ export function EnrolmentForm({ onSubmitted }: { onSubmitted: () => void }) {
   const [showsErrors, setShowsErrors] = useState(false);
   const [isNoticeVisible, setIsNoticeVisible] = useState(false);
   const birthDate = parseBirthDate(dateFields, useToday());
+  const scrollRef = useRef<ScrollView>(null);
+  const fieldOffsets = useRef({ code: 0, birthDate: 0, acceptance: 0 });
+  const trackOffset = (name: FieldName) => (event: LayoutChangeEvent) => {
+    fieldOffsets.current[name] = event.nativeEvent.layout.y;
+  };
+  const scrollToField = (name: FieldName) =>
+    scrollRef.current?.scrollTo({ y: fieldOffsets.current[name] });
 
   const enrolling = useMutation({
     mutationFn: async (birthDate: string) => {
@@ -57,11 +51,16 @@ export function EnrolmentForm({ onSubmitted }: { onSubmitted: () => void }) {
   });
   const submitForm = () => {
     setShowsErrors(true);
-    if (participantCode.trim() && birthDate && hasAccepted) enrolling.mutate(birthDate);
+    Keyboard.dismiss();
+    if (!participantCode.trim()) scrollToField('code');
+    else if (!birthDate) scrollToField('birthDate');
+    else if (!hasAccepted) scrollToField('acceptance');
+    else enrolling.mutate(birthDate);
   };
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={
         <TabHeader title={t('enrolment.title')} subtitle={email} action={<ContactButton />} />
       }
@@ -82,29 +81,14 @@ export function EnrolmentForm({ onSubmitted }: { onSubmitted: () => void }) {
         error={showsErrors && !participantCode.trim() ? t('enrolment.codeMissing') : undefined}
         onChangeText={setParticipantCode}
       />
-      <View role="group" aria-label={t('enrolment.birthDate')} style={styles.group}>
-        <Text variant="heading">{t('enrolment.birthDate')}</Text>
-        <Text variant="caption" color="textSecondary">
-          {t('enrolment.birthDateHint')}
-        </Text>
-        <View style={styles.dateFields}>
-          {DATE_FIELDS.map(({ name, maxLength }) => (
-            <TextField
-              key={name}
-              label={t(`enrolment.${name}`)}
-              inputMode="numeric"
-              maxLength={maxLength}
-              value={dateFields[name]}
-              onChangeText={(text) =>
-                setDateFields({ ...dateFields, [name]: text.replace(/\D/g, '') })
-              }
-              containerStyle={{ flex: maxLength + 2 }}
-            />
-          ))}
-        </View>
-        {showsErrors && !birthDate && <ErrorText message={t('enrolment.birthDateInvalid')} />}
+      <View onLayout={trackOffset('birthDate')} style={styles.group}>
+        <BirthDateField
+          value={dateFields}
+          isInvalid={showsErrors && !birthDate}
+          onChange={setDateFields}
+        />
       </View>
-      <View style={styles.group}>
+      <View onLayout={trackOffset('acceptance')} style={styles.group}>
         <Button
           label={t('enrolment.readNotice')}
           variant="secondary"
@@ -140,5 +124,4 @@ export function EnrolmentForm({ onSubmitted }: { onSubmitted: () => void }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   group: { gap: spacing.sm, marginTop: spacing.md },
-  dateFields: { flexDirection: 'row', gap: spacing.sm },
 }));
