@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { checkScreen } from '../support/checkScreen';
 import { expect, test } from '../support/fixtures';
+import { checkRequestStates } from '../support/requestStates';
 import { readSignInCode } from '../support/site';
 
 async function addVirtualAuthenticator(page: Page) {
@@ -95,9 +96,44 @@ test('a patient adds and removes a passkey in Settings', async ({ site, openApp 
   await checkScreen(app, 'passkey-list');
 
   await pressButton(app, 'Remove the passkey for Browser preview');
+  await expect(app.getByText('Remove this passkey?')).toBeVisible();
+  await checkScreen(app, 'passkey-remove');
   await pressButton(app, 'Remove passkey');
 
   await expect(app.getByText('No passkeys yet')).toBeVisible();
   await expect(app.getByText('Remove this passkey?')).toBeHidden();
   await checkScreen(app, 'passkey-empty');
+});
+
+test("a patient's passkeys load after a failure and a retry", async ({ stack, site, openApp }) => {
+  const patient = await site.createPatient();
+
+  const app = await checkRequestStates({
+    openScreen: (prepare) => openApp(patient, { path: '/settings/passkeys', prepare }),
+    url: `${stack.apiUrl}/passkeys`,
+    name: 'passkey',
+  });
+
+  await expect(app.getByText('No passkeys yet')).toBeVisible();
+});
+
+test('a phone without passkeys is pointed to e-mailed codes', async ({ site, openApp }) => {
+  const app = await openApp(await site.createPatient(), {
+    path: '/settings/passkeys',
+    prepare: (page) => page.addInitScript('delete globalThis.PublicKeyCredential'),
+  });
+
+  await expect(app.getByText("This phone can't make passkeys.")).toBeVisible();
+  await checkScreen(app, 'passkey-unsupported');
+});
+
+test('a passkey sign-in explains a missing connection', async ({ openApp }) => {
+  const app = await openApp(undefined, {
+    prepare: (page) => page.route('**/auth/passkey/challenge', (route) => route.abort()),
+  });
+
+  await pressButton(app, 'Use a passkey');
+
+  await expect(app.getByText("We can't reach Calendula.")).toBeVisible();
+  await checkScreen(app, 'passkey-welcome-offline');
 });

@@ -22,6 +22,30 @@ test('each Settings page opens', async ({ site, openApp }) => {
   }
 });
 
+test('Permissions shows what was refused', async ({ site, openApp }) => {
+  const app = await openApp(await site.createPatient(), {
+    path: '/settings/permissions',
+    prepare: (page) =>
+      page.addInitScript(`
+        globalThis.calendulaCalendar = { permission: 'denied' };
+        globalThis.calendulaCall = { refusedDevices: ['microphone'] };`),
+  });
+
+  await expect(app.getByRole('button', { name: /^Notifications, Not allowed/ })).toBeVisible();
+  await expect(app.getByRole('button', { name: /^Microphone, Not allowed/ })).toBeVisible();
+  await checkScreen(app, 'settings-permissions-refused');
+});
+
+test("a permission that was never asked for does not lead to the phone's settings", async ({
+  site,
+  openApp,
+}) => {
+  const app = await openApp(await site.createPatient(), { path: '/settings/permissions' });
+
+  await expect(app.getByText('Not asked yet')).toHaveCount(3);
+  await expect(app.getByRole('button', { name: /Not asked yet/ })).toHaveCount(0);
+});
+
 test('the chosen temperature unit is used in the record', async ({ site, openApp }) => {
   const app = await openApp(await site.createPatient());
   await app.getByRole('button', { name: 'Settings' }).click();
@@ -84,4 +108,20 @@ test("a withdrawal request lands in the coordinator's queue", async ({
   await expect(app.getByText('You have asked to leave')).toBeVisible();
   await expect(portal.getByText('I am moving away.')).toBeVisible();
   await checkScreen(app, 'withdrawal-requested');
+});
+
+test('a withdrawal request made offline waits on the phone', async ({ site, openApp }) => {
+  const app = await openApp(await site.createPatient(), {
+    path: '/settings/withdrawal',
+    prepare: (page) => page.route('**/withdrawal-requests', (route) => route.abort()),
+  });
+  await app.getByRole('button', { name: 'Ask to leave the trial' }).click();
+  await expect(app.getByText('Send your request?')).toBeVisible();
+  await checkScreen(app, 'withdrawal-confirm');
+
+  await app.getByRole('button', { name: 'Yes, send it' }).click();
+
+  await expect(app.getByText('The trial staff will get your request when')).toBeVisible();
+  await expect(app.getByText('Send your request?')).toBeHidden();
+  await checkScreen(app, 'withdrawal-offline');
 });

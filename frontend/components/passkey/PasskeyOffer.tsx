@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as v from 'valibot';
 import { useAdapters } from '../../context/AdaptersContext';
-import { createStyles } from '../../hooks/useTheme';
 import { useAddPasskey, usePasskeys } from '../../services/passkey/hooks';
 import { useStoredValue } from '../../services/preferences';
-import { Button, Card, IconCircle, Notice, Text } from '../ui';
+import { Button, Card, Notice, RowContent } from '../ui';
 import { usePasskeyErrorMessage } from './usePasskeyErrorMessage';
 
 const isDismissedSchema = v.boolean();
@@ -13,7 +12,6 @@ const isDismissedSchema = v.boolean();
 /** Offers a passkey to an account that has none, until the patient dismisses it on this phone. */
 export function PasskeyOffer() {
   const { t } = useTranslation('passkey');
-  const styles = useStyles();
   const { passkeys } = useAdapters();
   const getErrorMessage = usePasskeyErrorMessage('create');
   const [isDismissed, setIsDismissed] = useStoredValue(
@@ -26,15 +24,12 @@ export function PasskeyOffer() {
   if (isDismissed !== null || !hasNoPasskey || !passkeys.isSupported()) return null;
   return (
     <Card>
-      <View style={styles.row}>
-        <IconCircle name="fingerprint" tone="accent" />
-        <View style={styles.texts}>
-          <Text variant="label">{t('offer.title')}</Text>
-          <Text variant="caption" color="textSecondary">
-            {t('explanation')}
-          </Text>
-        </View>
-      </View>
+      <RowContent
+        title={t('offer.title')}
+        subtitle={t('explanation')}
+        icon="fingerprint"
+        tone="accent"
+      />
       {adding.error && <Notice tone="danger" message={getErrorMessage(adding.error)} />}
       <View>
         <Button
@@ -52,8 +47,3 @@ export function PasskeyOffer() {
     </Card>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1, gap: 2 },
-}));

@@ -28,7 +28,7 @@ export function PasskeySettings() {
             <Text color="textSecondary">{t('explanation')}</Text>
           )}
           <PasskeyList passkeys={passkeys} />
-          <AddPasskeyButton />
+          <AddPasskeyButton isFirst={passkeys.length === 0} />
         </>
       )}
     </QueryView>
@@ -79,7 +79,7 @@ function PasskeyList({ passkeys }: { passkeys: Schema<'Passkey'>[] }) {
   );
 }
 
-function AddPasskeyButton() {
+function AddPasskeyButton({ isFirst }: { isFirst: boolean }) {
   const { t } = useTranslation('passkey');
   const getErrorMessage = usePasskeyErrorMessage('create');
   const adding = useAddPasskey();
@@ -88,7 +88,8 @@ function AddPasskeyButton() {
     <>
       {adding.error && <Notice tone="danger" message={getErrorMessage(adding.error)} />}
       <Button
-        label={t('add')}
+        label={t(isFirst ? 'add' : 'addAnother')}
+        variant={isFirst ? 'primary' : 'secondary'}
         icon="fingerprint"
         isBusy={adding.isPending}
         onPress={() => adding.mutate()}

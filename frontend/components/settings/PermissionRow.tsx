@@ -27,10 +27,12 @@ export function PermissionRow({
   return (
     <ListRow
       title={title}
-      subtitle={state ? `${t(`permissions.${state}`)} · ${purpose}` : purpose}
+      status={state && t(`permissions.${state}`)}
+      subtitle={purpose}
       icon={icon}
       tone={state === 'granted' ? 'success' : state === 'denied' ? 'accent' : 'neutral'}
-      onPress={state === 'unavailable' ? undefined : openSettings}
+      // iOS lists a permission in its settings only after the app has asked for it.
+      onPress={state === 'granted' || state === 'denied' ? openSettings : undefined}
     />
   );
 }

@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { openSystemSettings } from '../../services/permissions';
 import { getCameraPermission } from '../../services/record/photos';
 import { NotificationPermission } from '../calendar/NotificationPermission';
 import { ReminderSettings } from '../calendar/ReminderSettings';
@@ -8,7 +9,7 @@ import { CallTeamButtons } from '../call/CallTeamButtons';
 import { ConditionPermissions } from '../condition/ConditionPermissions';
 import { ContactList } from '../help/ContactList';
 import { PasskeySettings } from '../passkey/PasskeySettings';
-import { Screen, StackHeader, Text } from '../ui';
+import { Button, ListGroup, Screen, StackHeader, Text } from '../ui';
 import { PermissionRow } from './PermissionRow';
 import { PrivacyNotice } from './PrivacyNotice';
 import { TextSizeSettings } from './TextSizeSettings';
@@ -47,19 +48,26 @@ export function TextSizeScreen() {
 }
 
 export function PermissionsScreen() {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'common']);
   return (
     <SettingsPage name="permissions">
       <Text color="textSecondary">{t('permissions.explanation')}</Text>
-      <NotificationPermission />
-      <PermissionRow
-        title={t('permissions.camera')}
-        purpose={t('permissions.cameraPurpose')}
-        icon="camera-outline"
-        getState={getCameraPermission}
+      <ListGroup>
+        <NotificationPermission />
+        <PermissionRow
+          title={t('permissions.camera')}
+          purpose={t('permissions.cameraPurpose')}
+          icon="camera-outline"
+          getState={getCameraPermission}
+        />
+        <CallPermissions />
+        <ConditionPermissions />
+      </ListGroup>
+      <Button
+        label={t('common:actions.openSettings')}
+        variant="plain"
+        onPress={openSystemSettings}
       />
-      <CallPermissions />
-      <ConditionPermissions />
     </SettingsPage>
   );
 }

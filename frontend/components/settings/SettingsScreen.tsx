@@ -2,7 +2,6 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount, useEnrolment } from '../../context/AccountContext';
 import { useSession } from '../../context/SessionContext';
 import { createStyles } from '../../hooks/useTheme';
 import { useTemperatureUnit } from '../../services/preferences';
@@ -14,6 +13,7 @@ import {
   Card,
   ConfirmSheet,
   Heading,
+  ListGroup,
   ListRow,
   Notice,
   Screen,
@@ -21,14 +21,13 @@ import {
   Text,
   type IconName,
 } from '../ui';
+import { ProfileCard } from './ProfileCard';
 import type { SettingsPageName } from './SettingsPages';
 
 export function SettingsScreen() {
   const { t } = useTranslation(['settings', 'common']);
   const styles = useStyles();
   const session = useSession();
-  const { name, email } = useAccount();
-  const { participant, site } = useEnrolment();
   const { waitingCount, refusedCount } = useSyncSummary();
   const [unit, setUnit] = useTemperatureUnit();
   const [isSignOutVisible, setIsSignOutVisible] = useState(false);
@@ -50,25 +49,24 @@ export function SettingsScreen() {
 
   return (
     <Screen header={<StackHeader title={t('title')} />}>
-      <ListRow
-        title={name ?? email}
-        subtitle={`${participant.participantCode} · ${site.name}\n${email}`}
-        icon="account-outline"
-        tone="accent"
-      />
-      {renderLink('team', 'phone-outline')}
-      <ListRow
-        title={t('sync.title')}
-        subtitle={t('sync.status', { count: unsentCount })}
-        icon={unsentCount > 0 ? 'cloud-off-outline' : 'cloud-check-outline'}
-        tone={unsentCount > 0 ? 'accent' : 'success'}
-        onPress={() => router.push('/sync')}
-      />
+      <ProfileCard />
+      <ListGroup>
+        {renderLink('team', 'phone-outline')}
+        <ListRow
+          title={t('sync.title')}
+          subtitle={t('sync.status', { count: unsentCount })}
+          icon={unsentCount > 0 ? 'cloud-off-outline' : 'cloud-check-outline'}
+          tone={unsentCount > 0 ? 'accent' : 'success'}
+          onPress={() => router.push('/sync')}
+        />
+      </ListGroup>
       {renderHeading(t('sections.phone'))}
-      {renderLink('reminders', 'bell-outline')}
-      {renderLink('text-size', 'format-size')}
-      <ConditionSettings />
-      {renderLink('permissions', 'shield-check-outline')}
+      <ListGroup>
+        {renderLink('reminders', 'bell-outline')}
+        {renderLink('text-size', 'format-size')}
+        <ConditionSettings />
+        {renderLink('permissions', 'shield-check-outline')}
+      </ListGroup>
       <Card>
         <Text variant="label">{t('temperatureUnit')}</Text>
         <TemperatureUnitControl
@@ -77,14 +75,16 @@ export function SettingsScreen() {
         />
       </Card>
       {renderHeading(t('sections.account'))}
-      {renderLink('passkeys', 'key-outline')}
-      {renderLink('privacy', 'shield-lock-outline')}
-      <ListRow
-        title={t('withdrawal.title')}
-        subtitle={t('withdrawal.hint')}
-        icon="exit-run"
-        onPress={() => router.push('/settings/withdrawal')}
-      />
+      <ListGroup>
+        {renderLink('passkeys', 'key-outline')}
+        {renderLink('privacy', 'shield-lock-outline')}
+        <ListRow
+          title={t('withdrawal.title')}
+          subtitle={t('withdrawal.hint')}
+          icon="door-open"
+          onPress={() => router.push('/settings/withdrawal')}
+        />
+      </ListGroup>
       <Button
         label={t('common:actions.signOut')}
         variant="secondary"

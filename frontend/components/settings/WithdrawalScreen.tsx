@@ -55,7 +55,11 @@ export function WithdrawalScreen() {
           message={t('withdrawal.requested')}
         >
           {localRequests.some(({ isWaiting }) => isWaiting) && (
-            <Notice tone="accent" message={t('common:waitingToSync')} />
+            <Notice
+              tone="accent"
+              title={`${t('common:waitingToSync')}.`}
+              message={t('withdrawal.waiting')}
+            />
           )}
         </EmptyState>
       ) : (
