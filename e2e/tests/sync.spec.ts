@@ -62,6 +62,9 @@ test('the app starts and records with the server unreachable', async ({ stack, s
 
   await expect(app.getByText('Daily record')).toBeVisible();
   await checkScreen(app, 'sync-waiting');
+  await app.getByRole('button', { name: 'Try to send now' }).click();
+  await expect(app.getByText('Not sent yet.')).toBeVisible();
+  await checkScreen(app, 'sync-still-waiting');
 });
 
 test('an entry saved offline at 23:50 and uploaded next morning keeps its date and alert', async ({
@@ -84,6 +87,9 @@ test('an entry saved offline at 23:50 and uploaded next morning keeps its date a
   await returnToToday(app);
   await expect(app.getByText('Your team has not received your urgent record.')).toBeVisible();
   await checkScreen(app, 'today-unsent-alert');
+  await app.getByRole('button', { name: /^Your team has not received/ }).click();
+  await expect(app.getByRole('button', { name: /^Call 020 7946 0123/ })).toBeVisible();
+  await checkScreen(app, 'sync-unsent-alert');
 
   await app.clock.setSystemTime(new Date());
   await app.context().setOffline(false);
@@ -157,9 +163,14 @@ test('a refused entry is kept under "Not sent" with its content', async ({ site,
 
   await recordModerateNausea(app);
   await returnToToday(app);
+  await app.getByRole('button', { name: /^Not sent/ }).waitFor();
+  await checkScreen(app, 'today-not-sent');
   await app.getByRole('button', { name: /^Not sent/ }).click();
 
   await expect(app.getByText('Nausea: Moderate')).toBeVisible();
   await expect(app.getByText('That day had already ended.')).toBeVisible();
   await checkScreen(app, 'sync-not-sent');
+  await app.getByRole('button', { name: 'Remove from this list' }).click();
+  await expect(app.getByText('Your care team does not have this')).toBeVisible();
+  await checkScreen(app, 'sync-remove');
 });

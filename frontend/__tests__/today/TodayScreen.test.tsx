@@ -45,3 +45,12 @@ it("opens the site's numbers from the banner", async () => {
 
   expect(await screen.findByRole('button', { name: /020 7946 0123/ })).toBeOnTheScreen();
 });
+
+it('changes the greeting while it stays open', async () => {
+  await renderScreen(TodayScreen, { now: new Date(2027, 0, 12, 11, 59, 30) });
+  await screen.findByText('Good morning');
+
+  await act(() => jest.advanceTimersByTimeAsync(31_000));
+
+  expect(screen.getByText('Good afternoon')).toBeOnTheScreen();
+});

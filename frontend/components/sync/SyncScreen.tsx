@@ -5,18 +5,23 @@ import { useAccountServices } from '../../context/AccountContext';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useQueuedPhotos, useQueuedWrites } from '../../services/sync/hooks';
 import { ContactButton } from '../help/ContactList';
+import { UrgentLineRow } from '../help/UrgentLineRow';
 import {
   Button,
   Card,
   ConfirmSheet,
   EmptyState,
   Heading,
+  ListGroup,
   ListRow,
   Notice,
+  RowContent,
   Screen,
   StackHeader,
   Text,
 } from '../ui';
+import { SendNowButton } from './SendNowButton';
+import { useSyncSummary } from './useSyncSummary';
 
 export function SyncScreen() {
   const { t } = useTranslation('sync');
@@ -39,18 +44,24 @@ export function SyncScreen() {
   }));
   const waiting = [...writes, ...photos].filter(({ status }) => status === 'waiting');
   const refused = [...writes, ...photos].filter(({ status }) => status === 'refused');
-  const flushQueues = () => {
-    syncQueue.flush();
-    photoQueue.flush();
-  };
+  const { hasUnsentAlert } = useSyncSummary();
 
   return (
     <Screen
       header={<StackHeader title={t('title')} action={<ContactButton />} />}
-      footer={
-        waiting.length > 0 && <Button label={t('sendNow')} icon="sync" onPress={flushQueues} />
-      }
+      footer={waiting.length > 0 && <SendNowButton />}
     >
+      {hasUnsentAlert && (
+        <>
+          <Notice
+            tone="danger"
+            icon="cloud-off-outline"
+            title={t('notice.alertTitle')}
+            message={t('notice.alert')}
+          />
+          <UrgentLineRow />
+        </>
+      )}
       {waiting.length + refused.length === 0 && (
         <EmptyState
           icon="cloud-check-outline"
@@ -62,7 +73,7 @@ export function SyncScreen() {
       {refused.length > 0 && <Heading>{t('refusedTitle')}</Heading>}
       {refused.map(({ id, title, time, summary, refusalCode, remove }) => (
         <Card key={id}>
-          <Text variant="label">{`${title} · ${time}`}</Text>
+          <RowContent title={title} subtitle={time} />
           {!!summary && <Text selectable>{summary}</Text>}
           <Notice
             tone="danger"
@@ -80,11 +91,19 @@ export function SyncScreen() {
         <>
           <Heading>{t('waitingTitle')}</Heading>
           <Text color="textSecondary">{t('waiting')}</Text>
+          <ListGroup>
+            {waiting.map(({ id, title, time }) => (
+              <ListRow
+                key={id}
+                title={title}
+                subtitle={time}
+                icon="cloud-off-outline"
+                tone="accent"
+              />
+            ))}
+          </ListGroup>
         </>
       )}
-      {waiting.map(({ id, title, time }) => (
-        <ListRow key={id} title={title} subtitle={time} icon="cloud-off-outline" tone="accent" />
-      ))}
       <ConfirmSheet
         isVisible={pendingRemoval !== undefined}
         title={t('remove.title')}

@@ -1,14 +1,14 @@
 import { formatDate, getCycleDay, listDates, shiftDate } from '@calendula/common';
-import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCycleLabel } from '../../hooks/useCycleLabel';
-import { createStyles, useTheme } from '../../hooks/useTheme';
+import { useIsTextLarge } from '../../hooks/useFontScale';
+import { createStyles } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { useCycles } from '../../services/calendar/cycles';
 import { useDiary } from '../../services/record/queries';
-import { Icon, Skeleton, Text, Touchable } from '../ui';
+import { HeroCard, Icon, Skeleton, Text, Touchable } from '../ui';
 import { CycleFlower, type PetalState } from './CycleFlower';
 
 const HERO_HEIGHT = 132;
@@ -17,7 +17,7 @@ const DAY_COUNT_WITHOUT_CYCLE = 14;
 
 export function CycleHero() {
   const { t } = useTranslation('today');
-  const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const styles = useStyles();
   const today = useToday();
   const cycleLabel = useCycleLabel(today);
@@ -41,8 +41,13 @@ export function CycleHero() {
     return cycleLabel ?? t(nextCycle ? 'hero.betweenCycles' : 'hero.afterCycles');
   };
   const recordedCount = dates.filter((date) => entries.has(date)).length;
+  const getSummary = () => {
+    if (!cycles) return t('hero.loadFailed');
+    if (recordedCount === 0) return t('hero.firstRecord');
+    return position ? t('hero.recorded', { count: recordedCount }) : t('hero.keepRecording');
+  };
   const sentences = [
-    position ? t('hero.recorded', { count: recordedCount }) : t('hero.keepRecording'),
+    getSummary(),
     nextCycle &&
       t(hasStarted ? 'hero.nextCycle' : 'hero.firstCycle', {
         date: formatDate(nextCycle.startDate, 'dayMonth'),
@@ -55,13 +60,8 @@ export function CycleHero() {
       label={`${getTitle()}. ${message} ${t('hero.openDiary')}`}
       onPress={() => router.push('/diary')}
     >
-      <LinearGradient
-        colors={[colors.heroStart, colors.heroEnd]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={styles.hero}
-      >
-        <CycleFlower petals={petals} day={position?.day} />
+      <HeroCard style={styles.hero}>
+        {!isTextLarge && <CycleFlower petals={petals} day={position?.day} />}
         <View style={styles.texts}>
           <Text variant="heading" color="onHero">
             {getTitle()}
@@ -76,20 +76,17 @@ export function CycleHero() {
             <Icon name="chevron-right" size={18} color="onHero" />
           </View>
         </View>
-      </LinearGradient>
+      </HeroCard>
     </Touchable>
   );
 }
 
-const useStyles = createStyles(({ colors, radius, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   hero: {
     minHeight: HERO_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
-    padding: spacing.lg,
-    borderRadius: radius.tile,
-    backgroundColor: colors.heroEnd,
   },
   texts: { flex: 1, gap: spacing.xs },
   link: { flexDirection: 'row', alignItems: 'center' },

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsTextLarge } from '../../hooks/useFontScale';
 import { createStyles } from '../../hooks/useTheme';
-import { useToday } from '../../hooks/useToday';
+import { useHour, useToday } from '../../hooks/useToday';
 import { NextEventCard } from '../calendar/NextEventCard';
 import { ReminderOffer } from '../calendar/ReminderOffer';
 import { MissedCallNotice } from '../call/MissedCallNotice';
@@ -18,6 +18,7 @@ import { RecordTile } from '../record/RecordTile';
 import { PatternNote } from '../report/PatternNote';
 import { SurveyTile } from '../survey/SurveyTile';
 import { SyncNotice } from '../sync/SyncNotice';
+import { UnsentReminderOffer } from '../sync/UnsentReminderOffer';
 import { IconButton, Screen, TabHeader } from '../ui';
 import { CycleHero } from './CycleHero';
 import { DeviceBanner } from './DeviceBanner';
@@ -32,11 +33,12 @@ export function TodayScreen() {
   const { t } = useTranslation('today');
   const styles = useStyles();
   const today = useToday();
+  const hour = useHour();
   const queryClient = useQueryClient();
   const header = (
     <TabHeader
       subtitle={formatDate(today, 'weekdayDayMonth')}
-      title={t(`greeting.${getDayPeriod(new Date().getHours())}`)}
+      title={t(`greeting.${getDayPeriod(hour)}`)}
       action={
         <IconButton
           label={t('settings')}
@@ -50,8 +52,9 @@ export function TodayScreen() {
   return (
     <View style={styles.fill}>
       <Screen isTab header={header} onRefresh={() => queryClient.invalidateQueries()}>
-        <SyncNotice />
         <AlertNotice />
+        <SyncNotice />
+        <UnsentReminderOffer />
         <MissedCallNotice />
         <CycleHero />
         <TileRow>
