@@ -4,7 +4,7 @@ import { Session } from '../services/session';
 import { useAdapters } from './AdaptersContext';
 import { useRequiredContext } from './useRequiredContext';
 
-const SessionContext = createContext<Session | null>(null);
+export const SessionContext = createContext<Session | null>(null);
 
 export function SessionProvider({ children }: PropsWithChildren) {
   const { apiUrl, tokenStore } = useAdapters();

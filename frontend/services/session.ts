@@ -82,6 +82,14 @@ export class Session extends Store<SessionState> {
     if (token) this.createApi(token).post('/auth/sign-out').catch(console.warn);
   }
 
+  /** Deletes the cached responses. It keeps them, and rejects, if they could not be fetched again. */
+  async discardCacheIfOnline() {
+    const { token, account } = this.getState();
+    if (!token || !account) return;
+    await this.createApi(token).get('/me');
+    await AsyncStorage.removeItem(getCacheKey(account.id));
+  }
+
   dismissEndReason() {
     return this.save({ contacts: this.getState().contacts });
   }
