@@ -117,7 +117,7 @@ function ItemCard({ item, symptom }: { item: Schema<'SymptomItem'>; symptom?: Sc
                 {question.text}
               </Text>
               <Text>
-                {answer.optionIds?.length === 0
+                {question.type === 'multi' && !answer.optionIds?.length
                   ? t('diary.noneOf', { options: listOptionLabels(question) })
                   : describeAnswer(question, answer)}
               </Text>
