@@ -52,7 +52,7 @@ export function MoodScale({ value, onChange }: Props) {
             <View accessible aria-live="polite" style={styles.reading}>
               <Text variant="display">{value}</Text>
               <Text variant="caption" color="textSecondary" isCentered>
-                {t('mood.title')}
+                {t('mood.caption')}
               </Text>
             </View>
             <IconButton
