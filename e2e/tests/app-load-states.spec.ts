@@ -32,19 +32,21 @@ for (const { name, path, apiPath } of SCREENS) {
       path,
       prepare: (page) => page.route(isRequest, () => undefined),
     });
+    // A stack keeps the screen beneath mounted, and it can show the same failure.
+    const getMessage = (text: RegExp) => app.getByText(text).filter({ visible: true }).first();
     await expect(app.getByRole('progressbar', { name: 'Loading' }).first()).toBeVisible();
     await checkScreen(app, `${name}-loading`);
 
     await app.route(isRequest, (route) => route.abort());
     await app.reload();
-    await expect(app.getByText(/We can't reach Calendula/).first()).toBeVisible();
+    await expect(getMessage(/We can't reach Calendula/)).toBeVisible();
     await checkScreen(app, `${name}-unreachable`);
 
     await app.route(isRequest, (route) =>
       route.fulfill({ status: 500, json: { code: 'internal_error' } }),
     );
     await app.getByRole('button', { name: 'Try again' }).first().click();
-    await expect(app.getByText(/Calendula is having a problem/).first()).toBeVisible();
+    await expect(getMessage(/Calendula is having a problem/)).toBeVisible();
     await checkScreen(app, `${name}-error`);
   });
 }

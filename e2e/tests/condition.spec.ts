@@ -43,6 +43,7 @@ test('AC06 a manual 90/120 is rejected with a message, and 120/80 with pulse 70 
   const patient = await site.createPatient();
   const app = await openApp(patient, { path: '/condition' });
   await expect(app.getByText('No readings yet')).toBeVisible();
+  await expect(app.getByText('Last 7 days')).toBeHidden();
   await checkScreen(app, 'condition-empty');
   await pressButton(app, 'Enter a reading by hand');
 

@@ -39,6 +39,7 @@ export function WeekTrends() {
     error: readingsQuery.error ?? stepsQuery.error,
     refetch: () => Promise.all([readingsQuery.refetch(), stepsQuery.refetch()]),
   };
+  if (query.data?.readings.length === 0 && query.data.totals.size === 0) return null;
   return (
     <>
       <Heading style={styles.heading}>{t('trends.title')}</Heading>

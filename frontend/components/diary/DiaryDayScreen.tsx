@@ -37,7 +37,7 @@ export function DiaryDayScreen() {
       footer={
         isToday && (
           <Button
-            label={t('diary.edit')}
+            label={t(query.data ? 'diary.edit' : 'diary.start')}
             icon="pencil-outline"
             onPress={() => router.push('/record')}
           />
@@ -49,7 +49,17 @@ export function DiaryDayScreen() {
           entry ? (
             <EntryDetails entry={entry} isLocked={!isToday} />
           ) : (
-            <EmptyState icon="notebook-outline" title={t('diary.noEntry')} />
+            <EmptyState
+              icon="notebook-outline"
+              title={t('diary.noEntry')}
+              message={t('diary.noEntryMessage')}
+            >
+              <Button
+                label={t('diary.open')}
+                variant="secondary"
+                onPress={() => router.dismissTo('/diary')}
+              />
+            </EmptyState>
           )
         }
       </QueryView>
