@@ -137,7 +137,7 @@ describe('a fever temperature with no grade', () => {
   });
 
   it('is saved once when the app leaves the foreground', async () => {
-    const addListener = jest.mocked(AppState.addEventListener).mockClear();
+    const addListener = jest.mocked(AppState).addEventListener.mockClear();
     const listSaves = await renderFever();
 
     for (const state of ['inactive', 'background'] as const) {
