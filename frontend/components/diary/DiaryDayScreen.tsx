@@ -124,13 +124,14 @@ function ItemCard({ item, symptom }: { item: Schema<'SymptomItem'>; symptom?: Sc
           answer && (
             <View key={question.id}>
               <Text variant="caption" color="textSecondary">
-                {question.text}
-              </Text>
-              <Text>
                 {question.type === 'multi' && !answer.optionIds?.length
-                  ? t('diary.noneOf', { options: listOptionLabels(question) })
-                  : describeAnswer(question, answer)}
+                  ? t('diary.questionWithOptions', {
+                      question: question.text,
+                      options: listOptionLabels(question),
+                    })
+                  : question.text}
               </Text>
+              <Text>{describeAnswer(question, answer)}</Text>
             </View>
           )
         );

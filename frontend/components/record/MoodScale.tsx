@@ -51,9 +51,6 @@ export function MoodScale({ value, onChange }: Props) {
             />
             <View accessible aria-live="polite" style={styles.reading}>
               <Text variant="display">{value}</Text>
-              <Text variant="caption" color="textSecondary" isCentered>
-                {t('mood.caption')}
-              </Text>
             </View>
             <IconButton
               label={t('mood.higher')}
@@ -64,6 +61,9 @@ export function MoodScale({ value, onChange }: Props) {
             />
           </View>
           <ProgressBar label={t('mood.title')} value={value} max={MAX_VALUE} />
+          <Text variant="caption" color="textSecondary" isCentered>
+            {t('mood.caption')}
+          </Text>
         </Card>
       )}
     </>
