@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { useAccount, useAccountServices } from '../../context/AccountContext';
@@ -49,6 +49,13 @@ export function EnrolmentForm({ onSubmitted }: { onSubmitted: () => void }) {
     },
     onSuccess: onSubmitted,
   });
+  // Above the keyboard, the footer's error would cover the field that is being corrected.
+  const { isError, reset: clearError } = enrolling;
+  useEffect(() => {
+    if (!isError) return;
+    const subscription = Keyboard.addListener('keyboardDidShow', clearError);
+    return () => subscription.remove();
+  }, [isError, clearError]);
   const submitForm = () => {
     setShowsErrors(true);
     Keyboard.dismiss();
