@@ -7,7 +7,7 @@ import type { PermissionState } from '../../services/permissions';
 import { useEnqueueWrite } from '../../services/sync/hooks';
 import { renderScreen } from '../support/renderScreen';
 
-const queryOffer = () => screen.queryByRole('button', { name: /^Remind me until it is sent/ });
+const OFFER = { name: /^Remind me until it is sent/ };
 
 /** Renders the offer with one write that cannot be sent. */
 async function renderOffer(permission: PermissionState, isAlerting: boolean) {
@@ -39,17 +39,17 @@ async function renderOffer(permission: PermissionState, isAlerting: boolean) {
 it('does not prompt until the offer is pressed', async () => {
   const notifier = await renderOffer('undetermined', true);
 
-  expect(queryOffer()).toBeOnTheScreen();
+  expect(screen.queryByRole('button', OFFER)).toBeOnTheScreen();
   expect(await notifier.getPermission()).toBe('undetermined');
 });
 
 it('schedules the notifications as soon as they are allowed', async () => {
   const notifier = await renderOffer('undetermined', true);
 
-  fireEvent.press(screen.getByRole('button', { name: /^Remind me/ }));
+  fireEvent.press(screen.getByRole('button', OFFER));
 
   await waitFor(() => expect(notifier.scheduled.has('unsent/5')).toBe(true));
-  expect(queryOffer()).toBeNull();
+  expect(screen.queryByRole('button', OFFER)).toBeNull();
 });
 
 it.each([
@@ -59,5 +59,5 @@ it.each([
 ] as const)('is absent if the permission is %s and isAlerting is %s', async (state, isAlerting) => {
   await renderOffer(state, isAlerting);
 
-  expect(queryOffer()).toBeNull();
+  expect(screen.queryByRole('button', OFFER)).toBeNull();
 });

@@ -31,7 +31,7 @@ export function EnrolmentForm({ onSubmitted }: { onSubmitted: () => void }) {
   const birthDate = parseBirthDate(dateFields, useToday());
   const scrollRef = useRef<ScrollView>(null);
   const fieldOffsets = useRef({ code: 0, birthDate: 0, acceptance: 0 });
-  const trackOffset = (name: FieldName) => (event: LayoutChangeEvent) => {
+  const recordOffset = (name: FieldName, event: LayoutChangeEvent) => {
     fieldOffsets.current[name] = event.nativeEvent.layout.y;
   };
   const scrollToField = (name: FieldName) =>
@@ -88,14 +88,14 @@ export function EnrolmentForm({ onSubmitted }: { onSubmitted: () => void }) {
         error={showsErrors && !participantCode.trim() ? t('enrolment.codeMissing') : undefined}
         onChangeText={setParticipantCode}
       />
-      <View onLayout={trackOffset('birthDate')} style={styles.group}>
+      <View onLayout={(event) => recordOffset('birthDate', event)} style={styles.group}>
         <BirthDateField
           value={dateFields}
           isInvalid={showsErrors && !birthDate}
           onChange={setDateFields}
         />
       </View>
-      <View onLayout={trackOffset('acceptance')} style={styles.group}>
+      <View onLayout={(event) => recordOffset('acceptance', event)} style={styles.group}>
         <Button
           label={t('enrolment.readNotice')}
           variant="secondary"
