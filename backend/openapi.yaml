@@ -3690,6 +3690,10 @@ components:
           maxLength: 48
         grade:
           $ref: "#/components/schemas/Grade"
+        isGradeDerived:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+          description: The participant chose no grade. The app set `grade` in order to send an alerting answer.
         answers:
           type: array
           maxItems: 16

@@ -84,6 +84,7 @@ components:
       properties:
         symptomId: { type: string, maxLength: 48 }
         grade: { $ref: '#/components/schemas/Grade' }
+        isGradeDerived: { type: boolean, x-go-type-skip-optional-pointer: true, description: The participant chose no grade. The app set `grade` in order to send an alerting answer. }
         answers: { type: array, maxItems: 16, items: { $ref: '#/components/schemas/Answer' } }
         photoIds: { type: array, items: { type: string, format: uuid }, description: A write may name 3. A merged entry keeps those of both phones. }
     EntryWrite:

@@ -1,6 +1,6 @@
 import { shiftDate, type IsoDate, type Schema } from '@calendula/common';
 import type { DiaryEntry } from './diary';
-import { buildProvisionalItem, type RecordDraft } from './recordDraft';
+import { buildItems, type RecordDraft } from './recordDraft';
 import { computeUrgency, type UrgentCause } from './urgency';
 
 type AlertStatus =
@@ -27,12 +27,7 @@ export function getAlertStatus(inputs: Inputs): AlertStatus | undefined {
 
   if (draft && draft.date >= yesterday) {
     const savedCauses = findCauses(entries.get(draft.date)?.items);
-    const causes = findCauses(
-      symptoms.flatMap((symptom) => {
-        const item = draft.items[symptom.id];
-        return item ? buildProvisionalItem(symptom, item) : [];
-      }),
-    );
+    const causes = findCauses(buildItems(draft, symptoms, thresholds));
     if (listNewCauses(causes, savedCauses).length > 0) return { kind: 'unsaved', causes };
   }
 

@@ -2,6 +2,7 @@ import type { IsoDate, Schema } from '@calendula/common';
 import * as v from 'valibot';
 import type { DiaryEntry } from './diary';
 import { getFeverGrade, isBodyTemperature } from './temperature';
+import { computeUrgency, type TemperatureLimits } from './urgency';
 
 type Symptom = Schema<'Symptom'>;
 type Question = Schema<'Question'>;
@@ -43,7 +44,10 @@ export const EMPTY_ITEM: DraftItem = { answers: [], photoIds: [] };
 
 /** Starts a form for `date`: empty, or with the answers of that date's entry. */
 export function createDraft(date: IsoDate, entry?: DiaryEntry): RecordDraft {
-  const items = (entry?.items ?? []).map(({ symptomId, ...item }) => [symptomId, item] as const);
+  const items = (entry?.items ?? []).map(
+    ({ symptomId, isGradeDerived, ...item }) =>
+      [symptomId, { ...item, grade: isGradeDerived ? undefined : item.grade }] as const,
+  );
   return {
     date,
     baseRevisionId: entry?.revisionId,
@@ -115,30 +119,33 @@ function listValidAnswers(symptom: Symptom, item: DraftItem): Answer[] {
   );
 }
 
-/**
- * Returns the chosen grade or, for a fever with none, the CTCAE grade of the typed temperature.
- * Only a partial revision holds the second kind, because the form does not finish without a choice.
- */
-export function findGrade(symptom: Symptom, item: DraftItem): number | undefined {
-  if (item.grade !== undefined || symptom.ctcaeTerm !== FEVER_TERM) return item.grade;
-  const { number, unit } = listValidAnswers(symptom, item).find((answer) => answer.unit) ?? {};
-  return number !== undefined && unit ? getFeverGrade(number, unit) : undefined;
+/** Returns the CTCAE grade of a fever's temperature, and 0 for anything else. */
+function deriveGrade(symptom: Symptom, answers: Answer[]): number {
+  const { number, unit } = answers.find((answer) => answer.unit) ?? {};
+  const hasFeverTemperature = symptom.ctcaeTerm === FEVER_TERM && number !== undefined && unit;
+  return hasFeverTemperature ? getFeverGrade(number, unit) : 0;
 }
 
-/** Returns the item as it would be saved. A missing grade counts as 0, so that its answers warn. */
+/** Returns the item as it would be saved. A missing grade is derived, so that its answers warn. */
 export function buildProvisionalItem(symptom: Symptom, item: DraftItem): Schema<'SymptomItem'> {
-  return {
-    symptomId: symptom.id,
-    grade: findGrade(symptom, item) ?? 0,
-    answers: listValidAnswers(symptom, item),
-    photoIds: item.photoIds.slice(0, MAX_PHOTOS_PER_SYMPTOM),
-  };
+  const answers = listValidAnswers(symptom, item);
+  const grading =
+    item.grade === undefined
+      ? { grade: deriveGrade(symptom, answers), isGradeDerived: true }
+      : { grade: item.grade };
+  const photoIds = item.photoIds.slice(0, MAX_PHOTOS_PER_SYMPTOM);
+  return { symptomId: symptom.id, ...grading, answers, photoIds };
 }
 
-/** Returns the items of every ticked symptom that has a grade. */
-export function buildItems(draft: RecordDraft, symptoms: Symptom[]): Schema<'SymptomItem'>[] {
-  return symptoms.flatMap((symptom) => {
-    const item = draft.items[symptom.id] ?? EMPTY_ITEM;
-    return findGrade(symptom, item) === undefined ? [] : buildProvisionalItem(symptom, item);
-  });
+/** Returns the items of every ticked symptom that has a chosen grade or an alerting answer. */
+export function buildItems(
+  draft: RecordDraft,
+  symptoms: Symptom[],
+  limits: TemperatureLimits,
+): Schema<'SymptomItem'>[] {
+  return listSelectedSymptoms(draft, symptoms)
+    .map((symptom) => buildProvisionalItem(symptom, draft.items[symptom.id] ?? EMPTY_ITEM))
+    .filter(
+      (item) => !item.isGradeDerived || computeUrgency(symptoms, limits, [item]).urgency !== 'none',
+    );
 }

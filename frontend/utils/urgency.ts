@@ -4,7 +4,7 @@ import { convertToCelsius } from './temperature';
 const ALWAYS_ALERT_GRADE = 3;
 
 type Item = Schema<'SymptomItem'>;
-type TemperatureLimits = Pick<
+export type TemperatureLimits = Pick<
   Schema<'AlertThresholds'>,
   'highTemperatureCelsius' | 'lowTemperatureCelsius'
 >;

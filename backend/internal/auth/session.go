@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"net/http"
+	"time"
 
 	"calendula/internal/access"
 	"calendula/internal/api"
@@ -55,7 +56,8 @@ func SignIn(ctx context.Context, tx service.Tx, cfg config.Config, account db.Ac
 	response := SignInResponse{Result: api.SignInResult{Account: profile}}
 	if client == api.ClientKindPortal {
 		response.Cookie = buildCookie(cfg, session.Token, int(session.Lifetime.Seconds()))
-		response.Result.Account.SessionExpiresAt = new(tx.Now.Add(session.Lifetime))
+		// At PostgreSQL's precision, because the portal treats another value in GET /me as a new session.
+		response.Result.Account.SessionExpiresAt = new(tx.Now.Add(session.Lifetime).Truncate(time.Microsecond))
 	} else {
 		response.Result.Token = &session.Token
 	}

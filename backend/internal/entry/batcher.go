@@ -3,6 +3,7 @@ package entry
 import (
 	"context"
 	"log/slog"
+	"runtime/debug"
 	"sync"
 	"time"
 
@@ -92,8 +93,10 @@ func (b *batcher) takeNextBatch(finished []queuedSave) []queuedSave {
 
 func (b *batcher) runBatch(batch []queuedSave) {
 	defer func() {
-		// A panic here would end the process. storeAlone repeats it in its own request, which logs it.
-		_ = recover()
+		// Outside a request, a panic would end the process.
+		if value := recover(); value != nil {
+			slog.Error("batch panicked; its saves are stored singly", "panic", value, "stack", string(debug.Stack()))
+		}
 		for _, save := range batch {
 			close(save.results)
 		}

@@ -41,8 +41,10 @@ func mergeItems(current, added []api.SymptomItem) []api.SymptomItem {
 }
 
 // supplementItem adds other's photos to item, and other's answers to questions that item lacks.
+// A derived grade becomes a chosen one if other chose the same grade.
 func supplementItem(item, other api.SymptomItem) api.SymptomItem {
 	item.Answers, item.PhotoIds = slices.Clone(item.Answers), slices.Clone(item.PhotoIds)
+	item.IsGradeDerived = item.IsGradeDerived && (other.IsGradeDerived || other.Grade != item.Grade)
 	for _, answer := range other.Answers {
 		if !slices.ContainsFunc(item.Answers, func(own api.Answer) bool { return own.QuestionID == answer.QuestionID }) {
 			item.Answers = append(item.Answers, answer)

@@ -74,6 +74,21 @@ func TestSaveEntryMergesTwoPhonesAtHigherGrade(t *testing.T) {
 	assert.Equal(t, map[string]int{"nausea": 2, "rash": 1, "fatigue": 2}, getGrades(getOnlyEntry(t, patient)))
 }
 
+func TestSaveEntryMarksMergedGradeAsDerivedOnlyIfNeverChosen(t *testing.T) {
+	t.Parallel()
+	s := servertest.Start(t)
+	for chosenGrade, expected := range map[int]bool{1: true, 2: false, 3: false} {
+		patient := s.CreatePatient()
+		saveEntry(patient, fixture.BuildEntry(s.Now(), fixture.BuildItem("fever", chosenGrade)))
+		derived := fixture.BuildItem("fever", 2)
+		derived.IsGradeDerived = true
+
+		saveEntry(patient, fixture.BuildEntry(s.Now(), derived))
+
+		assert.Equal(t, expected, getOnlyEntry(t, patient).Items[0].IsGradeDerived, "chosenGrade %d", chosenGrade)
+	}
+}
+
 func TestSaveEntryKeepsMergedSymptomsThatPhoneHasNotSeen(t *testing.T) {
 	t.Parallel()
 	s := servertest.Start(t)

@@ -7,7 +7,7 @@ import { MoodScreen } from '../../components/record/MoodScreen';
 import { RecordLayout } from '../../components/record/RecordLayout';
 import { SymptomScreen } from '../../components/record/SymptomScreen';
 import { echoId, type FakeRoutes } from '../support/fakeApi';
-import { buildEntry, buildItem } from '../support/fixtures';
+import { buildEntry, buildItem, CATALOGUE } from '../support/fixtures';
 import { renderScreen } from '../support/renderScreen';
 
 const routes = {
@@ -101,14 +101,21 @@ it('alerts for a graded fever whose temperature is mistyped', async () => {
 describe('a fever temperature with no grade', () => {
   const SAVED_FEVER = {
     isPartial: true,
-    items: [{ symptomId: 'fever', grade: 1, answers: [{ number: 38.6, unit: 'C' }] }],
+    items: [
+      {
+        symptomId: 'fever',
+        grade: 1,
+        isGradeDerived: true,
+        answers: [{ number: 38.6, unit: 'C' }],
+      },
+    ],
   };
   const typeTemperature = (text: string) =>
     fireEvent.changeText(screen.getByLabelText('What was your highest temperature?'), text);
   const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
-  async function renderFever() {
-    const listSaves = await renderForm();
+  async function renderFever(now?: Date) {
+    const listSaves = await renderForm({}, now);
     await pressControl('checkbox', 'Fever or chills');
     await pressControl('button', /^Continue with/);
     await pressControl('radio', '°C');
@@ -165,6 +172,25 @@ describe('a fever temperature with no grade', () => {
     expect(listSaves()).toMatchObject([SAVED_FEVER]);
   });
 
+  it('is saved before midnight if she types it in the last 30 seconds', async () => {
+    const listSaves = await renderFever(new Date(2027, 0, 12, 23, 59, 40));
+
+    await advanceTime(18_000);
+
+    expect(listSaves()).toMatchObject([{ ...SAVED_FEVER, date: '2027-01-12' }]);
+  });
+
+  it('is saved again when she moves it to the next day', async () => {
+    const listSaves = await renderFever(new Date(2027, 0, 12, 23, 59));
+    await advanceTime(31_000);
+    await advanceTime(31_000);
+
+    await pressControl('button', 'Use it for today');
+    await advanceTime(31_000);
+
+    expect(listSaves()).toMatchObject([{ date: '2027-01-12' }, { date: '2027-01-13' }]);
+  });
+
   it('is not saved if she corrects it to a normal one in time', async () => {
     const listSaves = await renderFever();
     await advanceTime(20_000);
@@ -174,6 +200,32 @@ describe('a fever temperature with no grade', () => {
 
     expect(listSaves()).toEqual([]);
   });
+});
+
+it('saves an alerting answer that a site asks before any grade', async () => {
+  const symptoms = CATALOGUE.symptoms.map((symptom) => ({
+    ...symptom,
+    questions: symptom.questions.map((question) => ({ ...question, fromGrade: 0 })),
+  }));
+  const listSaves = await renderForm({ 'GET /catalogue': { ...CATALOGUE, symptoms } });
+  await pressControl('checkbox', 'Low mood');
+  await pressControl('button', /^Continue with/);
+  await pressControl('radio', 'Yes, I have had thoughts');
+
+  await pressControl('button', 'Tell my care team');
+
+  await waitFor(() =>
+    expect(listSaves()).toMatchObject([{ items: [{ grade: 0, isGradeDerived: true }] }]),
+  );
+});
+
+it('does not offer a derived grade as her choice when she edits', async () => {
+  const fever = { ...buildItem('fever', 1), isGradeDerived: true };
+  await renderForm({ 'GET /entries': [buildEntry('2027-01-12', [fever])] });
+
+  await pressControl('button', 'Continue with 1 symptom');
+
+  expect(await screen.findByRole('radio', { name: /^Mild,/ })).not.toBeChecked();
 });
 
 it('keeps the advice to call when midnight closes the urgent sheet', async () => {

@@ -115,7 +115,9 @@ function ItemCard({ item, symptom }: { item: Schema<'SymptomItem'>; symptom?: Sc
         <GradeBadge grade={item.grade} />
         <View style={styles.fill}>
           <Heading variant="label">{symptom?.name ?? item.symptomId}</Heading>
-          <Text color="textSecondary">{symptom?.gradeAnchors[item.grade]}</Text>
+          <Text color="textSecondary">
+            {item.isGradeDerived ? t('diary.gradeNotChosen') : symptom?.gradeAnchors[item.grade]}
+          </Text>
         </View>
       </View>
       {symptom?.questions.map((question) => {

@@ -33,8 +33,9 @@ function useRecordFormState({ catalogue, storedDraft, storeDraft }: Props) {
   // The patient can keep typing while an automatic save waits for the disk.
   const latestDraftRef = useRef(storedDraft);
   const isFromEarlierDay = draft.date !== today;
-  const findCauses = (items: Schema<'SymptomItem'>[] = []) =>
-    computeUrgency(catalogue.symptoms, site.thresholds, items).causes;
+  const items = buildItems(draft, catalogue.symptoms, site.thresholds);
+  const findCauses = (checkedItems: Schema<'SymptomItem'>[] = []) =>
+    computeUrgency(catalogue.symptoms, site.thresholds, checkedItems).causes;
 
   const setDraft = (newDraft: RecordDraft | null) => {
     latestDraftRef.current = newDraft;
@@ -51,7 +52,6 @@ function useRecordFormState({ catalogue, storedDraft, storeDraft }: Props) {
     const recordedAt = new Date();
     if (toIsoDate(recordedAt) !== draft.date)
       throw new Error(`The draft's date, ${draft.date}, has ended`);
-    const items = buildItems(draft, catalogue.symptoms);
     const usedPhotoIds = items.flatMap((item) => item.photoIds);
     // Photos go first: an entry must never name a photo that the phone will not send.
     // A new photo with no file was uploaded by an earlier attempt, whose entry was not stored.
@@ -87,15 +87,13 @@ function useRecordFormState({ catalogue, storedDraft, storeDraft }: Props) {
     return revisionId;
   };
 
-  const unsavedCauses = listNewCauses(
-    findCauses(buildItems(draft, catalogue.symptoms)),
-    findCauses(savedEntry?.items),
-  );
+  const unsavedCauses = listNewCauses(findCauses(items), findCauses(savedEntry?.items));
   useAlertAutosave(isFromEarlierDay ? [] : unsavedCauses, () => saveRevision(true));
 
   return {
     symptoms: catalogue.symptoms,
     draft,
+    items,
     setDraft,
     saveRevision,
     savedEntry,

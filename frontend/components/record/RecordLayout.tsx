@@ -3,7 +3,6 @@ import { Stack } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useStoredDraft } from '../../services/record/draft';
 import { useCatalogue } from '../../services/record/queries';
-import { buildItems } from '../../utils/recordDraft';
 import { ContactButton } from '../help/ContactList';
 import { Button, Card, EmptyState, QueryView, Screen, StackHeader, Text } from '../ui';
 import { AlertNotice } from './AlertNotice';
@@ -35,9 +34,9 @@ export function RecordLayout() {
 function RecordPages() {
   const { t } = useTranslation('record');
   const { describeItems } = useEntryWording();
-  const { draft, symptoms, isFromEarlierDay, moveDraftToToday, discardDraft } = useRecordForm();
+  const { draft, items, symptoms, isFromEarlierDay, moveDraftToToday, discardDraft } =
+    useRecordForm();
   if (!isFromEarlierDay) return <Stack screenOptions={{ headerShown: false }} />;
-  const items = buildItems(draft, symptoms);
   return (
     <Screen
       header={<StackHeader title={t('title')} action={<ContactButton />} />}

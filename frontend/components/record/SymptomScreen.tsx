@@ -10,7 +10,6 @@ import {
   buildProvisionalItem,
   EMPTY_ITEM,
   findAnswerError,
-  findGrade,
   listQuestions,
   listSelectedSymptoms,
   replaceAnswer,
@@ -91,7 +90,7 @@ function SymptomPage({ symptom, next, position, count }: Props) {
   const confirmPage = () => {
     Keyboard.dismiss();
     if (!isComplete) showErrors();
-    if (isAlerting && findGrade(symptom, item) !== undefined) partialSave.mutate();
+    if (isAlerting) partialSave.mutate();
     else if (isComplete) openNextPage();
   };
 

@@ -21,6 +21,7 @@ const (
 	scoreLinkID        = "form:score"
 	gradeSuffix        = ":grade"
 	outsideCTCAESuffix = ":outside_ctcae"
+	derivedGradeSuffix = ":grade_derived"
 )
 
 var itemTypes = map[api.QuestionType]string{
@@ -103,6 +104,7 @@ func (b formBuilder) buildDiary(symptoms api.Catalogue) questionnaire {
 		group := formItem{LinkID: symptom.ID, Text: cleanString(symptom.Name), Type: "group", Item: []formItem{
 			buildScaleItem(symptom.ID+gradeSuffix, "Patient-reported grade", symptom.GradeAnchors),
 			{LinkID: symptom.ID + outsideCTCAESuffix, Text: "CTCAE defines no such grade for this symptom", Type: "boolean", ReadOnly: true},
+			{LinkID: symptom.ID + derivedGradeSuffix, Text: "The app set the grade, because the participant chose none", Type: "boolean", ReadOnly: true},
 		}}
 		for _, question := range symptom.Questions {
 			item := formItem{

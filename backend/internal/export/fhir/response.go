@@ -93,6 +93,9 @@ func (b formBuilder) buildSymptomGroup(symptom dataset.Symptom) responseItem {
 		buildItem(symptomID+gradeSuffix, value{Integer: &grade}),
 		buildItem(symptomID+outsideCTCAESuffix, value{Boolean: new(dataset.IsOutsideCTCAE(symptom.Definition, grade))}),
 	}}
+	if symptom.Item.IsGradeDerived {
+		group.Item = append(group.Item, buildItem(symptomID+derivedGradeSuffix, value{Boolean: new(true)}))
+	}
 	for _, answer := range symptom.Answers {
 		linkID := getQuestionLinkID(symptomID, answer.QuestionID)
 		group.Item = append(group.Item, responseItem{LinkID: linkID, Answer: b.listValues(linkID, answer)})

@@ -10,9 +10,10 @@ import (
 )
 
 var (
-	outsideCTCAEQualifiers = []qualifier{{"OUTCTCAE", "Grade Outside CTCAE", "Y", "Derived"}}
-	partialQualifier       = qualifier{"PARTIAL", "Form Not Finished", "Y", "Derived"}
-	lateQualifier          = qualifier{"LATE", "Received After the Day Ended", "Y", "Derived"}
+	outsideCTCAEQualifier = qualifier{"OUTCTCAE", "Grade Outside CTCAE", "Y", "Derived"}
+	derivedGradeQualifier = qualifier{"GRADEDRV", "Grade Not Chosen by Subject", "Y", "Derived"}
+	partialQualifier      = qualifier{"PARTIAL", "Form Not Finished", "Y", "Derived"}
+	lateQualifier         = qualifier{"LATE", "Received After the Day Ended", "Y", "Derived"}
 )
 
 func (c testCodes) listQuestionnaireFindings(ctx context.Context, records *dataset.Records) (findings []finding, err error) {
@@ -50,9 +51,13 @@ func (c testCodes) appendEntry(findings []finding, entry dataset.Entry) []findin
 	}
 	for _, symptom := range entry.Symptoms {
 		grade := base.withNumber(c.symptoms[symptomKey{symptomID: symptom.Definition.ID}], float64(symptom.Item.Grade), "")
-		grade.original = symptom.GetAnchor()
+		if symptom.Item.IsGradeDerived {
+			grade.qualifiers = append(grade.qualifiers, derivedGradeQualifier)
+		} else {
+			grade.original = symptom.GetAnchor()
+		}
 		if dataset.IsOutsideCTCAE(symptom.Definition, symptom.Item.Grade) {
-			grade.qualifiers = outsideCTCAEQualifiers
+			grade.qualifiers = append(grade.qualifiers, outsideCTCAEQualifier)
 		}
 		findings = append(findings, grade)
 		for _, answer := range symptom.Answers {

@@ -54,10 +54,11 @@ func buildSymptomsFile(d *dataset.Dataset) archive.File {
 		archive.NewColumn("entry_id", entryIDDescription, func(r row) uuid.UUID { return r.EntryID }),
 		archive.NewColumn("symptom_id", "Identifies the symptom in every catalogue version.", func(r row) string { return r.Definition.ID }),
 		archive.NewColumn("symptom_name", "The name that the participant saw.", func(r row) string { return r.Definition.Name }),
-		archive.NewColumn("grade", "The patient-reported grade for the day's worst, from 0 to 4. It is not a clinician's CTCAE grade.", func(r row) int { return r.Item.Grade }),
+		archive.NewColumn("grade", "The patient-reported grade for the day's worst, from 0 to 4. It is not a clinician's CTCAE grade. See also is_grade_derived.", func(r row) int { return r.Item.Grade }),
 		archive.NewColumn("ctcae_term", "The nearest CTCAE v5.0 term. Empty if there is none.", func(r row) string { return getText(r.Definition.CtcaeTerm) }),
 		archive.NewColumn("is_outside_ctcae", "CTCAE defines no such grade for this symptom.", func(r row) bool { return dataset.IsOutsideCTCAE(r.Definition, r.Item.Grade) }),
 		archive.NewColumn("photo_count", "The number of attached photos. Photos are not exported.", func(r row) int { return len(r.Item.PhotoIds) }),
+		archive.NewColumn("is_grade_derived", "The participant chose no grade. To send an alerting answer, the app set the CTCAE grade of a fever's temperature, or else 0.", func(r row) bool { return r.Item.IsGradeDerived }),
 	)
 }
 

@@ -79,6 +79,7 @@ interface SymptomRowProps {
 }
 
 function SymptomRow({ item, symptom, pendingPhotoIds }: SymptomRowProps) {
+  const { t } = useTranslation('patients');
   const name = symptom?.name ?? item.symptomId;
   return (
     <Group gap="sm" align="flex-start" wrap="nowrap">
@@ -89,7 +90,7 @@ function SymptomRow({ item, symptom, pendingPhotoIds }: SymptomRowProps) {
             {name}
           </Text>
           <Text fz={14} c="dimmed">
-            {symptom?.gradeAnchors[item.grade]}
+            {item.isGradeDerived ? t('marks.derivedGrade') : symptom?.gradeAnchors[item.grade]}
           </Text>
         </div>
         {item.answers.map((answer) => {
