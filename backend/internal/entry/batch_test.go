@@ -85,7 +85,8 @@ func TestFailingSavesLeaveTheRestOfTheirBatchStored(t *testing.T) {
 func TestLockedParticipantsDoNotBlockOtherSaves(t *testing.T) {
 	t.Parallel()
 	s := servertest.Start(t, map[string]string{"DATABASE_POOL_SIZE": "8"})
-	firstLocked, secondLocked := s.CreatePatient(), s.CreatePatient()
+	// One for each of the batcher's workers.
+	locked := []*servertest.Client{s.CreatePatient(), s.CreatePatient(), s.CreatePatient()}
 	lock, err := s.Deps.Pool.Begin(t.Context())
 	require.NoError(t, err)
 	var blocked sync.WaitGroup
@@ -94,7 +95,7 @@ func TestLockedParticipantsDoNotBlockOtherSaves(t *testing.T) {
 	_, err = lock.Exec(t.Context(), "SELECT FROM participant FOR NO KEY UPDATE")
 	require.NoError(t, err)
 	unlocked := s.CreatePatient()
-	for index, patient := range []*servertest.Client{firstLocked, secondLocked} {
+	for index, patient := range locked {
 		blocked.Go(func() { saveConcurrently(t, patient, fixture.BuildEntry(s.Now())) })
 		s.WaitUntil(func() bool {
 			return s.CountRows("pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'") > index

@@ -14,7 +14,7 @@ import (
 )
 
 const (
-	maxWorkerCount = 2
+	maxWorkerCount = 3
 	maxBatchSize   = 64
 	// batchTimeout bounds how long a locked participant delays the other saves of her batch.
 	batchTimeout = 2 * time.Second

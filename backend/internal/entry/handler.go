@@ -18,13 +18,14 @@ const defaultPageSize = 90
 
 // Handler implements the entry operations in openapi/entry.yaml.
 type Handler struct {
-	deps  *service.Dependencies
-	saver *Saver
+	deps      *service.Dependencies
+	saver     *Saver
+	announcer *announcer
 }
 
 // NewHandler returns a Handler.
 func NewHandler(deps *service.Dependencies) *Handler {
-	return &Handler{deps: deps, saver: NewSaver(deps)}
+	return &Handler{deps: deps, saver: NewSaver(deps), announcer: &announcer{deps: deps}}
 }
 
 // SaveEntry stores one revision of the caller's entry, and tells her care team.
@@ -33,6 +34,7 @@ func (h *Handler) SaveEntry(ctx context.Context, request api.SaveEntryRequestObj
 	if err != nil {
 		return nil, err
 	}
+	h.announcer.add(access.GetPrincipal(ctx).ParticipantID, receipt.EntryID)
 	return api.SaveEntry200JSONResponse(receipt), nil
 }
 

@@ -12,7 +12,6 @@ import (
 	"calendula/internal/api"
 	"calendula/internal/audit"
 	"calendula/internal/db"
-	"calendula/internal/realtime"
 	"calendula/internal/service"
 )
 
@@ -48,20 +47,14 @@ func storeTogether(ctx context.Context, deps *service.Dependencies, revisions []
 	})
 }
 
-// storeRevisions appends revisions with their audit rows and alerts, and tells the care teams.
+// storeRevisions appends revisions with their audit rows and alerts.
 func storeRevisions(ctx context.Context, tx service.Tx, revisions []revision) error {
 	if len(revisions) == 0 {
 		return nil
 	}
-	var (
-		rows     []revisionRow
-		events   []audit.Event
-		payloads []realtime.IDs
-	)
-	for _, r := range revisions {
-		rows = append(rows, r.buildRow(tx.Now))
-		events = append(events, r.buildAuditEvent())
-		payloads = append(payloads, realtime.IDs{"participantId": r.principal.ParticipantID, "entryId": r.entryID})
+	rows, events := make([]revisionRow, len(revisions)), make([]audit.Event, len(revisions))
+	for index, r := range revisions {
+		rows[index], events[index] = r.buildRow(tx.Now), r.buildAuditEvent()
 	}
 	encoded, err := json.Marshal(rows)
 	if err != nil {
@@ -78,5 +71,5 @@ func storeRevisions(ctx context.Context, tx service.Tx, revisions []revision) er
 			return err
 		}
 	}
-	return realtime.PublishToCareTeams(ctx, tx.Queries, "entry:saved", payloads)
+	return nil
 }
