@@ -2,17 +2,25 @@ package entry
 
 import (
 	"context"
+	"log/slog"
+	"sync"
 	"time"
 
 	"calendula/internal/access"
 	"calendula/internal/api"
+	"calendula/internal/batch"
 	"calendula/internal/catalogue"
 	"calendula/internal/service"
 	"calendula/internal/timezone"
 )
 
-// maxFreshDelay is the longest that a write may have been queued and still report the phone's zone.
-const maxFreshDelay = 5 * time.Minute
+const (
+	// maxFreshDelay is the longest that a write may have been queued and still report the phone's zone.
+	maxFreshDelay    = 5 * time.Minute
+	batchWorkerCount = 3
+	// batchTimeout bounds how long a locked participant delays the other saves of her batch.
+	batchTimeout = 2 * time.Second
+)
 
 // submission is a valid write and the participant who sent it.
 type submission struct {
@@ -23,12 +31,17 @@ type submission struct {
 // Saver validates and stores entries. Saves that arrive together share one transaction.
 type Saver struct {
 	deps    *service.Dependencies
-	batcher *batcher
+	batches *batch.Queue[submission, *api.EntryReceipt]
+	// mutexes holds a *sync.Mutex by participant id, so that she has one save in progress at a time.
+	mutexes sync.Map
 }
 
 // NewSaver returns a Saver.
 func NewSaver(deps *service.Dependencies) *Saver {
-	return &Saver{deps: deps, batcher: newBatcher(deps)}
+	process := func(ctx context.Context, submissions []submission) ([]*api.EntryReceipt, error) {
+		return storeTogether(ctx, deps, submissions)
+	}
+	return &Saver{deps: deps, batches: batch.NewQueue(batchWorkerCount, batchTimeout, process)}
 }
 
 // Save commits write as a revision of the calling participant's entry, with its alert and audit row.
@@ -48,9 +61,21 @@ func (s *Saver) Save(ctx context.Context, write api.EntryWrite) (api.EntryReceip
 			return api.EntryReceipt{}, err
 		}
 	}
-	submitted := submission{principal: principal, write: write}
-	if result := s.batcher.submit(submitted); result.isStored {
-		return result.receipt, nil
+	return s.storeSubmission(ctx, submission{principal: principal, write: write})
+}
+
+func (s *Saver) storeSubmission(ctx context.Context, submitted submission) (api.EntryReceipt, error) {
+	stored, _ := s.mutexes.LoadOrStore(submitted.principal.ParticipantID, new(sync.Mutex))
+	mutex := stored.(*sync.Mutex)
+	mutex.Lock()
+	defer mutex.Unlock()
+	receipt, err := s.batches.Submit(submitted)
+	if err != nil {
+		// Another save may be at fault. Alone, this one succeeds or returns its own error.
+		slog.WarnContext(ctx, "batch failed; storing the save alone", "error", err)
 	}
-	return storeAlone(ctx, s.deps, submitted)
+	if receipt == nil {
+		return storeAlone(ctx, s.deps, submitted)
+	}
+	return *receipt, nil
 }

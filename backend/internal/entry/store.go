@@ -32,14 +32,25 @@ func storeAlone(ctx context.Context, deps *service.Dependencies, s submission) (
 	return receipt, err
 }
 
-// storeTogether stores revisions, none of which alerts, in one round trip. They were planned without
-// a lock, so it fails on a constraint of entry_revision if another save has changed an entry since.
-func storeTogether(ctx context.Context, deps *service.Dependencies, revisions []revision) error {
-	participantIDs := make([]uuid.UUID, len(revisions))
-	for index, r := range revisions {
-		participantIDs[index] = r.principal.ParticipantID
+// storeTogether reads once and writes once for all submissions, and returns their receipts. It skips,
+// with a nil receipt, one that alerts, which needs storeAlone's interactive transaction. It plans without
+// a lock, so it fails on a constraint of entry_revision if another instance changes an entry meanwhile.
+func storeTogether(ctx context.Context, deps *service.Dependencies, submissions []submission) ([]*api.EntryReceipt, error) {
+	plans, err := planSaves(ctx, deps.Queries, submissions...)
+	if err != nil {
+		return nil, err
 	}
-	return deps.RunBatch(ctx, func(tx service.Tx) error {
+	receipts := make([]*api.EntryReceipt, len(plans))
+	var participantIDs []uuid.UUID
+	var revisions []revision
+	for index, p := range plans {
+		if !p.isAlerting() {
+			receipts[index] = &p.receipt
+			participantIDs = append(participantIDs, submissions[index].principal.ParticipantID)
+			revisions = append(revisions, p.revisions...)
+		}
+	}
+	return receipts, deps.RunBatch(ctx, func(tx service.Tx) error {
 		if err := tx.LockDiaries(ctx, participantIDs); err != nil {
 			return fmt.Errorf("lock diaries: %w", err)
 		}

@@ -16,6 +16,7 @@ import (
 	"github.com/zishang520/socket.io/servers/socket/v3"
 	"github.com/zishang520/socket.io/v3/pkg/types"
 
+	"calendula/internal/access"
 	"calendula/internal/service"
 )
 
@@ -26,8 +27,9 @@ const (
 
 // Hub is one instance's Socket.IO server, fed by PostgreSQL notifications.
 type Hub struct {
-	deps    *service.Dependencies
-	sockets *socket.Server
+	deps          *service.Dependencies
+	authenticator *access.Authenticator
+	sockets       *socket.Server
 	// isListening is false while notifications would be lost. No socket stays open meanwhile, so
 	// clients show that they are not live, and refetch when they reconnect.
 	isListening atomic.Bool
@@ -41,7 +43,7 @@ func NewHub(deps *service.Dependencies) *Hub {
 	options.SetServeClient(false)
 	// Phones send varying origins. getToken checks the origin of cookie handshakes.
 	options.SetCors(&types.Cors{Origin: "*"})
-	hub := &Hub{deps: deps, sockets: socket.NewServer(nil, options)}
+	hub := &Hub{deps: deps, authenticator: access.NewAuthenticator(deps), sockets: socket.NewServer(nil, options)}
 	hub.sockets.Use(hub.authenticateSocket)
 	// On fails only when it is given no listener.
 	_ = hub.sockets.On("connection", func(args ...any) { hub.attachSocket(args[0].(*socket.Socket)) })

@@ -27,7 +27,7 @@ func (h *Hub) authenticateSocket(client *socket.Socket, next func(*socket.Extend
 	}
 	ctx, cancel := context.WithTimeout(context.Background(), queryTimeout)
 	defer cancel()
-	principal, err := access.Authenticate(ctx, h.deps, h.getToken(client))
+	principal, err := h.authenticator.Authenticate(ctx, h.getToken(client))
 	if err == nil {
 		err = access.CheckAccountOpen(principal)
 	}

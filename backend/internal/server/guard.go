@@ -41,7 +41,8 @@ func (o operation) getBodyTimeout() time.Duration {
 
 // guard enforces openapi.yaml before a handler runs: access first, then body size, then schemas.
 type guard struct {
-	deps *service.Dependencies
+	deps          *service.Dependencies
+	authenticator *access.Authenticator
 	// operations is keyed by method and path pattern, such as "GET /photos/{photoId}".
 	operations map[string]operation
 }
@@ -71,7 +72,7 @@ func newGuard(deps *service.Dependencies) (*guard, error) {
 			}
 		}
 	}
-	return &guard{deps: deps, operations: operations}, nil
+	return &guard{deps: deps, authenticator: access.NewAuthenticator(deps), operations: operations}, nil
 }
 
 func (g *guard) wrap(next http.Handler) http.Handler {
@@ -103,7 +104,7 @@ func (g *guard) authorize(r *http.Request, op operation) (context.Context, error
 	if op.level == access.LevelPublic {
 		return ctx, nil
 	}
-	principal, err := access.Authenticate(ctx, g.deps, getSessionToken(r))
+	principal, err := g.authenticator.Authenticate(ctx, getSessionToken(r))
 	if err != nil {
 		return nil, err
 	}

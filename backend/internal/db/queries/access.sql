@@ -1,11 +1,15 @@
--- name: GetSessionPrincipal :one
-SELECT session.client, session.expires_at, account.id AS account_id, account.role,
-       account.site_id AS staff_site_id, participant.site_id AS participant_site_id,
-       participant.id AS participant_id, participant.status, participant.time_zone
-FROM session
-JOIN account ON account.id = session.account_id
-LEFT JOIN participant ON participant.account_id = account.id
-WHERE session.id = @session_id AND session.expires_at > @now AND account.deactivated_at IS NULL;
+-- name: ListSessionPrincipals :many
+-- The subquery in unnest lets PostgreSQL cache one plan, and LIMIT keeps it on index lookups.
+SELECT principal.* FROM unnest((SELECT @session_ids::uuid[])) AS requested_id, LATERAL (
+    SELECT session.id AS session_id, session.client, session.expires_at, account.id AS account_id, account.role,
+           account.site_id AS staff_site_id, participant.site_id AS participant_site_id,
+           participant.id AS participant_id, participant.status, participant.time_zone
+    FROM session
+    JOIN account ON account.id = session.account_id
+    LEFT JOIN participant ON participant.account_id = account.id
+    WHERE session.id = requested_id AND session.expires_at > @now AND account.deactivated_at IS NULL
+    LIMIT 1
+) principal;
 
 -- name: RenewSession :exec
 UPDATE session SET expires_at = @expires_at WHERE id = @id;
