@@ -4,6 +4,7 @@ import (
 	"sync"
 	"testing"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -105,4 +106,25 @@ func TestLockedParticipantsDoNotBlockOtherSaves(t *testing.T) {
 	response := unlocked.Post("/entries", fixture.BuildEntry(s.Now()))
 
 	assert.Equal(t, 200, response.Status)
+}
+
+func TestSummaryUpdateReadsOnlyTheLatestEntries(t *testing.T) {
+	t.Parallel()
+	s := servertest.Start(t)
+	patient := s.CreatePatient()
+	for daysAgo := range 30 {
+		saveEntry(patient, fixture.BuildEntry(s.Now().AddDate(0, 0, -daysAgo)))
+	}
+	conn, err := pgx.Connect(t.Context(), s.Deps.Config.DatabaseURL)
+	require.NoError(t, err)
+	defer conn.Close(t.Context())
+	tx, err := conn.Begin(t.Context())
+	require.NoError(t, err)
+
+	_, err = tx.Exec(t.Context(), "UPDATE entry SET max_grade = 1 WHERE id = $1", saveEntry(patient, fixture.BuildEntry(s.Now())).EntryID)
+
+	require.NoError(t, err)
+	var readCount int
+	require.NoError(t, tx.QueryRow(t.Context(), "SELECT seq_tup_read + idx_tup_fetch FROM pg_stat_xact_user_tables WHERE relname = 'entry'").Scan(&readCount))
+	assert.Equal(t, 3, readCount, "the updated entry and the latest two")
 }
