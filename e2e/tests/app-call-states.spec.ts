@@ -51,3 +51,73 @@ test('a finished call says how long it lasted', async ({ site, openApp }) => {
 
   await expect(app.getByText('You spoke with Grace Adeyemi for less than a minute.')).toBeVisible();
 });
+
+test('a call that she cancels can be tried again', async ({ site, openApp }) => {
+  const app = await openApp(await site.createPatient(), { path: '/settings/team' });
+  await app.getByRole('button', { name: 'Voice call' }).click();
+
+  await app.getByRole('button', { name: 'Hang up' }).click();
+
+  await expect(app.getByText('You hung up before anyone answered.')).toBeVisible();
+  await checkScreen(app, 'call-cancelled');
+});
+
+test('a ring that the team gives up on is a missed call', async ({ site, openApp }) => {
+  const patient = await site.createPatient();
+  const app = await openApp(patient);
+  const body = { mode: 'voice', participantId: patient.participantId } as const;
+  const { call } = await site.clinician.api.post('/calls', { body });
+  await expect(app.getByRole('button', { name: 'Answer' })).toBeVisible();
+
+  await site.clinician.api.post('/calls/{callId}/end', {
+    path: { callId: call.id },
+    body: { hasFailed: false },
+  });
+
+  await expect(app.getByText('Your care team tried to reach you.')).toBeVisible();
+  await checkScreen(app, 'call-missed');
+});
+
+test('a call answered on her other phone stops ringing', async ({ site, openApp }) => {
+  const patient = await site.createPatient();
+  const app = await openApp(patient);
+  const body = { mode: 'voice', participantId: patient.participantId } as const;
+  const { call } = await site.clinician.api.post('/calls', { body });
+  await expect(app.getByRole('button', { name: 'Answer' })).toBeVisible();
+
+  await patient.api.post('/calls/{callId}/join', {
+    path: { callId: call.id },
+    body: { mode: 'voice' },
+  });
+
+  await expect(app.getByText('Answered on another phone')).toBeVisible();
+  await checkScreen(app, 'call-answered-elsewhere');
+});
+
+test('a call that loses its room says that it was cut off', async ({ site, openApp }) => {
+  const patient = await site.createPatient();
+  const app = await openApp(patient);
+  const body = { mode: 'voice', participantId: patient.participantId } as const;
+  await site.clinician.api.post('/calls', { body });
+  await app.getByRole('button', { name: 'Answer' }).click();
+  await expect(app.getByRole('timer')).toBeVisible();
+
+  await app.evaluate("calendulaCall.emitMediaEvent({ type: 'left' })");
+
+  await expect(app.getByText('The call was cut off')).toBeVisible();
+  await checkScreen(app, 'call-dropped');
+});
+
+test("a call that crosses her team's call waits for theirs", async ({ stack, site, openApp }) => {
+  const app = await openApp(await site.createPatient(), { path: '/settings/team' });
+  await expect(app.getByRole('button', { name: 'Voice call' })).toBeVisible();
+  const json = { status: 409, title: 'Conflict', code: 'call_in_progress', detail: '' };
+  await app.route(`${stack.apiUrl}/calls`, (route) =>
+    route.request().method() === 'POST' ? route.fulfill({ status: 409, json }) : route.fallback(),
+  );
+
+  await app.getByRole('button', { name: 'Voice call' }).click();
+
+  await expect(app.getByText('Your team is calling you')).toBeVisible();
+  await checkScreen(app, 'call-busy');
+});

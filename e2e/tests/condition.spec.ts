@@ -319,3 +319,47 @@ test('the Vitals tab charts pressure, pulse and steps', async ({ stack, openPort
   }
   await checkScreen(portal, 'vitals');
 });
+
+for (const [stepProblem, message] of [
+  ['unavailable', 'Health Connect is missing or out of date on this phone.'],
+  ['failed', "We couldn't update your steps from Health Connect."],
+] as const) {
+  test(`the steps card explains a health store that is ${stepProblem}`, async ({
+    site,
+    openApp,
+  }) => {
+    const app = await openApp(await site.createPatient(), { path: '/condition' });
+    await expect(app.getByRole('button', { name: 'Connect steps' })).toBeVisible();
+    await scriptStandIns(app, { stepProblem });
+
+    await pressButton(app, 'Connect steps');
+
+    await expect(app.getByText(message)).toBeVisible();
+    await checkScreen(app, `condition-steps-${stepProblem}`);
+  });
+}
+
+test('a slow monitor shows that it is pairing', async ({ site, openApp }) => {
+  const app = await openApp(await site.createPatient(), { path: '/condition' });
+  await scriptStandIns(app, { latencyMs: 600_000 });
+  await pressButton(app, 'Measure blood pressure');
+  await pressButton(app, 'Find my monitor');
+
+  await pressButton(app, /A&D UA-651BLE/);
+
+  await expect(getVisibleText(app, 'Pairing')).toBeVisible();
+  await checkScreen(app, 'condition-pairing-progress');
+});
+
+test('a slow monitor shows that it is sending readings', async ({ site, openApp }) => {
+  const app = await openApp(await site.createPatient(), { path: '/condition' });
+  await pressButton(app, 'Measure blood pressure');
+  await pairMonitor(app);
+  await scriptStandIns(app, { latencyMs: 600_000 });
+  await pressButton(app, 'Measure blood pressure');
+
+  await pressButton(app, 'Get my reading');
+
+  await expect(app.getByText('Getting your readings')).toBeVisible();
+  await checkScreen(app, 'condition-receiving');
+});

@@ -329,3 +329,20 @@ test('with full storage she is told that the record was not saved', async ({ sit
   await expect(app.getByText(/This was not saved/)).toBeVisible();
   await checkScreen(app, 'record-not-saved');
 });
+
+test('a photo that cannot be read is refused with a message', async ({ site, openApp }) => {
+  const app = await openApp(await site.createPatient());
+  await startRecord(app, 'Hair loss');
+  await chooseGrade(app, 'Mild');
+  const fileChooser = app.waitForEvent('filechooser');
+  await app.getByRole('button', { name: 'Choose a photo' }).click();
+
+  await (
+    await fileChooser
+  ).setFiles({ name: 'photo.png', mimeType: 'image/png', buffer: Buffer.from('text') });
+
+  const message = app.getByText('That photo could not be added.');
+  await expect(message).toBeVisible();
+  await message.scrollIntoViewIfNeeded();
+  await checkScreen(app, 'record-photo-failed');
+});

@@ -212,3 +212,14 @@ test("a new entry appears in this cycle's grid without a reload", async ({ site,
   ]);
   await checkScreen(portal, 'current-cycle');
 });
+
+test('a report says when its PDF could not be made', async ({ stack, openApp }) => {
+  const app = await openApp(await signInToDemo(stack, 'patient@example.org'), { path: '/reports' });
+  await app.getByRole('button', { name: /^Cycle 1, Finished/ }).click();
+  await app.evaluate("void (URL.createObjectURL = () => { throw new Error('Scripted failure'); })");
+
+  await app.getByRole('button', { name: 'Share as a PDF' }).click();
+
+  await expect(app.getByText("We couldn't make the PDF.")).toBeVisible();
+  await checkScreen(app, 'report-share-failed');
+});

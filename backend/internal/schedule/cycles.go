@@ -122,10 +122,12 @@ func validateCycle(regimen string, startDate time.Time) (string, error) {
 
 // checkOverlap returns a 409 problem that names the first of cycles within dayCount days from startDate.
 func checkOverlap(cycles []db.Cycle, startDate time.Time, dayCount int) error {
+	// The portal shows this detail, and a named month is unambiguous in every locale.
+	const layout = "2 January 2006"
 	for _, other := range cycles {
 		if other.StartDate.Before(startDate.AddDate(0, 0, dayCount)) && !getLastDate(other).Before(startDate) {
 			return problem.Conflict("cycle_overlap", "the dates overlap cycle %d (%s, %s to %s)",
-				other.Number, other.Regimen, other.StartDate.Format(time.DateOnly), getLastDate(other).Format(time.DateOnly))
+				other.Number, other.Regimen, other.StartDate.Format(layout), getLastDate(other).Format(layout))
 		}
 	}
 	return nil

@@ -35,7 +35,7 @@ func TestPlanCyclesRefusesAnOverlapNamingTheOtherCycle(t *testing.T) {
 	response := s.Coordinator.Post(s.path+"/cycles", buildBlock("Paclitaxel", "2027-01-31", 21, 2))
 
 	response.RequireProblem(http.StatusConflict, "cycle_overlap")
-	assert.Contains(t, string(response.Body), "cycle 2 (AC, 2027-01-18 to 2027-01-31)")
+	assert.Contains(t, string(response.Body), "cycle 2 (AC, 18 January 2027 to 31 January 2027)")
 	assert.Len(t, s.listCycleStarts(), 2)
 }
 

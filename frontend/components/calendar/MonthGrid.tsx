@@ -42,7 +42,13 @@ export function MonthGrid({ days, selectedDate, onSelect }: Props) {
           icon="chevron-left"
           onPress={() => showMonthOf(shiftDate(monthStart, -1))}
         />
-        <LiveText role="heading" variant="heading" isCentered maxFontSizeMultiplier={1.5} style={styles.fill}>
+        <LiveText
+          role="heading"
+          variant="heading"
+          isCentered
+          maxFontSizeMultiplier={1.5}
+          style={styles.fill}
+        >
           {formatDate(monthStart, 'monthYear')}
         </LiveText>
         <IconButton

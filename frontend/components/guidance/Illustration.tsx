@@ -2,6 +2,7 @@ import { colorsByScheme } from '@calendula/common';
 import { Image } from 'expo-image';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { createStyles } from '../../hooks/useTheme';
 import { useMediaSource } from '../../services/guidance/media';
 import { IconCircle } from '../ui';
 
@@ -12,8 +13,9 @@ interface Props {
   style: StyleProp<ViewStyle>;
 }
 
-/** A decorative image. Images are drawn for white, so the ground is white in both themes. */
+/** A decorative image. Images are drawn for white, so the ground is white, dimmed in the dark theme. */
 export function Illustration({ imageId, fallbackSize, style }: Props) {
+  const styles = useStyles();
   const getMediaSource = useMediaSource();
   const source = useMemo(() => imageId && getMediaSource(imageId), [imageId, getMediaSource]);
   const [failedId, setFailedId] = useState<string>();
@@ -35,11 +37,12 @@ export function Illustration({ imageId, fallbackSize, style }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ scheme }) => ({
   frame: {
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     backgroundColor: colorsByScheme.light.surface,
+    opacity: scheme === 'dark' ? 0.8 : 1,
   },
-});
+}));

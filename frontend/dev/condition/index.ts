@@ -48,9 +48,13 @@ const gattCentral: GattCentral = {
 
 const stepSource: StepSource = {
   store: 'healthConnect',
-  getPermission: () => readPermission('steps', getScript().refusesSteps ?? false),
+  getPermission: () =>
+    getScript().stepProblem === 'unavailable'
+      ? Promise.resolve('unavailable')
+      : readPermission('steps', getScript().refusesSteps ?? false),
   requestPermission: () => recordPrompt('steps'),
   readDailyTotal(date) {
+    if (getScript().stepProblem === 'failed') return Promise.reject(new Error('Scripted failure'));
     const totals = getScript().stepTotals ?? DEFAULT_STEP_TOTALS;
     return Promise.resolve(totals[countDays(date, toIsoDate(new Date()))] ?? null);
   },

@@ -22,6 +22,8 @@ export interface ConditionScript {
   /** The duration of each GATT operation. */
   latencyMs?: number;
   refusesSteps?: boolean;
+  /** The health store is not installed, or fails each read. */
+  stepProblem?: 'unavailable' | 'failed';
   /** Step totals, starting with today and going back. Null is a day with no data. */
   stepTotals?: (number | null)[];
 }
