@@ -50,6 +50,9 @@ func storeTogether(ctx context.Context, deps *service.Dependencies, submissions 
 			revisions = append(revisions, p.revisions...)
 		}
 	}
+	if len(revisions) == 0 {
+		return receipts, nil
+	}
 	return receipts, deps.RunBatch(ctx, func(tx service.Tx) error {
 		if err := tx.LockDiaries(ctx, participantIDs); err != nil {
 			return fmt.Errorf("lock diaries: %w", err)
