@@ -3722,16 +3722,14 @@ components:
             baseRevisionId:
               type: string
               format: uuid
-              description: The revision that was edited. If it is not the current one
-              the two are merged.: null
+              description: The revision that was edited. If it is not the current one, the two are merged.
             catalogueVersion:
               type: integer
               minimum: 1
               maximum: 1000000
             isPartial:
               type: boolean
-              description: Saved at an alerting symptom
-              before the form was finished.: null
+              description: Saved at an alerting symptom, before the form was finished.
             emotionTemp:
               type: integer
               minimum: 0

@@ -94,9 +94,9 @@ components:
           required: [date, catalogueVersion, isPartial, items]
           properties:
             date: { type: string, format: date, description: The local date of `recordedAt`. }
-            baseRevisionId: { type: string, format: uuid, description: The revision that was edited. If it is not the current one, the two are merged. }
+            baseRevisionId: { type: string, format: uuid, description: 'The revision that was edited. If it is not the current one, the two are merged.' }
             catalogueVersion: { type: integer, minimum: 1, maximum: 1000000 }
-            isPartial: { type: boolean, description: Saved at an alerting symptom, before the form was finished. }
+            isPartial: { type: boolean, description: 'Saved at an alerting symptom, before the form was finished.' }
             emotionTemp: { type: integer, minimum: 0, maximum: 100, description: From 0 (worst) to 100 (best). Required unless `isPartial`. }
             items: { type: array, maxItems: 64, items: { $ref: '#/components/schemas/SymptomItem' } }
     EntryReceipt:

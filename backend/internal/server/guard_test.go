@@ -5,11 +5,16 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"calendula"
 	"calendula/dev/servertest"
 )
+
+const validEntry = `{"id":"6f1c0b7e-3f43-4b7a-9d55-0c2a4a1f6e10","recordedAt":"2027-01-12T10:00:00Z","sentAt":"2027-01-12T10:00:01Z",` +
+	`"timeZone":"UTC","date":"2027-01-12","catalogueVersion":1,"isPartial":true,"items":[]}`
 
 func postText(client *servertest.Client, path, body string) servertest.Response {
 	return client.Send(http.MethodPost, path, map[string]string{"Content-Type": "application/json"}, strings.NewReader(body))
@@ -34,8 +39,6 @@ func TestDeeplyNestedJSONIsRefused(t *testing.T) {
 func TestMalformedValueNamesItsField(t *testing.T) {
 	t.Parallel()
 	patient := servertest.Start(t).CreatePatient()
-	const valid = `{"id":"6f1c0b7e-3f43-4b7a-9d55-0c2a4a1f6e10","recordedAt":"2027-01-12T10:00:00Z","sentAt":"2027-01-12T10:00:01Z",` +
-		`"timeZone":"UTC","date":"2027-01-12","catalogueVersion":1,"isPartial":true,"items":[]}`
 
 	for field, replacement := range map[string][2]string{
 		"id":         {"6f1c0b7e-", "x"},
@@ -43,16 +46,33 @@ func TestMalformedValueNamesItsField(t *testing.T) {
 		"recordedAt": {"2027-01-12T10:00:00Z", "2027-02-30T10:00:00Z"},
 		"items":      {`,"items":[]`, ""},
 	} {
-		body := strings.Replace(valid, replacement[0], replacement[1], 1)
+		body := strings.Replace(validEntry, replacement[0], replacement[1], 1)
 		assert.Equal(t, field, postText(patient, "/entries", body).RequireProblem(422, "invalid_field"))
 	}
+}
+
+func TestMemberNameInAnotherCaseCannotReplaceValidatedValue(t *testing.T) {
+	t.Parallel()
+	s := servertest.Start(t)
+	body := strings.Replace(validEntry, `"items":[]`, `"items":[],"emotionTemp":40,"EmotionTemp":90`, 1)
+
+	postText(s.CreatePatient(), "/entries", body).RequireSuccess()
+
+	assert.Equal(t, 1, s.CountRows("entry WHERE emotion_temp = 40"))
+}
+
+func TestContractIsValidOpenAPI(t *testing.T) {
+	t.Parallel()
+	spec, err := openapi3.NewLoader().LoadFromData(calendula.OpenAPI)
+	require.NoError(t, err)
+
+	assert.NoError(t, spec.Validate(t.Context()))
 }
 
 func TestNULOutsideFreeTextIsRefused(t *testing.T) {
 	t.Parallel()
 	patient := servertest.Start(t).CreatePatient()
-	const body = `{"id":"6f1c0b7e-3f43-4b7a-9d55-0c2a4a1f6e10","recordedAt":"2027-01-12T10:00:00Z","sentAt":"2027-01-12T10:00:00Z",` +
-		`"timeZone":"UT\u0000C","date":"2027-01-12","catalogueVersion":1,"isPartial":true,"items":[]}`
+	body := strings.Replace(validEntry, "UTC", `UT\u0000C`, 1)
 
 	postText(patient, "/entries", body).RequireProblem(422, "invalid_character")
 }

@@ -53,6 +53,8 @@ func validateRequest(r *http.Request, route *routers.Route) error {
 		Request: r, PathParams: pathParams, Route: route,
 		Options: &openapi3filter.Options{
 			ExcludeRequestBody: !hasJSONBody, SkipSettingDefaults: true, SchemaValidationOptions: formatValidators,
+			// The handler binds this value. Decoded again, "Grade" would replace the validated "grade".
+			KeepValidatedValue: true,
 		},
 	})
 	if err != nil {
