@@ -20,11 +20,7 @@ func Connect(ctx context.Context, databaseURL string, poolSize int32) (*pgxpool.
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	poolConfig.MaxConns = poolSize
-	// Without this codec, every uuid.UUID is converted to text and parsed again.
-	poolConfig.AfterConnect = func(_ context.Context, conn *pgx.Conn) error {
-		pgxuuid.Register(conn.TypeMap())
-		return nil
-	}
+	poolConfig.AfterConnect = configureConnection
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)
@@ -34,6 +30,15 @@ func Connect(ctx context.Context, databaseURL string, poolSize int32) (*pgxpool.
 		return nil, fmt.Errorf("connect to PostgreSQL at DATABASE_URL: %w", err)
 	}
 	return pool, nil
+}
+
+func configureConnection(ctx context.Context, conn *pgx.Conn) error {
+	// Without this codec, every uuid.UUID is converted to text and parsed again.
+	pgxuuid.Register(conn.TypeMap())
+	// PostgreSQL's default, 4, models a rotating disk. With it, a lookup by key reads the whole of any
+	// table of a few hundred rows, such as session.
+	_, err := conn.Exec(ctx, "SET random_page_cost = 1.1")
+	return err
 }
 
 // IsConstraintViolation reports whether err was caused by the named constraint or unique index.

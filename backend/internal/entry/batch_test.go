@@ -87,7 +87,7 @@ func TestLockedParticipantsDoNotBlockOtherSaves(t *testing.T) {
 	t.Parallel()
 	s := servertest.Start(t, map[string]string{"DATABASE_POOL_SIZE": "8"})
 	// One for each batch worker.
-	locked := []*servertest.Client{s.CreatePatient(), s.CreatePatient(), s.CreatePatient()}
+	locked := []*servertest.Client{s.CreatePatient(), s.CreatePatient()}
 	lock, err := s.Deps.Pool.Begin(t.Context())
 	require.NoError(t, err)
 	var blocked sync.WaitGroup

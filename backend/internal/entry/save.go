@@ -17,7 +17,7 @@ import (
 const (
 	// maxFreshDelay is the longest that a write may have been queued and still report the phone's zone.
 	maxFreshDelay    = 5 * time.Minute
-	batchWorkerCount = 3
+	batchWorkerCount = 2
 	// batchTimeout bounds how long a locked participant delays the other saves of her batch.
 	batchTimeout = 2 * time.Second
 )
