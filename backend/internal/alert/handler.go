@@ -28,23 +28,25 @@ func (h *Handler) ListAlerts(ctx context.Context, request api.ListAlertsRequestO
 		return nil, err
 	}
 	pageSize := getOrDefault(request.Params.Limit, defaultPageSize)
-	principal := access.GetPrincipal(ctx)
-	params := db.ListOpenAlertIDsParams{
-		AccountID: principal.AccountID, SiteID: principal.SiteID, IsCoordinator: principal.Role == api.RoleCoordinator,
-		RowOffset: request.Params.Offset, RowLimit: pageSize + 1,
-	}
-	var ids []uuid.UUID
-	var err error
-	if getOrDefault(request.Params.Status, api.AlertStatusOpen) == api.AlertStatusOpen {
-		ids, err = h.deps.Queries.ListOpenAlertIDs(ctx, params)
-	} else {
-		ids, err = h.deps.Queries.ListAcknowledgedAlertIDs(ctx, db.ListAcknowledgedAlertIDsParams(params))
-	}
+	ids, err := h.listInboxIDs(ctx, getOrDefault(request.Params.Status, api.AlertStatusOpen), request.Params.Offset, pageSize+1)
 	if err != nil {
 		return nil, fmt.Errorf("list alerts: %w", err)
 	}
 	page, err := h.loadPage(ctx, ids, pageSize)
 	return api.ListAlerts200JSONResponse(page), err
+}
+
+func (h *Handler) listInboxIDs(ctx context.Context, status api.AlertStatus, rowOffset, rowLimit int) ([]uuid.UUID, error) {
+	principal := access.GetPrincipal(ctx)
+	isCoordinator := principal.Role == api.RoleCoordinator
+	if status == api.AlertStatusOpen {
+		return h.deps.Queries.ListOpenAlertIDs(ctx, db.ListOpenAlertIDsParams{
+			AccountID: principal.AccountID, SiteID: principal.SiteID, IsCoordinator: isCoordinator, RowOffset: rowOffset, RowLimit: rowLimit,
+		})
+	}
+	return h.deps.Queries.ListAcknowledgedAlertIDs(ctx, db.ListAcknowledgedAlertIDsParams{
+		AccountID: principal.AccountID, SiteID: principal.SiteID, IsCoordinator: isCoordinator, RowOffset: rowOffset, RowLimit: rowLimit,
+	})
 }
 
 // ListParticipantAlerts returns a page of one participant's alerts.

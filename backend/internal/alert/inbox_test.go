@@ -40,6 +40,27 @@ func TestInboxKeepsAlertOfWithdrawnParticipant(t *testing.T) {
 	assert.Len(t, listOpenAlerts(s.Clinician), 1)
 }
 
+func TestAcknowledgedAlertsArePagedNewestFirst(t *testing.T) {
+	t.Parallel()
+	s := servertest.Start(t)
+	var alertIDs []uuid.UUID
+	for range 4 {
+		s.SetTime(s.Now().Add(time.Minute))
+		saveItems(s, s.CreatePatient(), fixture.BuildItem("nausea", 3))
+		open := getOnlyOpenAlert(t, s)
+		acknowledgeAlert(s.Clinician, open).RequireSuccess()
+		alertIDs = append(alertIDs, open.ID)
+	}
+
+	for _, staff := range []*servertest.Client{s.Clinician, s.Coordinator} {
+		page := servertest.Decode[api.AlertPage](staff.Get("/alerts?status=acknowledged&offset=2&limit=1"))
+
+		require.Len(t, page.Items, 1)
+		assert.Equal(t, alertIDs[1], page.Items[0].ID)
+		assert.True(t, page.HasMore)
+	}
+}
+
 func TestOtherStaffGetNoAlert(t *testing.T) {
 	t.Parallel()
 	s, patient := startWithAlert(t)

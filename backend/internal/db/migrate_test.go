@@ -51,12 +51,14 @@ func createDatabaseAt0010(t *testing.T) (string, *pgxpool.Pool) {
 	return databaseURL, pool
 }
 
-// readRecords returns each table's rows as JSON.
+// readRecords returns each table's rows as JSON, without the columns added since migration 0010.
 func readRecords(t *testing.T, pool *pgxpool.Pool) map[string]string {
 	records := map[string]string{}
-	for _, table := range []string{"participant", "entry", "entry_revision", "alert", "audit_event"} {
+	addedColumns := map[string][]string{"participant": {}, "entry": {}, "entry_revision": {}, "alert": {"site_id"}, "audit_event": {}}
+	for table, columns := range addedColumns {
 		var rows string
-		require.NoError(t, pool.QueryRow(t.Context(), "SELECT jsonb_agg(stored ORDER BY id)::text FROM "+table+" stored").Scan(&rows))
+		query := "SELECT jsonb_agg(to_jsonb(stored) - $1::text[] ORDER BY id)::text FROM " + table + " stored"
+		require.NoError(t, pool.QueryRow(t.Context(), query, columns).Scan(&rows))
 		records[table] = rows
 	}
 	return records
@@ -72,14 +74,28 @@ func TestMigrateKeepsRecordsStoredAt0010(t *testing.T) {
 	assert.Equal(t, expected, readRecords(t, pool))
 }
 
-func TestDatabaseMigratedFrom0010AcceptsSave(t *testing.T) {
-	t.Parallel()
+// startMigratedFrom0010 serves rowsAt0010 after migrating them, and returns their participant.
+func startMigratedFrom0010(t *testing.T) (*servertest.Server, fixture.Person) {
 	databaseURL, pool := createDatabaseAt0010(t)
 	person := fixture.Person{Role: api.RolePatient}
 	require.NoError(t, pool.QueryRow(t.Context(), "SELECT account_id, site_id FROM participant").Scan(&person.AccountID, &person.SiteID))
 	require.NoError(t, catalogue.InsertStarter(t.Context(), db.New(pool), person.SiteID))
 	require.NoError(t, db.Migrate(t.Context(), databaseURL))
-	s := servertest.StartEmpty(t, map[string]string{"DATABASE_URL": databaseURL})
+	return servertest.StartEmpty(t, map[string]string{"DATABASE_URL": databaseURL}), person
+}
+
+func TestAlertStoredAt0010StaysInInbox(t *testing.T) {
+	t.Parallel()
+	s, person := startMigratedFrom0010(t)
+
+	page := servertest.Decode[api.AlertPage](s.CreateStaff(person.SiteID, api.RoleCoordinator).Get("/alerts"))
+
+	assert.Len(t, page.Items, 1)
+}
+
+func TestDatabaseMigratedFrom0010AcceptsSave(t *testing.T) {
+	t.Parallel()
+	s, person := startMigratedFrom0010(t)
 
 	s.SignIn(person).Post("/entries", fixture.BuildEntry(s.Now())).RequireSuccess()
 

@@ -3,7 +3,6 @@ package participant
 import (
 	"context"
 	"fmt"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -58,38 +57,7 @@ func (h *Handler) listIDs(ctx context.Context, filter api.ListParticipantsParams
 	return ids, nil
 }
 
-// GetCaseload returns the figures above the patient list.
-func (h *Handler) GetCaseload(ctx context.Context, _ api.GetCaseloadRequestObject) (api.GetCaseloadResponseObject, error) {
-	principal := access.GetPrincipal(ctx)
-	isCoordinator := principal.Role == api.RoleCoordinator
-	counts, err := h.deps.Queries.CountCaseload(ctx, db.CountCaseloadParams{
-		AccountID: principal.AccountID, SiteID: principal.SiteID, IsCoordinator: isCoordinator, Now: h.deps.Now(), FlaggedDayCount: flaggedDayCount,
-	})
-	if err != nil {
-		return nil, fmt.Errorf("count participants: %w", err)
-	}
-	durations, err := h.deps.Queries.ListCaseloadAcknowledgeSeconds(ctx, db.ListCaseloadAcknowledgeSecondsParams{
-		AccountID: principal.AccountID, SiteID: principal.SiteID, IsCoordinator: isCoordinator,
-	})
-	if err != nil {
-		return nil, fmt.Errorf("list acknowledgement times: %w", err)
-	}
-	return api.GetCaseload200JSONResponse{
-		ActiveCount: counts.ActiveCount, RecordedTodayCount: counts.RecordedTodayCount,
-		WithoutRecordCount: counts.WithoutRecordCount, MedianAcknowledgeSeconds: computeMedian(durations),
-	}, nil
-}
-
 // getMonday returns the Monday on or before date.
 func getMonday(date time.Time) time.Time {
 	return date.AddDate(0, 0, -(int(date.Weekday())+6)%7)
-}
-
-// computeMedian returns nil if values is empty.
-func computeMedian(values []int) *int {
-	if len(values) == 0 {
-		return nil
-	}
-	sorted := slices.Sorted(slices.Values(values))
-	return new((sorted[(len(sorted)-1)/2] + sorted[len(sorted)/2]) / 2)
 }

@@ -47,31 +47,38 @@ WHERE id = @id;
 -- The inbox tests a coordinator's access by site, because a join with staff_participant would read
 -- all of the site's participants.
 SELECT count(*)::integer FROM alert
-WHERE alert.status = 'open'
-  AND CASE WHEN @is_coordinator::boolean
-      THEN (SELECT site_id FROM participant WHERE participant.id = alert.participant_id) = @site_id::uuid
-      ELSE alert.participant_id = ANY(ARRAY(SELECT participant_id FROM staff_participant WHERE account_id = @account_id::uuid))
-  END;
+WHERE alert.site_id = @site_id AND alert.status = 'open'
+  AND (@is_coordinator::boolean OR alert.participant_id = ANY(ARRAY(
+      SELECT participant_id FROM staff_participant WHERE account_id = @account_id::uuid
+  )));
 
 -- name: ListOpenAlertIDs :many
 SELECT alert.id FROM alert
-WHERE alert.status = 'open'
-  AND CASE WHEN @is_coordinator::boolean
-      THEN (SELECT site_id FROM participant WHERE participant.id = alert.participant_id) = @site_id::uuid
-      ELSE alert.participant_id = ANY(ARRAY(SELECT participant_id FROM staff_participant WHERE account_id = @account_id::uuid))
-  END
+WHERE alert.site_id = @site_id AND alert.status = 'open'
+  AND (@is_coordinator::boolean OR alert.participant_id = ANY(ARRAY(
+      SELECT participant_id FROM staff_participant WHERE account_id = @account_id::uuid
+  )))
 ORDER BY alert.urgency, alert.opened_at, alert.id
 LIMIT @row_limit::integer OFFSET @row_offset::integer;
 
 -- name: ListAcknowledgedAlertIDs :many
-SELECT alert.id FROM alert
-WHERE alert.status = 'acknowledged'
-  AND CASE WHEN @is_coordinator::boolean
-      THEN (SELECT site_id FROM participant WHERE participant.id = alert.participant_id) = @site_id::uuid
-      ELSE alert.participant_id = ANY(ARRAY(SELECT participant_id FROM staff_participant WHERE account_id = @account_id::uuid))
-  END
-ORDER BY alert.acknowledged_at DESC, alert.id DESC
+-- These accumulate, so a clinician's are read by participant, not filtered from all of the site's.
+WITH own_alert AS MATERIALIZED (
+    SELECT alert.id, alert.acknowledged_at FROM alert
+    WHERE NOT @is_coordinator::boolean AND alert.status = 'acknowledged'
+      AND alert.participant_id = ANY(ARRAY(SELECT participant_id FROM staff_participant WHERE account_id = @account_id::uuid))
+), site_alert AS (
+    SELECT alert.id, alert.acknowledged_at FROM alert
+    WHERE @is_coordinator::boolean AND alert.site_id = @site_id AND alert.status = 'acknowledged'
+    ORDER BY alert.acknowledged_at DESC, alert.id DESC
+    LIMIT sqlc.arg(row_offset)::integer + sqlc.arg(row_limit)::integer
+)
+SELECT visible.id FROM (SELECT * FROM own_alert UNION ALL SELECT * FROM site_alert) visible
+ORDER BY visible.acknowledged_at DESC, visible.id DESC
 LIMIT @row_limit::integer OFFSET @row_offset::integer;
+
+-- name: ListAcknowledgeSeconds :many
+SELECT extract(epoch FROM acknowledged_at - opened_at)::integer FROM alert WHERE id = ANY(@ids::uuid[]);
 
 -- name: ListParticipantAlertIDs :many
 SELECT id FROM alert WHERE participant_id = @participant_id AND status = @status

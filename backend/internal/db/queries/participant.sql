@@ -21,7 +21,7 @@ WITH listed AS NOT MATERIALIZED (
 ), candidate AS (
     (SELECT listed.id, 1 AS tier, row_number() OVER (ORDER BY alert.urgency, alert.opened_at, alert.id) AS rank
      FROM alert JOIN listed ON listed.id = alert.participant_id
-     WHERE alert.status = 'open' AND alert.id = (
+     WHERE alert.site_id = @site_id AND alert.status = 'open' AND alert.id = (
          SELECT first.id FROM alert first WHERE first.participant_id = alert.participant_id AND first.status = 'open'
          ORDER BY first.urgency, first.opened_at, first.id LIMIT 1
      )
@@ -97,27 +97,22 @@ SELECT participant_id, max(created_at)::timestamptz AS missed_at FROM unreturned
 WHERE participant_id = ANY(@ids::uuid[]) GROUP BY participant_id;
 
 -- name: CountCaseload :one
-SELECT count(*)::integer AS active_count,
-       (count(*) FILTER (WHERE recorded_until > @now::timestamptz))::integer AS recorded_today_count,
-       (count(*) FILTER (
-           WHERE recorded_until <= sqlc.arg(now)::timestamptz - interval '23 hours'
-             AND count_days_without_record(participant, @now::timestamptz) >= @flagged_day_count::integer
-       ))::integer AS without_record_count
-FROM participant
-WHERE participant.site_id = @site_id AND status = 'active'
-  AND (@is_coordinator::boolean OR participant.id = ANY(ARRAY(
-      SELECT participant_id FROM staff_participant WHERE account_id = @account_id::uuid
-  )));
-
--- name: ListCaseloadAcknowledgeSeconds :many
-SELECT extract(epoch FROM alert.acknowledged_at - alert.opened_at)::integer
-FROM alert
-WHERE alert.status = 'acknowledged'
-  AND CASE WHEN @is_coordinator::boolean
-      THEN (SELECT site_id FROM participant WHERE participant.id = alert.participant_id) = @site_id::uuid
-      ELSE alert.participant_id = ANY(ARRAY(SELECT participant_id FROM staff_participant WHERE account_id = @account_id::uuid))
-  END
-ORDER BY alert.acknowledged_at DESC LIMIT 50;
+-- Each role has a branch of its own, so that one cached plan serves both: a coordinator's counts are
+-- ranges of the index on recorded_until, and a clinician's read only her participants.
+WITH caseload AS NOT MATERIALIZED (
+    SELECT participant.* FROM participant
+    WHERE @is_coordinator::boolean AND participant.site_id = @site_id AND participant.status = 'active'
+    UNION ALL
+    SELECT participant.* FROM participant
+    WHERE NOT @is_coordinator::boolean AND participant.site_id = @site_id AND participant.status = 'active'
+      AND participant.id = ANY(ARRAY(SELECT participant_id FROM staff_participant WHERE account_id = @account_id::uuid))
+)
+SELECT (SELECT count(*) FROM caseload)::integer AS active_count,
+       (SELECT count(*) FROM caseload WHERE recorded_until > @now::timestamptz)::integer AS recorded_today_count,
+       (SELECT count(*) FROM caseload
+        WHERE recorded_until <= sqlc.arg(now)::timestamptz - interval '23 hours'
+          AND count_days_without_record(caseload::participant, @now::timestamptz) >= @flagged_day_count::integer
+       )::integer AS without_record_count;
 
 -- name: ListTimelineEntries :many
 SELECT entry.id, entry.date, entry.emotion_temp, entry.received_at, cycle.number AS cycle_number,
