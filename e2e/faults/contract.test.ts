@@ -22,15 +22,15 @@ async function sendTwoWrites(...faults: string[]) {
   const [entry, reading] = [buildEnvelope(), buildEnvelope()];
   await addWrite(queue, 'entry', '/entries', entry);
   await addWrite(queue, 'reading', '/readings', reading);
-  const listStoredIds = async (): Promise<unknown> =>
-    (await fetch(`${baseUrl}/script/stored-ids`)).json();
-  return { queue, entry, reading, listStoredIds, onSessionEnd };
+  const getOutcome = async (): Promise<unknown> =>
+    (await fetch(`${baseUrl}/script/outcome`)).json();
+  return { queue, entry, reading, getOutcome, onSessionEnd };
 }
 
 it.each(['slow', 'server_error', 'login_page'])('retries in order after %s', async (fault) => {
-  const { entry, reading, listStoredIds } = await sendTwoWrites(fault);
+  const { entry, reading, getOutcome } = await sendTwoWrites(fault);
 
-  await expect.poll(listStoredIds).toEqual([entry.id, reading.id]);
+  await expect.poll(getOutcome).toEqual({ requestCount: 3, storedIds: [entry.id, reading.id] });
 });
 
 it('ends the session after a 401, and keeps both writes', async () => {
@@ -41,10 +41,10 @@ it('ends the session after a 401, and keeps both writes', async () => {
   expect(queue.getState().map(({ status }) => status)).toEqual(['waiting', 'waiting']);
 });
 
-it('sets a write aside after a validation error, and sends the next', async () => {
-  const { queue, entry, reading, listStoredIds } = await sendTwoWrites('invalid');
+it('marks a write as refused after a validation error, and sends the next', async () => {
+  const { queue, entry, reading, getOutcome } = await sendTwoWrites('invalid');
 
-  await expect.poll(listStoredIds).toEqual([reading.id]);
+  await expect.poll(getOutcome).toEqual({ requestCount: 2, storedIds: [reading.id] });
 
   expect(queue.getState()[0]).toMatchObject({
     id: entry.id,

@@ -8,12 +8,15 @@ export const FAULTS = [
   'dropRequest',
   'dropResponse',
   'delay',
+  'timeout',
   'errorBefore',
   'errorAfter',
 ] as const;
 export type Fault = (typeof FAULTS)[number];
 
 const DELAY_MS = 50;
+/** A request that timed out reaches the server this much later, after its retry and newer writes. */
+const LATE_DELIVERY_MS = 300;
 
 /** Starts a loopback proxy for POST requests that applies `getNextFault`'s result to each. */
 export async function startFaultProxy(targetUrl: string, getNextFault: () => Fault | undefined) {
@@ -23,6 +26,10 @@ export async function startFaultProxy(targetUrl: string, getNextFault: () => Fau
     if (fault === 'dropRequest') return response.destroy();
     if (fault === 'errorBefore') return response.writeHead(503).end('Service Unavailable');
     if (fault === 'delay') await sleep(DELAY_MS);
+    if (fault === 'timeout') {
+      response.destroy();
+      await sleep(LATE_DELIVERY_MS);
+    }
     const upstream = await fetch(`${targetUrl}${request.url}`, {
       method: 'POST',
       headers: {
@@ -31,17 +38,26 @@ export async function startFaultProxy(targetUrl: string, getNextFault: () => Fau
       },
       body: body.toString(),
     });
-    const answer = await upstream.text();
+    const responseBody = await upstream.text();
     if (fault === 'dropResponse') return response.destroy();
     if (fault === 'errorAfter') return response.writeHead(504).end('Gateway Timeout');
-    return response.writeHead(upstream.status).end(answer);
+    return response.writeHead(upstream.status).end(responseBody);
   };
+  const forwardings: Promise<unknown>[] = [];
   const server = createServer((request, response) => {
-    forwardRequest(request, response).catch(() => response.writeHead(502).end('Bad Gateway'));
+    forwardings.push(
+      forwardRequest(request, response).catch(() => response.writeHead(502).end('Bad Gateway')),
+    );
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    stop: () => server.close().closeAllConnections(),
+    /** Disconnects the clients. Their requests still reach the server. */
+    closeConnections: () => server.closeAllConnections(),
+    /** Resolves once every request has been forwarded. */
+    async stop() {
+      server.close().closeAllConnections();
+      await Promise.all(forwardings);
+    },
   };
 }

@@ -14,6 +14,7 @@ import {
 } from '../support/record';
 import type { Person } from '../support/site';
 import type { Stack } from '../support/stack';
+import { buildItem, saveEntry } from '../support/writes';
 
 /** Waits until the catalogue is on the phone, as it is a moment after the first sign-in. */
 async function waitForCatalogue(app: Page) {
@@ -173,4 +174,21 @@ test('a refused entry is kept under "Not sent" with its content', async ({ site,
   await app.getByRole('button', { name: 'Remove from this list' }).click();
   await expect(app.getByText('Your care team does not have this')).toBeVisible();
   await checkScreen(app, 'sync-remove');
+});
+
+test('the app catches up when its socket reconnects', async ({ site, openApp }) => {
+  const patient = await site.createPatient();
+  let isReachable = false;
+  const app = await openApp(patient, {
+    prepare: (page) =>
+      page.routeWebSocket(/socket\.io/, (socket) =>
+        isReachable ? socket.connectToServer() : socket.close(),
+      ),
+  });
+  await expect(app.getByRole('button', { name: 'Record, How are you today?' })).toBeVisible();
+  await saveEntry(patient, [buildItem('nausea', 1)]);
+
+  isReachable = true;
+
+  await expect(app.getByRole('button', { name: /^Record, Sent/ })).toBeVisible();
 });

@@ -11,7 +11,7 @@ import (
 // faultHandlers answer one request each, in place of its route.
 var faultHandlers = map[string]http.HandlerFunc{
 	"slow": func(_ http.ResponseWriter, r *http.Request) {
-		// The request's context ends when the client gives up, but only once the body has been read.
+		// The request's context ends when the client disconnects, but only once the body has been read.
 		_, _ = io.Copy(io.Discard, r.Body)
 		<-r.Context().Done()
 	},
@@ -36,10 +36,11 @@ func (s *state) setFaults(w http.ResponseWriter, r *http.Request) {
 	}
 }
 
-func (s *state) playNextFault(next http.Handler) http.Handler {
+func (s *state) applyNextFault(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		handler := next
 		s.mutex.Lock()
+		s.requestCount++
 		if len(s.faults) > 0 {
 			handler, s.faults = faultHandlers[s.faults[0]], s.faults[1:]
 		}

@@ -13,11 +13,12 @@ import (
 	"calendula/internal/problem"
 )
 
-// state is the faults that are still to be played, and the ids of the writes that were stored.
+// state is the remaining faults, the number of requests to patient routes, and the ids of the stored writes.
 type state struct {
-	mutex     sync.Mutex
-	faults    []string
-	storedIDs []uuid.UUID
+	mutex        sync.Mutex
+	faults       []string
+	requestCount int
+	storedIDs    []uuid.UUID
 }
 
 func newRouter() http.Handler {
@@ -28,9 +29,9 @@ func newRouter() http.Handler {
 	}
 	router := chi.NewRouter()
 	router.Put("/script/faults", s.setFaults)
-	router.Get("/script/stored-ids", s.listStoredIDs)
+	router.Get("/script/outcome", s.getOutcome)
 	router.Group(func(routes chi.Router) {
-		routes.Use(s.playNextFault)
+		routes.Use(s.applyNextFault)
 		routes.Post("/auth/code", func(w http.ResponseWriter, _ *http.Request) { w.WriteHeader(http.StatusNoContent) })
 		routes.Post("/auth/verify", respondWith(api.SignInResult{Token: new("token"), Account: account}))
 		routes.Post("/enrol", respondWith(account))
@@ -76,8 +77,8 @@ func (s *state) storeID(w http.ResponseWriter, r *http.Request, id uuid.UUID, pa
 	respondWith(api.WriteReceipt{ID: id})(w, r)
 }
 
-func (s *state) listStoredIDs(w http.ResponseWriter, r *http.Request) {
+func (s *state) getOutcome(w http.ResponseWriter, r *http.Request) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	respondWith(s.storedIDs)(w, r)
+	respondWith(map[string]any{"requestCount": s.requestCount, "storedIds": s.storedIDs})(w, r)
 }
