@@ -204,6 +204,7 @@ paths:
       operationId: requestSignInCode
       summary: E-mail a six-digit code. The response is the same for known and unknown addresses.
       x-access: public
+      x-max-body-bytes: 4096
       requestBody:
         required: true
         content:
@@ -226,6 +227,7 @@ paths:
       operationId: verifySignInCode
       summary: Exchange a code for a session. The app receives a token, the portal a cookie.
       x-access: public
+      x-max-body-bytes: 4096
       requestBody:
         required: true
         content:

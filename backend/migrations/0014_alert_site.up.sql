@@ -1,5 +1,5 @@
 -- A coordinator's inbox reads her own site's alerts from an index, however many the other sites have.
--- A participant never changes site.
+-- Only a rejected applicant can change site, and she has no alerts.
 ALTER TABLE alert ADD COLUMN site_id uuid;
 UPDATE alert SET site_id = participant.site_id FROM participant WHERE participant.id = alert.participant_id;
 ALTER TABLE alert ALTER COLUMN site_id SET NOT NULL;

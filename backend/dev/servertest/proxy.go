@@ -1,18 +1,21 @@
 package servertest
 
 import (
+	"errors"
 	"io"
 	"net"
 	"net/url"
+	"os"
 	"strconv"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 )
 
-// DatabaseProxy forwards loopback connections to a test's PostgreSQL, and can cut them.
+// DatabaseProxy forwards loopback connections to a test's PostgreSQL, and can cut or stall them.
 type DatabaseProxy struct {
 	// URL is the database's URL through the proxy.
 	URL string
@@ -34,6 +37,7 @@ func StartDatabaseProxy(t testing.TB, databaseURL string) *DatabaseProxy {
 	t.Cleanup(func() { listener.Close() })
 	proxyURL.Host = listener.Addr().String()
 	proxy := &DatabaseProxy{URL: proxyURL.String()}
+	t.Cleanup(func() { proxy.SetCut(true) })
 	go func() {
 		for {
 			client, err := listener.Accept()
@@ -57,6 +61,17 @@ func (p *DatabaseProxy) SetCut(isCut bool) {
 	p.connections = nil
 }
 
+// Stall stops forwarding on the open connections without closing them, as a failover does. New
+// connections work.
+func (p *DatabaseProxy) Stall() {
+	p.mutex.Lock()
+	defer p.mutex.Unlock()
+	for _, conn := range p.connections {
+		// It fails only for a connection that has closed.
+		_ = conn.SetDeadline(time.Now())
+	}
+}
+
 func (p *DatabaseProxy) forward(client net.Conn, targetAddress string) {
 	p.mutex.Lock()
 	defer p.mutex.Unlock()
@@ -75,7 +90,8 @@ func (p *DatabaseProxy) forward(client net.Conn, targetAddress string) {
 }
 
 func copyThenClose(destination, source net.Conn) {
-	// An error means that either side has closed.
-	_, _ = io.Copy(destination, source)
-	destination.Close()
+	// Stall causes the timeout. Any other result means that either side has closed.
+	if _, err := io.Copy(destination, source); !errors.Is(err, os.ErrDeadlineExceeded) {
+		destination.Close()
+	}
 }

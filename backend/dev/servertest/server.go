@@ -60,13 +60,15 @@ func StartEmpty(t testing.TB, settings ...map[string]string) *Server {
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, services.Close()) })
 	variables := services.GetSettings()
-	variables["DATABASE_URL"] = CreateDatabase(t)
 	variables["DATABASE_POOL_SIZE"] = "3"
 	variables["PUBLIC_URL"] = "http://localhost"
 	variables["SESSION_SECRET"] = "test-secret-test-secret-test-secret"
 	variables["BLOB_URL"] = "file://" + filepath.ToSlash(t.TempDir())
 	for _, overrides := range settings {
 		maps.Copy(variables, overrides)
+	}
+	if variables["DATABASE_URL"] == "" {
+		variables["DATABASE_URL"] = CreateDatabase(t)
 	}
 	cfg, err := config.Parse(variables)
 	require.NoError(t, err)
@@ -103,7 +105,7 @@ func (s *Server) startInstance(cfg config.Config) {
 	s.WaitUntil(func() bool { return s.Anonymous().Get("/readyz").Status == http.StatusOK })
 }
 
-// Now returns the server's time, which stands still.
+// Now returns the server's time, which only SetTime changes.
 func (s *Server) Now() time.Time { return *s.now.Load() }
 
 // SetTime moves the server's clock. Staff sessions last 12 hours: see Client.RenewSession.

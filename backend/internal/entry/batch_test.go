@@ -24,8 +24,8 @@ func createPatients(s *servertest.Server) []*servertest.Client {
 	return patients
 }
 
-// saveTogether sends each patient's write at once, and returns the responses in the patients' order.
-func saveTogether(patients []*servertest.Client, buildWrite func(index int) api.EntryWrite) []servertest.Response {
+// saveAllConcurrently sends each patient's write at once, and returns the responses in the patients' order.
+func saveAllConcurrently(patients []*servertest.Client, buildWrite func(index int) api.EntryWrite) []servertest.Response {
 	responses := make([]servertest.Response, len(patients))
 	var requests sync.WaitGroup
 	for index, patient := range patients {
@@ -40,7 +40,7 @@ func TestBatchedSavesReturnTheirOwnReceipts(t *testing.T) {
 	s := servertest.Start(t)
 	patients := createPatients(s)
 
-	responses := saveTogether(patients, func(int) api.EntryWrite { return fixture.BuildEntry(s.Now()) })
+	responses := saveAllConcurrently(patients, func(int) api.EntryWrite { return fixture.BuildEntry(s.Now()) })
 
 	for index, patient := range patients {
 		receipt, stored := servertest.Decode[api.EntryReceipt](responses[index]), getOnlyEntry(t, patient)
@@ -53,7 +53,7 @@ func TestBatchedSavesAuditEachPatientAsHerOwnActor(t *testing.T) {
 	t.Parallel()
 	s := servertest.Start(t)
 
-	saveTogether(createPatients(s), func(int) api.EntryWrite { return fixture.BuildEntry(s.Now(), fixture.BuildItem("nausea", 3)) })
+	saveAllConcurrently(createPatients(s), func(int) api.EntryWrite { return fixture.BuildEntry(s.Now(), fixture.BuildItem("nausea", 3)) })
 
 	const ownEvents = "audit_event e JOIN participant p ON (p.id, p.account_id, p.site_id) = (e.participant_id, e.actor_id, e.site_id) WHERE action = $1"
 	assert.Equal(t, 24, s.CountRows(ownEvents, "entry.save"))
@@ -64,7 +64,7 @@ func TestBatchedSavesUpdateEachPatientsSummary(t *testing.T) {
 	t.Parallel()
 	s := servertest.Start(t)
 
-	saveTogether(createPatients(s), func(index int) api.EntryWrite { return fixture.BuildEntry(s.Now(), fixture.BuildItem("rash", index%3)) })
+	saveAllConcurrently(createPatients(s), func(index int) api.EntryWrite { return fixture.BuildEntry(s.Now(), fixture.BuildItem("rash", index%3)) })
 
 	assert.Equal(t, 24, s.CountRows("participant p JOIN entry e ON (e.participant_id, e.date, e.max_grade) = (p.id, p.latest_entry_date, p.latest_max_grade)"))
 }
@@ -75,7 +75,7 @@ func TestFailingSavesLeaveTheRestOfTheirBatchStored(t *testing.T) {
 	patients := createPatients(s)
 	s.Exec("ALTER TABLE entry ADD CHECK (max_grade <> 1)")
 
-	responses := saveTogether(patients, func(index int) api.EntryWrite { return fixture.BuildEntry(s.Now(), fixture.BuildItem("rash", index%2)) })
+	responses := saveAllConcurrently(patients, func(index int) api.EntryWrite { return fixture.BuildEntry(s.Now(), fixture.BuildItem("rash", index%2)) })
 
 	for index, response := range responses {
 		assert.Equal(t, []int{200, 500}[index%2], response.Status)

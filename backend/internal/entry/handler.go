@@ -20,21 +20,21 @@ const defaultPageSize = 90
 type Handler struct {
 	deps      *service.Dependencies
 	saver     *Saver
-	announcer *announcer
+	publisher *eventPublisher
 }
 
 // NewHandler returns a Handler.
 func NewHandler(deps *service.Dependencies) *Handler {
-	return &Handler{deps: deps, saver: NewSaver(deps), announcer: &announcer{deps: deps}}
+	return &Handler{deps: deps, saver: NewSaver(deps), publisher: &eventPublisher{deps: deps}}
 }
 
-// SaveEntry stores one revision of the caller's entry, and tells her care team.
+// SaveEntry stores one revision of the caller's entry, and publishes entry:saved.
 func (h *Handler) SaveEntry(ctx context.Context, request api.SaveEntryRequestObject) (api.SaveEntryResponseObject, error) {
 	receipt, err := h.saver.Save(ctx, *request.Body)
 	if err != nil {
 		return nil, err
 	}
-	h.announcer.add(access.GetPrincipal(ctx).ParticipantID, receipt.EntryID)
+	h.publisher.add(access.GetPrincipal(ctx).ParticipantID, receipt.EntryID)
 	return api.SaveEntry200JSONResponse(receipt), nil
 }
 

@@ -15,9 +15,9 @@ import (
 )
 
 const (
-	// maxFreshDelay is the longest that a write may have been queued and still report the phone's zone.
-	maxFreshDelay    = 5 * time.Minute
-	batchWorkerCount = 2
+	// maxZoneReportDelay is the longest that a write may have been queued and still report the phone's zone.
+	maxZoneReportDelay = 5 * time.Minute
+	batchWorkerCount   = 2
 	// batchTimeout bounds how long a locked participant delays the other saves of her batch.
 	batchTimeout = 2 * time.Second
 )
@@ -39,7 +39,7 @@ type Saver struct {
 // NewSaver returns a Saver.
 func NewSaver(deps *service.Dependencies) *Saver {
 	process := func(ctx context.Context, submissions []submission) ([]*api.EntryReceipt, error) {
-		return storeTogether(ctx, deps, submissions)
+		return storeBatch(ctx, deps, submissions)
 	}
 	return &Saver{deps: deps, batches: batch.NewQueue(batchWorkerCount, batchTimeout, process)}
 }
@@ -56,7 +56,7 @@ func (s *Saver) Save(ctx context.Context, write api.EntryWrite) (api.EntryReceip
 		return api.EntryReceipt{}, err
 	}
 	cleanTextAnswers(write.Items)
-	if write.SentAt.Sub(write.RecordedAt) <= maxFreshDelay {
+	if write.SentAt.Sub(write.RecordedAt) <= maxZoneReportDelay {
 		if err := timezone.Report(ctx, s.deps, &principal, write.TimeZone); err != nil {
 			return api.EntryReceipt{}, err
 		}
@@ -71,11 +71,11 @@ func (s *Saver) storeSubmission(ctx context.Context, submitted submission) (api.
 	defer mutex.Unlock()
 	receipt, err := s.batches.Submit(submitted)
 	if err != nil {
-		// Another save may be at fault. Alone, this one succeeds or returns its own error.
-		slog.WarnContext(ctx, "batch failed; storing the save alone", "error", err)
+		// Another save may have caused err. In its own transaction, this one succeeds or returns its own error.
+		slog.WarnContext(ctx, "batch failed; retrying the save in its own transaction", "error", err)
 	}
 	if receipt == nil {
-		return storeAlone(ctx, s.deps, submitted)
+		return storeWithLock(ctx, s.deps, submitted)
 	}
 	return *receipt, nil
 }

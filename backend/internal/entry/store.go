@@ -15,8 +15,8 @@ import (
 	"calendula/internal/service"
 )
 
-// storeAlone plans and stores s under its participant's lock, so no other save can conflict with it.
-func storeAlone(ctx context.Context, deps *service.Dependencies, s submission) (api.EntryReceipt, error) {
+// storeWithLock plans and stores s under its participant's lock, so no other save can conflict with it.
+func storeWithLock(ctx context.Context, deps *service.Dependencies, s submission) (api.EntryReceipt, error) {
 	var receipt api.EntryReceipt
 	err := deps.RunTx(ctx, func(tx service.Tx) error {
 		if err := tx.LockDiaries(ctx, []uuid.UUID{s.principal.ParticipantID}); err != nil {
@@ -32,10 +32,10 @@ func storeAlone(ctx context.Context, deps *service.Dependencies, s submission) (
 	return receipt, err
 }
 
-// storeTogether reads once and writes once for all submissions, and returns their receipts. It skips,
-// with a nil receipt, one that alerts, which needs storeAlone's interactive transaction. It plans without
+// storeBatch reads once and writes once for all submissions, and returns their receipts. It skips,
+// with a nil receipt, one that alerts, which needs storeWithLock's interactive transaction. It plans without
 // a lock, so it fails on a constraint of entry_revision if another instance changes an entry meanwhile.
-func storeTogether(ctx context.Context, deps *service.Dependencies, submissions []submission) ([]*api.EntryReceipt, error) {
+func storeBatch(ctx context.Context, deps *service.Dependencies, submissions []submission) ([]*api.EntryReceipt, error) {
 	plans, err := planSaves(ctx, deps.Queries, submissions...)
 	if err != nil {
 		return nil, err

@@ -7,6 +7,8 @@ import (
 	"image/png"
 	"io"
 	"net/http"
+	"os"
+	"path/filepath"
 	"slices"
 	"strings"
 	"testing"
@@ -16,9 +18,11 @@ import (
 
 	"calendula/dev/servertest"
 	"calendula/internal/api"
+	"calendula/internal/guidance"
+	"calendula/internal/problem"
 )
 
-func buildPNG(t *testing.T, width int) []byte {
+func buildPNG(t testing.TB, width int) []byte {
 	var encoded bytes.Buffer
 	require.NoError(t, png.Encode(&encoded, image.NewGray(image.Rect(0, 0, width, 3))))
 	return encoded.Bytes()
@@ -145,4 +149,31 @@ func TestUploadRefusesVideoOver200MB(t *testing.T) {
 
 	response.RequireProblem(http.StatusRequestEntityTooLarge, "video_too_large")
 	assertNothingStored(t, s)
+}
+
+func TestUploadStoresNoRowIfBlobStoreFails(t *testing.T) {
+	t.Parallel()
+	directory := t.TempDir()
+	s := servertest.Start(t, map[string]string{"BLOB_URL": "file://" + filepath.ToSlash(directory)})
+	// A file at the path of the guidance directory makes every write fail.
+	require.NoError(t, os.WriteFile(filepath.Join(directory, "guidance"), nil, 0o600))
+
+	uploadMedia(s, "image", buildPNG(t, 4)).RequireProblem(http.StatusInternalServerError, "internal_error")
+
+	assert.Zero(t, s.CountRows("guidance_media"))
+}
+
+func FuzzInspectMedia(f *testing.F) {
+	f.Add(buildMP4("isom"))
+	f.Add(buildPNG(f, 4))
+	f.Fuzz(func(t *testing.T, content []byte) {
+		for _, kind := range []api.GuidanceMediaKind{api.GuidanceMediaKindImage, api.GuidanceMediaKindVideo} {
+			contentType, _, err := guidance.InspectMedia(io.NewSectionReader(bytes.NewReader(content), 0, int64(len(content))), kind)
+			if err != nil {
+				assert.Equal(t, http.StatusUnprocessableEntity, problem.From(err).Status)
+				continue
+			}
+			assert.Contains(t, contentType, string(kind)+"/")
+		}
+	})
 }

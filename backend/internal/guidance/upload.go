@@ -40,7 +40,7 @@ func (h *Handler) UploadGuidanceMedia(ctx context.Context, request api.UploadGui
 	if err != nil {
 		return nil, err
 	}
-	contentType, durationSeconds, err := inspectMedia(io.NewSectionReader(temporary, 0, byteCount), request.Params.Kind)
+	contentType, durationSeconds, err := InspectMedia(io.NewSectionReader(temporary, 0, byteCount), request.Params.Kind)
 	if err != nil {
 		return nil, err
 	}
@@ -93,8 +93,8 @@ func copyFilePart(destination io.Writer, form *multipart.Reader, kind api.Guidan
 	return byteCount, nil
 }
 
-// inspectMedia identifies content by its bytes. durationSeconds is nil for an image.
-func inspectMedia(content *io.SectionReader, kind api.GuidanceMediaKind) (contentType string, durationSeconds *float64, err error) {
+// InspectMedia identifies content by its bytes. durationSeconds is nil for an image.
+func InspectMedia(content *io.SectionReader, kind api.GuidanceMediaKind) (contentType string, durationSeconds *float64, err error) {
 	if kind == api.GuidanceMediaKindVideo {
 		seconds, err := readMP4Duration(content)
 		if err != nil {

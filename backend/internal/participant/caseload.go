@@ -10,8 +10,8 @@ import (
 	"calendula/internal/db"
 )
 
-// medianAlertCount is how many of the latest acknowledged alerts the median time covers.
-const medianAlertCount = 50
+// medianSampleSize is how many of the latest acknowledged alerts the median time covers.
+const medianSampleSize = 50
 
 // GetCaseload returns the figures above the patient list.
 func (h *Handler) GetCaseload(ctx context.Context, _ api.GetCaseloadRequestObject) (api.GetCaseloadResponseObject, error) {
@@ -24,7 +24,7 @@ func (h *Handler) GetCaseload(ctx context.Context, _ api.GetCaseloadRequestObjec
 		return nil, fmt.Errorf("count participants: %w", err)
 	}
 	alertIDs, err := h.deps.Queries.ListAcknowledgedAlertIDs(ctx, db.ListAcknowledgedAlertIDsParams{
-		AccountID: principal.AccountID, SiteID: principal.SiteID, IsCoordinator: isCoordinator, RowLimit: medianAlertCount,
+		AccountID: principal.AccountID, SiteID: principal.SiteID, IsCoordinator: isCoordinator, RowLimit: medianSampleSize,
 	})
 	if err != nil {
 		return nil, fmt.Errorf("list acknowledged alerts: %w", err)

@@ -65,9 +65,6 @@ func TestBadUploadNamesFileAndStoresNothing(t *testing.T) {
 	t.Parallel()
 	s := servertest.Start(t)
 	patient := s.CreatePatient()
-	hugeDimensions := encodeJPEG(t, 8, 8)
-	frameHeader := bytes.Index(hugeDimensions, []byte{0xff, 0xc0})
-	copy(hugeDimensions[frameHeader+5:], []byte{0xff, 0xff, 0xff, 0xff})
 
 	cases := []struct {
 		content []byte
@@ -76,13 +73,35 @@ func TestBadUploadNamesFileAndStoresNothing(t *testing.T) {
 	}{
 		{[]byte("\x89PNG\r\n\x1a\n"), 422, "not_jpeg"},
 		{nil, 422, "not_jpeg"},
-		{hugeDimensions, 422, "image_too_large"},
+		{encodeJPEG(t, 8193, 8), 422, "image_too_large"},
 		{append(encodeJPEG(t, 8, 8), make([]byte, 10<<20)...), 413, "file_too_large"},
 	}
 	for _, testCase := range cases {
 		assert.Equal(t, "file", uploadPhoto(patient, uuid.New(), testCase.content).RequireProblem(testCase.status, testCase.code))
 	}
 	assert.Equal(t, 0, s.CountRows("photo"))
+}
+
+func TestHugeDeclaredDimensionsAreRefusedInBoundedMemory(t *testing.T) {
+	patient, content := servertest.Start(t).CreatePatient(), encodeJPEG(t, 8, 8)
+	frameHeader := bytes.Index(content, []byte{0xff, 0xc0})
+	copy(content[frameHeader+5:], []byte{0xff, 0xff, 0xff, 0xff})
+
+	allocatedBytes := servertest.MeasureAllocatedBytes(func() { uploadPhoto(patient, uuid.New(), content).RequireProblem(422, "image_too_large") })
+
+	assert.Less(t, allocatedBytes, uint64(16<<20))
+}
+
+func TestUnreadableBlobIsServerErrorNotMissingPhoto(t *testing.T) {
+	t.Parallel()
+	directory := t.TempDir()
+	s := servertest.Start(t, map[string]string{"BLOB_URL": "file://" + filepath.ToSlash(directory)})
+	id := uuid.New()
+	uploadPhoto(s.CreatePatient(), id, encodeJPEG(t, 16, 12)).RequireSuccess()
+
+	require.NoError(t, os.RemoveAll(filepath.Join(directory, "photos")))
+
+	s.Clinician.Get("/photos/"+id.String()).RequireProblem(500, "internal_error")
 }
 
 func TestUploadSucceedsOnRetryAfterBlobStoreFailure(t *testing.T) {

@@ -18,8 +18,8 @@ import (
 	"calendula/internal/service"
 )
 
-// maxFreshAge is the age beyond which an alert says when its reading was measured.
-const maxFreshAge = time.Hour
+// maxUnlabelledAge is the age beyond which an alert says when its reading was measured.
+const maxUnlabelledAge = time.Hour
 
 // Save stores write for the calling participant, with its alert and audit row. It stores nothing
 // for a repeated id, or for a reading that the same monitor has already delivered.
@@ -96,11 +96,11 @@ func storeReading(ctx context.Context, tx service.Tx, participantID uuid.UUID, w
 }
 
 func requireOwnID(ctx context.Context, tx service.Tx, participantID, readingID uuid.UUID) error {
-	isTaken, err := tx.IsReadingOfOtherParticipant(ctx, db.IsReadingOfOtherParticipantParams{ID: readingID, ParticipantID: participantID})
+	isIDInUse, err := tx.IsReadingOfOtherParticipant(ctx, db.IsReadingOfOtherParticipantParams{ID: readingID, ParticipantID: participantID})
 	if err != nil {
 		return fmt.Errorf("read owner of reading %s: %w", readingID, err)
 	}
-	if isTaken {
+	if isIDInUse {
 		return problem.Invalid("id", "id_in_use", "id %s belongs to another participant's reading", readingID)
 	}
 	return nil
@@ -111,7 +111,7 @@ func describeAge(timing timing, now time.Time) string {
 	switch {
 	case timing.quality != api.ReadingTimeQualityExact:
 		return " (time of measurement uncertain)"
-	case now.Sub(timing.measuredAt) > maxFreshAge:
+	case now.Sub(timing.measuredAt) > maxUnlabelledAge:
 		return timing.measuredAt.Format(" (measured 2 Jan, 15:04)")
 	default:
 		return ""

@@ -1,18 +1,12 @@
 package realtime
 
 import (
-	"context"
 	"encoding/json"
 	"fmt"
-	"log/slog"
 	"net/http"
 	"slices"
 	"sync/atomic"
-	"time"
 
-	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgconn"
-	"github.com/jackc/pgxlisten"
 	"github.com/zishang520/socket.io/servers/socket/v3"
 	"github.com/zishang520/socket.io/v3/pkg/types"
 
@@ -20,10 +14,7 @@ import (
 	"calendula/internal/service"
 )
 
-const (
-	listenerReconnectDelay = time.Second
-	maxClientMessageBytes  = 4096
-)
+const maxClientMessageBytes = 4096
 
 // Hub is one instance's Socket.IO server, fed by PostgreSQL notifications.
 type Hub struct {
@@ -59,37 +50,10 @@ func (h *Hub) IsListening() bool { return h.isListening.Load() }
 // CountSockets returns the number of open connections.
 func (h *Hub) CountSockets() int { return h.sockets.Sockets().Sockets().Len() }
 
-// Listen relays notifications to sockets until ctx ends, and then closes every socket.
-func (h *Hub) Listen(ctx context.Context) {
-	listener := pgxlisten.Listener{
-		Connect: func(ctx context.Context) (*pgx.Conn, error) {
-			h.isListening.Store(false)
-			h.sockets.DisconnectSockets(true)
-			return pgx.ConnectConfig(ctx, h.deps.Pool.Config().ConnConfig)
-		},
-		LogError: func(ctx context.Context, err error) {
-			if ctx.Err() == nil {
-				slog.WarnContext(ctx, "realtime listener failed", "error", err)
-			}
-		},
-		ReconnectDelay: listenerReconnectDelay,
-	}
-	listener.Handle(channelName, h)
-	// Listen returns only ctx's error.
-	_ = listener.Listen(ctx)
-	h.sockets.Close(nil)
-}
-
-// HandleBacklog implements pgxlisten.BacklogHandler. It runs each time LISTEN is established.
-func (h *Hub) HandleBacklog(context.Context, string, *pgx.Conn) error {
-	h.isListening.Store(true)
-	return nil
-}
-
-// HandleNotification implements pgxlisten.Handler.
-func (h *Hub) HandleNotification(_ context.Context, notification *pgconn.Notification, _ *pgx.Conn) error {
+// relayMessage applies an encoded message to this instance's sockets.
+func (h *Hub) relayMessage(encoded string) error {
 	var msg message
-	if err := json.Unmarshal([]byte(notification.Payload), &msg); err != nil {
+	if err := json.Unmarshal([]byte(encoded), &msg); err != nil {
 		return fmt.Errorf("decode realtime message: %w", err)
 	}
 	// Every instance receives every message. This also stops an empty list, which Socket.IO treats as every socket.

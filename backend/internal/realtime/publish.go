@@ -47,7 +47,7 @@ type message struct {
 
 // Publish sends event to the sockets in rooms.
 func Publish(ctx context.Context, queries *db.Queries, event string, ids IDs, rooms ...Room) error {
-	return notify(ctx, queries, message{Rooms: rooms, Event: event, Payload: ids})
+	return sendNotification(ctx, queries, message{Rooms: rooms, Event: event, Payload: ids})
 }
 
 // PublishToCareTeam sends event to the staff who may see a participant, adding participantId to ids.
@@ -68,10 +68,10 @@ func PublishToCareTeams(ctx context.Context, queries *db.Queries, event string, 
 
 // Disconnect closes the sockets in rooms. Their clients reconnect, which rechecks their sessions.
 func Disconnect(ctx context.Context, queries *db.Queries, rooms ...Room) error {
-	return notify(ctx, queries, message{Rooms: rooms, Disconnect: true})
+	return sendNotification(ctx, queries, message{Rooms: rooms, Disconnect: true})
 }
 
-func notify(ctx context.Context, queries *db.Queries, msg message) error {
+func sendNotification(ctx context.Context, queries *db.Queries, msg message) error {
 	encoded, err := json.Marshal(msg)
 	if err != nil {
 		return fmt.Errorf("encode realtime message: %w", err)

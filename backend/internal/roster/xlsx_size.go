@@ -9,6 +9,8 @@ import (
 	"path"
 	"strings"
 
+	"golang.org/x/net/html/charset"
+
 	"calendula/internal/api"
 )
 
@@ -45,16 +47,19 @@ func checkWorkbookSize(content []byte) error {
 	}
 	var size workbookSize
 	for _, part := range archive.File {
-		if extension := strings.ToLower(path.Ext(part.Name)); extension != ".xml" && extension != ".rels" {
-			continue
+		// A worksheet may have any name, so every part is measured. One such as an image is not XML.
+		err := size.measurePart(part)
+		if size.exceedsLimit() {
+			return newFileFault(api.RosterFaultCauseWorkbookTooLarge)
 		}
-		if err := size.measurePart(part); err != nil {
+		if extension := strings.ToLower(path.Ext(part.Name)); err != nil && (extension == ".xml" || extension == ".rels") {
 			return err
 		}
 	}
 	return nil
 }
 
+// measurePart reads part until it ends, is malformed or exceeds a limit.
 func (s *workbookSize) measurePart(part *zip.File) error {
 	reader, err := part.Open()
 	if err != nil {
@@ -62,9 +67,11 @@ func (s *workbookSize) measurePart(part *zip.File) error {
 	}
 	defer reader.Close()
 	decoder := xml.NewDecoder(reader)
-	// Only element names and byte offsets matter here, so no charset needs converting.
-	decoder.CharsetReader = func(_ string, input io.Reader) (io.Reader, error) { return input, nil }
+	// The same conversion as in excelize, which therefore reads no further than this decoder.
+	decoder.CharsetReader = charset.NewReaderLabel
 	isWorksheet := strings.HasPrefix(part.Name, "xl/worksheets/")
+	// The calculation chain has c elements too, but no rows.
+	var hasRow bool
 	var rowCellCount int
 	var sharedStringOffset int64
 	for !s.exceedsLimit() {
@@ -81,8 +88,8 @@ func (s *workbookSize) measurePart(part *zip.File) error {
 			case name == "si":
 				sharedStringOffset = decoder.InputOffset()
 			case name == "row":
-				rowCellCount = 0
-			case name == "c" && isWorksheet:
+				hasRow, rowCellCount = true, 0
+			case name == "c" && hasRow:
 				rowCellCount++
 				s.maxRowCellCount = max(s.maxRowCellCount, rowCellCount)
 			}
@@ -95,7 +102,7 @@ func (s *workbookSize) measurePart(part *zip.File) error {
 			}
 		}
 	}
-	return newFileFault(api.RosterFaultCauseWorkbookTooLarge)
+	return nil
 }
 
 func (s *workbookSize) exceedsLimit() bool {

@@ -4,8 +4,9 @@ import (
 	"archive/zip"
 	"bytes"
 	"fmt"
+	"image"
+	"image/png"
 	"io"
-	"runtime"
 	"strings"
 	"testing"
 	"time"
@@ -13,6 +14,8 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"github.com/xuri/excelize/v2"
+
+	"calendula/dev/servertest"
 )
 
 const (
@@ -56,7 +59,7 @@ func buildSheetXML(rowXML string, rowCount int) repeatedXML {
 	return repeatedXML{prefix: "<worksheet><sheetData>", fragment: rowXML, count: rowCount, suffix: "</sheetData></worksheet>"}
 }
 
-// replaceParts returns a valid workbook in which the named parts are replaced.
+// replaceParts returns a valid workbook in which the named parts are replaced or added.
 func replaceParts(t *testing.T, parts map[string]repeatedXML) []byte {
 	t.Helper()
 	original := writeWorkbook(t, buildWorkbook(t))
@@ -65,22 +68,22 @@ func replaceParts(t *testing.T, parts map[string]repeatedXML) []byte {
 	var content bytes.Buffer
 	target := zip.NewWriter(&content)
 	for _, part := range source.File {
-		replacement, isReplaced := parts[part.Name]
-		if !isReplaced {
+		if _, isReplaced := parts[part.Name]; !isReplaced {
 			require.NoError(t, target.Copy(part))
-			continue
 		}
-		writer, err := target.Create(part.Name)
+	}
+	for name, replacement := range parts {
+		writer, err := target.Create(name)
 		require.NoError(t, err)
-		write := func(text string) {
+		writeText := func(text string) {
 			_, err := io.WriteString(writer, text)
 			require.NoError(t, err)
 		}
-		write(replacement.prefix)
+		writeText(replacement.prefix)
 		for range replacement.count {
-			write(replacement.fragment)
+			writeText(replacement.fragment)
 		}
-		write(replacement.suffix)
+		writeText(replacement.suffix)
 	}
 	require.NoError(t, target.Close())
 	return content.Bytes()
@@ -153,27 +156,32 @@ func TestParseRefusesTruncatedSheet(t *testing.T) {
 	assert.Equal(t, []string{"0 unreadable_workbook"}, listFaults(t, content))
 }
 
-// The test is not parallel, because the allocation counter covers the whole process. Few bytes
-// allocated also means little work done, with no assertion about time.
 func TestParseRefusesExpandingWorkbookInBoundedMemory(t *testing.T) {
 	longString := repeatedXML{prefix: "<sst><si><t>", fragment: strings.Repeat("x", 1<<20), count: 1, suffix: "</t></si></sst>"}
+	wideSheet := buildSheetXML("<row>"+strings.Repeat(`<c t="s"><v>0</v></c>`, 16_000)+"</row>", 1)
 	for name, parts := range map[string]map[string]repeatedXML{
-		"256 MB of compressed XML": {sheetPart: buildSheetXML(strings.Repeat("<row/>", 1<<20/6), 256)},
-		"16 GB of one shared string": {
-			"xl/sharedStrings.xml": longString,
-			sheetPart:              buildSheetXML("<row>"+strings.Repeat(`<c t="s"><v>0</v></c>`, 16_000)+"</row>", 1),
-		},
+		"256 MB of compressed XML":             {sheetPart: buildSheetXML(strings.Repeat("<row/>", 1<<20/6), 256)},
+		"16 GB of one shared string":           {"xl/sharedStrings.xml": longString, sheetPart: wideSheet},
+		"the same in a part with another name": {"xl/sharedStrings.xml": longString, "xl/sheet1.bin": wideSheet},
 	} {
 		content := replaceParts(t, parts)
-		var before, after runtime.MemStats
-		runtime.ReadMemStats(&before)
 
-		faults := listFaults(t, content)
+		allocatedBytes := servertest.MeasureAllocatedBytes(func() {
+			assert.Equal(t, []string{"0 workbook_too_large"}, listFaults(t, content), name)
+		})
 
-		runtime.ReadMemStats(&after)
-		assert.Equal(t, []string{"0 workbook_too_large"}, faults, name)
-		assert.Less(t, after.TotalAlloc-before.TotalAlloc, uint64(16<<20), name)
+		assert.Less(t, allocatedBytes, uint64(16<<20), name)
 	}
+}
+
+func TestParseAcceptsPartThatIsNotXML(t *testing.T) {
+	t.Parallel()
+	file := buildWorkbook(t, []any{"A", birthDate})
+	var logo bytes.Buffer
+	require.NoError(t, png.Encode(&logo, image.NewGray(image.Rect(0, 0, 4, 4))))
+	require.NoError(t, file.AddPictureFromBytes(sheetName, "D1", &excelize.Picture{Extension: ".png", File: logo.Bytes()}))
+
+	assert.Equal(t, []string{"A,1961-03-04"}, parseLines(t, writeWorkbook(t, file)))
 }
 
 func TestParseRefusesSheetOfDistantCells(t *testing.T) {

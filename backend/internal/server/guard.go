@@ -22,6 +22,8 @@ import (
 
 const (
 	defaultMaxBodyBytes = 1 << 20
+	// writeTimeout bounds a JSON write, which continues after its client has disconnected.
+	writeTimeout = 30 * time.Second
 	// timeZoneHeader carries the phone's current IANA zone.
 	timeZoneHeader = "Time-Zone"
 )
@@ -93,6 +95,12 @@ func (g *guard) wrap(next http.Handler) http.Handler {
 		if err := validateRequest(r, op.route); err != nil {
 			problem.Write(w, r, err)
 			return
+		}
+		if hasJSONBody(op.route) {
+			// A phone that times out or loses its signal must not roll back an alert that has arrived.
+			writeCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), writeTimeout)
+			defer cancel()
+			r = r.WithContext(writeCtx)
 		}
 		next.ServeHTTP(w, r)
 	})

@@ -29,11 +29,22 @@ func TestJSONBodyOverOneMegabyteIsRefused(t *testing.T) {
 	assert.Equal(t, "body", response.RequireProblem(413, "body_too_large"))
 }
 
-func TestDeeplyNestedJSONIsRefused(t *testing.T) {
+func TestAnonymousBodyOverFourKilobytesIsRefused(t *testing.T) {
 	t.Parallel()
-	patient := servertest.Start(t).CreatePatient()
+	anonymous := servertest.Start(t).Anonymous()
 
-	postText(patient, "/entries", strings.Repeat("[", 500_000)+strings.Repeat("]", 500_000)).RequireProblem(400, "malformed_body")
+	for _, path := range []string{"/auth/code", "/auth/verify"} {
+		postText(anonymous, path, `"`+strings.Repeat("a", 4096)+`"`).RequireProblem(413, "body_too_large")
+	}
+}
+
+func TestDeeplyNestedJSONIsRefusedInBoundedMemory(t *testing.T) {
+	patient := servertest.Start(t).CreatePatient()
+	body := strings.Repeat("[", 500_000) + strings.Repeat("]", 500_000)
+
+	allocatedBytes := servertest.MeasureAllocatedBytes(func() { postText(patient, "/entries", body).RequireProblem(400, "malformed_body") })
+
+	assert.Less(t, allocatedBytes, uint64(16<<20))
 }
 
 func TestMalformedValueNamesItsField(t *testing.T) {

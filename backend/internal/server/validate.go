@@ -37,9 +37,7 @@ func newTimeValidator(layout string) openapi3.StringFormatValidator {
 // validateRequest checks parameters and JSON bodies against the schema. Uploads are streamed, so
 // their handlers validate them.
 func validateRequest(r *http.Request, route *routers.Route) error {
-	body := route.Operation.RequestBody
-	hasJSONBody := body != nil && body.Value.Content["application/json"] != nil
-	if hasJSONBody {
+	if hasJSONBody(route) {
 		if err := bufferBody(r); err != nil {
 			return err
 		}
@@ -52,7 +50,7 @@ func validateRequest(r *http.Request, route *routers.Route) error {
 	err := openapi3filter.ValidateRequest(r.Context(), &openapi3filter.RequestValidationInput{
 		Request: r, PathParams: pathParams, Route: route,
 		Options: &openapi3filter.Options{
-			ExcludeRequestBody: !hasJSONBody, SkipSettingDefaults: true, SchemaValidationOptions: formatValidators,
+			ExcludeRequestBody: !hasJSONBody(route), SkipSettingDefaults: true, SchemaValidationOptions: formatValidators,
 			// The handler binds this value. Decoded again, "Grade" would replace the validated "grade".
 			KeepValidatedValue: true,
 		},
@@ -61,6 +59,11 @@ func validateRequest(r *http.Request, route *routers.Route) error {
 		return describeRequestError(err)
 	}
 	return nil
+}
+
+func hasJSONBody(route *routers.Route) bool {
+	body := route.Operation.RequestBody
+	return body != nil && body.Value.Content["application/json"] != nil
 }
 
 // bufferBody reads the body first, so that a dropped connection is not mistaken for invalid JSON:
@@ -94,7 +97,7 @@ func describeRequestError(err error) *problem.Error {
 		parameterName = requiredErr.ParamName
 	}
 	if schemaErr, ok := errors.AsType[*openapi3.SchemaError](err); ok {
-		path, reason := findInnermostFault(schemaErr)
+		path, reason := findInnermostError(schemaErr)
 		field := cmp.Or(parameterName, strings.Join(path, "."), "body")
 		return problem.Invalid(field, "invalid_field", "%s: %s", field, reason)
 	}
@@ -110,10 +113,10 @@ func describeRequestError(err error) *problem.Error {
 	}
 }
 
-// findInnermostFault follows the errors that allOf nests, and joins their paths.
-func findInnermostFault(err *openapi3.SchemaError) (path []string, reason string) {
+// findInnermostError follows the errors that allOf nests, and joins their paths.
+func findInnermostError(err *openapi3.SchemaError) (path []string, reason string) {
 	if inner, ok := errors.AsType[*openapi3.SchemaError](err.Origin); ok {
-		innerPath, innerReason := findInnermostFault(inner)
+		innerPath, innerReason := findInnermostError(inner)
 		return append(err.JSONPointer(), innerPath...), innerReason
 	}
 	return err.JSONPointer(), err.Reason
