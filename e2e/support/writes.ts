@@ -20,15 +20,23 @@ export function buildItem(
   return { symptomId, grade, answers, photoIds: [] };
 }
 
+interface EntryOptions {
+  recordedAt?: Date;
+  emotionTemp?: number;
+  /** Without it, a second save for a date is merged with the first. */
+  baseRevisionId?: string;
+}
+
 /** Saves an entry through the API, for today unless `recordedAt` is given. */
 export function saveEntry(
   patient: Person,
   items: Schema<'SymptomItem'>[],
-  { recordedAt = new Date(), emotionTemp = 60 } = {},
+  { recordedAt = new Date(), emotionTemp = 60, baseRevisionId }: EntryOptions = {},
 ) {
   const body = {
     ...buildEnvelope(recordedAt),
     date: toIsoDate(recordedAt),
+    baseRevisionId,
     catalogueVersion: 1,
     isPartial: false,
     emotionTemp,
