@@ -160,6 +160,23 @@ test('each revision keeps the wording and the marks that it was saved with', asy
   await checkScreen(portal, 'patients-revisions');
 });
 
+test('a grade that the app derived is not worded as her choice', async ({ site, openPortal }) => {
+  const patient = await site.createPatient();
+  await saveEntry(patient, [buildItem('fever', 1)], { recordedAt: subDays(new Date(), 1) });
+  await saveEntry(patient, [{ ...buildItem('fever', 1), isGradeDerived: true }]);
+
+  const portal = await openPortal(site.clinician, { path: `/patients/${patient.participantId}` });
+
+  const derivedDay = portal.getByRole('region', { name: /^Today/ });
+  const chosenDay = portal.getByRole('region', { name: /^Yesterday/ });
+  await expect(derivedDay).toContainText(
+    'She chose no grade. The app set this one to send the alert.',
+  );
+  await expect(derivedDay).not.toContainText('or I felt shivery');
+  await expect(chosenDay).toContainText('or I felt shivery');
+  await expect(chosenDay).not.toContainText('She chose no grade');
+});
+
 test('the timeline loads earlier days on request', async ({ site, openPortal }) => {
   const patient = await site.createPatient();
   for (let daysAgo = 0; daysAgo < 9; daysAgo++) {
