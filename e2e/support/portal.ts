@@ -1,7 +1,16 @@
 import { expect, type Page } from '@playwright/test';
+import { readSignInCode, type Person } from './site';
+import type { Stack } from './stack';
 
 export function waitUntilLive(portal: Page) {
   return expect(portal.getByText('Live', { exact: true })).toBeVisible();
+}
+
+/** Signs in with an e-mailed code, from a form that already holds the address of `staff`. */
+export async function signInAgain(portal: Page, stack: Stack, staff: Person) {
+  await portal.getByRole('button', { name: 'Send code' }).click();
+  await portal.getByLabel('Six-digit code').fill(await readSignInCode(stack, staff.email));
+  await portal.getByRole('button', { name: 'Sign in', exact: true }).click();
 }
 
 /** Replaces the Notification API, which headless Chromium denies, and collects what is shown. */

@@ -1,8 +1,13 @@
 import type { Page } from '@playwright/test';
 import { checkScreen } from '../support/checkScreen';
 import { expect, test } from '../support/fixtures';
-import { installNotificationFake, installSocketFake, waitUntilLive } from '../support/portal';
-import { readSignInCode, type Person } from '../support/site';
+import {
+  installNotificationFake,
+  installSocketFake,
+  signInAgain,
+  waitUntilLive,
+} from '../support/portal';
+import type { Person } from '../support/site';
 import type { Stack } from '../support/stack';
 import { buildItem, saveEntry } from '../support/writes';
 
@@ -11,12 +16,6 @@ function setSessionLifetime(stack: Stack, staff: Person, interval: string) {
     'UPDATE session SET expires_at = now() + $2::interval WHERE account_id = $1',
     [staff.accountId, interval],
   );
-}
-
-async function signInAgain(portal: Page, stack: Stack, staff: Person) {
-  await portal.getByRole('button', { name: 'Send code' }).click();
-  await portal.getByLabel('Six-digit code').fill(await readSignInCode(stack, staff.email));
-  await portal.getByRole('button', { name: 'Sign in', exact: true }).click();
 }
 
 const getWarning = (portal: Page) => portal.getByText(/Your session ends at \d\d?:\d\d/);

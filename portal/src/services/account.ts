@@ -1,7 +1,7 @@
 import { ApiError, type Schema } from '@calendula/common';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { createContext, use } from 'react';
-import { ACCOUNT_KEY, api, ENDED_SESSION_KEY } from './api';
+import { ACCOUNT_KEY, api, ENDED_ACCOUNT_KEY, setAccount } from './api';
 
 export const AccountContext = createContext<Schema<'Account'> | null>(null);
 
@@ -11,7 +11,10 @@ export function useAccountQuery() {
     queryKey: ACCOUNT_KEY,
     queryFn: async () => {
       try {
-        return await api.get('/me');
+        const account = await api.get('/me');
+        // The cookie is shared, so a sign-in in another tab can change the account.
+        setAccount(account);
+        return account;
       } catch (error) {
         if (error instanceof ApiError && error.endsSession) return null;
         throw error;
@@ -21,9 +24,10 @@ export function useAccountQuery() {
   });
 }
 
-/** Returns the session that the server last ended. It is undefined after the user's own sign-out. */
-export function useEndedSession() {
-  return useQuery<{ email: string }>({ queryKey: ENDED_SESSION_KEY, queryFn: skipToken }).data;
+/** Returns the account whose session the server ended, until the next sign-in. */
+export function useEndedAccount() {
+  return useQuery<Schema<'Account'> | null>({ queryKey: ENDED_ACCOUNT_KEY, queryFn: skipToken })
+    .data;
 }
 
 /** Returns the signed-in staff member and her site. */

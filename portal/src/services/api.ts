@@ -8,7 +8,7 @@ import {
 import { QueryClient } from '@tanstack/react-query';
 
 export const ACCOUNT_KEY = ['account'];
-export const ENDED_SESSION_KEY = ['endedSession'];
+export const ENDED_ACCOUNT_KEY = [...ACCOUNT_KEY, 'ended'];
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -27,24 +27,25 @@ export function refetchAfterEvent(event: string) {
   return queryClient.invalidateQueries({ predicate: (query) => isAffectedBy(query, event) });
 }
 
-function getAccount() {
-  return queryClient.getQueryData<Schema<'Account'> | null>(ACCOUNT_KEY);
+function getAccount(queryKey: string[]) {
+  return queryClient.getQueryData<Schema<'Account'> | null>(queryKey);
 }
 
 /** Stores the signed-in account, or none. A change of account drops all that the last one loaded. */
 export function setAccount(account: Schema<'Account'> | null) {
-  const isSameAccount = account?.id === getAccount()?.id;
+  const previousAccount = getAccount(ACCOUNT_KEY) ?? getAccount(ENDED_ACCOUNT_KEY);
   queryClient.setQueryData(ACCOUNT_KEY, account);
-  if (isSameAccount) return;
+  queryClient.setQueryData(ENDED_ACCOUNT_KEY, null);
+  if (account?.id === previousAccount?.id) return;
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== ACCOUNT_KEY[0] });
 }
 
-/** Signs out after the server has ended the session, and notes that for the sign-in page. */
+/** Signs out after the server has ended the session. Loaded data stays until the account changes. */
 export function handleSessionEnd() {
-  const account = getAccount();
+  const account = getAccount(ACCOUNT_KEY);
   if (!account) return;
-  setAccount(null);
-  queryClient.setQueryData(ENDED_SESSION_KEY, { email: account.email });
+  queryClient.setQueryData(ENDED_ACCOUNT_KEY, account);
+  queryClient.setQueryData(ACCOUNT_KEY, null);
 }
 
 export const api = createApiClient({ baseUrl: '', onSessionEnd: handleSessionEnd });

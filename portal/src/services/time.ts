@@ -11,9 +11,11 @@ const CLOCK_INTERVAL_MS = 15_000;
 export function useNow(): Date {
   const [now, setNow] = useState(() => new Date());
   useEffect(() => {
-    const timer = setInterval(() => setNow(new Date()), CLOCK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
+    // The delay counts from `now`, so a page that was hidden catches up at once.
+    const delayMs = now.getTime() + CLOCK_INTERVAL_MS - Date.now();
+    const timer = setTimeout(() => setNow(new Date()), delayMs);
+    return () => clearTimeout(timer);
+  }, [now]);
   return now;
 }
 

@@ -3,28 +3,42 @@ import { Loader, Stack } from '@mantine/core';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignInPage } from '../features/auth/SignInPage';
-import { AccountContext, useAccountQuery } from '../services/account';
+import { AccountContext, useAccountQuery, useEndedAccount } from '../services/account';
 import { handleSessionEnd, queryClient, socket } from '../services/api';
 import { Brand, QueryView } from '../ui';
 import { Layout } from './Layout';
+import { RetainedPage } from './RetainedPage';
 
-/** Shows the sign-in page at any address, so that a link from an e-mail survives signing in. */
+/**
+ * Shows the sign-in page at any address, so that a link from an e-mail survives signing in. The page
+ * of a session that the server ended is retained for that account's next sign-in.
+ */
 export function Root() {
-  const { t } = useTranslation();
   const query = useAccountQuery();
+  const endedAccount = useEndedAccount();
+  const pageAccount = query.data ?? endedAccount;
   const accountId = query.data?.id;
   const sessionExpiresAt = query.data?.sessionExpiresAt;
   // The server closes a socket when the session that opened it ends, so a new session reconnects.
   useEffect(() => {
     if (accountId) return connectRealtime(socket, queryClient, handleSessionEnd);
   }, [accountId, sessionExpiresAt]);
-  if (query.data) {
-    return (
-      <AccountContext key={query.data.id} value={query.data}>
-        <Layout />
-      </AccountContext>
-    );
-  }
+  return (
+    <>
+      {pageAccount && (
+        <RetainedPage key={pageAccount.id} isHidden={!query.data}>
+          <AccountContext value={pageAccount}>
+            <Layout />
+          </AccountContext>
+        </RetainedPage>
+      )}
+      {!query.data && <SignedOutPage query={query} />}
+    </>
+  );
+}
+
+function SignedOutPage({ query }: { query: ReturnType<typeof useAccountQuery> }) {
+  const { t } = useTranslation();
   return (
     <Stack component="main" mih="100vh" align="center" justify="center" gap="lg" p="md">
       <Brand />

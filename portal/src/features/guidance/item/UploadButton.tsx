@@ -29,7 +29,11 @@ export function UploadButton({ kind, label, onUploaded, children }: Props) {
     onSettled: () => resetRef.current?.(),
   });
   // An effect does not run for a card that was removed during its upload, and uses its current index.
-  const reportUpload = useEffectEvent(onUploaded);
+  const reportUpload = useEffectEvent((media: Schema<'GuidanceMedia'>) => {
+    onUploaded(media);
+    // The effect runs again when a retained page returns, and must not undo a later choice.
+    uploading.reset();
+  });
   useEffect(() => {
     if (uploading.data) reportUpload(uploading.data);
   }, [uploading.data]);
