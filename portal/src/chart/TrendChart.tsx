@@ -1,14 +1,13 @@
 import { formatNumber, type ChartData, type ChartSeries } from '@calendula/common';
-import { Anchor, Box, Skeleton, Stack, Table, Text } from '@mantine/core';
+import { Anchor, Box, Stack, Table, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { mdiChartLineVariant } from '@mdi/js';
-import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../ui';
+import { createLazyComponent, Icon } from '../ui';
 import type { PlotProps } from './Plot';
 
 // recharts is large, and the pages that show alerts must not wait for it.
-const Plot = lazy(async () => ({ default: (await import('./Plot')).Plot }));
+const Plot = createLazyComponent('Plot', () => import('./Plot'), '100%');
 
 interface Props extends PlotProps {
   /** Names the chart for screen readers. It is not drawn. */
@@ -49,9 +48,7 @@ export function TrendChart({ title, height = 160, ...plot }: Props) {
         <ChartTable title={title} {...plot} />
       ) : (
         <Box h={height} role="img" aria-label={[`${title}.`, ...summaries].join(' ')}>
-          <Suspense fallback={<Skeleton h={height} />}>
-            <Plot {...plot} />
-          </Suspense>
+          <Plot {...plot} />
         </Box>
       )}
       <Anchor

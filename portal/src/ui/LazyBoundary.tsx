@@ -1,11 +1,11 @@
-import { Button, Skeleton } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { mdiAlertCircleOutline } from '@mdi/js';
-import { Component, Suspense, type ReactNode } from 'react';
+import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyPanel } from './EmptyState';
 
 /**
- * Contains the loading and the failure of a lazy component, so that the alerts around it stay on
+ * Contains the failure of a lazy component, so that the alerts around it stay on
  * screen. A deployment removes the chunks that an open page would load.
  */
 export class LazyBoundary extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
@@ -16,10 +16,7 @@ export class LazyBoundary extends Component<{ children: ReactNode }, { hasFailed
   }
 
   override render() {
-    if (this.state.hasFailed) return <ReloadPrompt />;
-    return (
-      <Suspense fallback={<Skeleton height={240} radius="lg" />}>{this.props.children}</Suspense>
-    );
+    return this.state.hasFailed ? <ReloadPrompt /> : this.props.children;
   }
 }
 

@@ -1,6 +1,7 @@
 export * from './Brand';
 export * from './ConfirmModal';
 export * from './CountBadge';
+export * from './createLazyComponent';
 export * from './DataTable';
 export * from './DetailList';
 export * from './Dialog';

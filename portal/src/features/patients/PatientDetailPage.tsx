@@ -1,32 +1,43 @@
 import { ApiError, type Schema } from '@calendula/common';
 import { Stack, Tabs } from '@mantine/core';
 import { mdiLockOutline } from '@mdi/js';
-import { lazy, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Navigate, useNavigate, useParams } from 'react-router';
 import { useRefetchAtMidnight } from '../../services/time';
-import { LazyBoundary, MessagePage, QueryView } from '../../ui';
+import { createLazyComponent, LazyBoundary, MessagePage, QueryView } from '../../ui';
 import { OpenAlerts } from '../alerts/ParticipantAlerts';
 import { MissedCallNotice } from '../call/MissedCallNotice';
 import { PatientHeader } from './PatientHeader';
 import { useParticipant } from './queries';
 import { TimelineTab } from './TimelineTab';
 
-type Tab = ComponentType<{ participantId: string }>;
-
-function loadTab<Name extends string>(name: Name, importTab: () => Promise<Record<Name, Tab>>) {
-  return lazy<Tab>(async () => ({ default: (await importTab())[name] }));
-}
-
 const LAZY_TABS = [
-  { slug: 'vitals', Content: loadTab('VitalsTab', () => import('../vitals/VitalsTab')) },
-  { slug: 'missions', Content: loadTab('MissionsTab', () => import('../guidance/MissionsTab')) },
-  { slug: 'surveys', Content: loadTab('SurveysTab', () => import('../survey/SurveysTab')) },
-  { slug: 'reports', Content: loadTab('ReportsTab', () => import('../report/ReportsTab')) },
-  { slug: 'schedule', Content: loadTab('ScheduleTab', () => import('../schedule/ScheduleTab')) },
-  { slug: 'cycles', Content: loadTab('CyclesTab', () => import('../schedule/CyclesTab')) },
-  { slug: 'calls', Content: loadTab('CallsTab', () => import('../call/CallsTab')) },
-  { slug: 'manage', Content: loadTab('ManageTab', () => import('../site/ManageTab')) },
+  {
+    slug: 'vitals',
+    Content: createLazyComponent('VitalsTab', () => import('../vitals/VitalsTab')),
+  },
+  {
+    slug: 'missions',
+    Content: createLazyComponent('MissionsTab', () => import('../guidance/MissionsTab')),
+  },
+  {
+    slug: 'surveys',
+    Content: createLazyComponent('SurveysTab', () => import('../survey/SurveysTab')),
+  },
+  {
+    slug: 'reports',
+    Content: createLazyComponent('ReportsTab', () => import('../report/ReportsTab')),
+  },
+  {
+    slug: 'schedule',
+    Content: createLazyComponent('ScheduleTab', () => import('../schedule/ScheduleTab')),
+  },
+  {
+    slug: 'cycles',
+    Content: createLazyComponent('CyclesTab', () => import('../schedule/CyclesTab')),
+  },
+  { slug: 'calls', Content: createLazyComponent('CallsTab', () => import('../call/CallsTab')) },
+  { slug: 'manage', Content: createLazyComponent('ManageTab', () => import('../site/ManageTab')) },
 ] as const;
 
 const TAB_SLUGS = ['timeline' as const, ...LAZY_TABS.map(({ slug }) => slug)];

@@ -2,19 +2,28 @@ import { countDays, type Schema } from '@calendula/common';
 import { Button, Divider, Group, SimpleGrid, Stack, Text } from '@mantine/core';
 import { mdiCheckAll, mdiNotebookOutline } from '@mdi/js';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { Fragment, lazy } from 'react';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStaff } from '../../services/account';
 import { api } from '../../services/api';
-import { EmptyPanel, ErrorAlert, Icon, LazyBoundary, QueryView, ShowMoreButton } from '../../ui';
+import {
+  createLazyComponent,
+  EmptyPanel,
+  ErrorAlert,
+  Icon,
+  LazyBoundary,
+  QueryView,
+  ShowMoreButton,
+} from '../../ui';
 import { PastAlerts } from '../alerts/ParticipantAlerts';
 import { getTimelineKey, useTimeline } from './queries';
 import { TimelineDay } from './TimelineDay';
 
 // The charts library is large, and the timeline must not wait for it.
-const CurrentCyclePanels = lazy(async () => ({
-  default: (await import('../report/CurrentCyclePanels')).CurrentCyclePanels,
-}));
+const CurrentCyclePanels = createLazyComponent(
+  'CurrentCyclePanels',
+  () => import('../report/CurrentCyclePanels'),
+);
 
 type Participant = Schema<'ParticipantDetail'>;
 
