@@ -1,6 +1,7 @@
 import type { EventIds } from '@calendula/common';
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
-import { socket } from './api';
+import { queryClient, socket } from './api';
+import { throttleTask } from './throttle';
 
 /** A socket that reconnects within this time, as after a server restart, shows no warning. */
 const INTERRUPTION_DELAY_MS = 3_000;
@@ -37,4 +38,22 @@ export function useSocketEvent(event: string, listener: (ids: EventIds) => void)
     socket.on(event, handleEvent);
     return () => void socket.off(event, handleEvent);
   }, [event]);
+}
+
+/**
+ * Refetches the queries under `queryKey` after `event`, at most once in `intervalMs`. It replaces
+ * `meta.refetchOn` for an event that a whole site can send many times a second. `queryKey` must be
+ * a constant.
+ */
+export function useThrottledRefetch(queryKey: string[], event: string, intervalMs: number) {
+  useEffect(() => {
+    const joinOrFetch = () => queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+    const requestRefetch = throttleTask(async () => {
+      // A fetch in flight may have read the data before the event.
+      if (queryClient.isFetching({ queryKey }) > 0) await joinOrFetch();
+      await joinOrFetch();
+    }, intervalMs);
+    socket.on(event, requestRefetch);
+    return () => void socket.off(event, requestRefetch);
+  }, [queryKey, event, intervalMs]);
 }

@@ -6,14 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { EmptyPanel, PageHeader, QueryView, ShowMoreButton } from '../../ui';
 import { AlertList } from './AlertList';
 import { NotificationPrompt } from './NotificationPrompt';
-import { useAlerts } from './queries';
+import { useInbox } from './queries';
 
 const STATUSES: Schema<'AlertStatus'>[] = ['open', 'acknowledged'];
 
 export function AlertsPage() {
   const { t } = useTranslation('alerts');
   const [status, setStatus] = useState<Schema<'AlertStatus'>>('open');
-  const query = useAlerts({ status });
+  const query = useInbox(status);
   return (
     <>
       <PageHeader title={t('title')} subtitle={t(`subtitle.${status}`)}>

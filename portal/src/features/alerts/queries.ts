@@ -1,18 +1,16 @@
 import { ApiError, type Schema } from '@calendula/common';
 import { useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
 import { api } from '../../services/api';
+import { useThrottledRefetch } from '../../services/realtime';
 
 export const ALERTS_KEY = ['alerts'];
+const LIST_KEY = [...ALERTS_KEY, 'list'];
 
 const COUNT_EVENTS = ['alert:open', 'alert:acknowledged', 'participant:changed'];
-const LIST_EVENTS = [
-  ...COUNT_EVENTS,
-  'alert:escalated',
-  'entry:saved',
-  'photo:uploaded',
-  'site:changed',
-];
+const LIST_EVENTS = [...COUNT_EVENTS, 'alert:escalated', 'photo:uploaded', 'site:changed'];
 
+/** For the changes that a save makes without an alert event, such as a new photo. */
+const INBOX_REFETCH_INTERVAL_MS = 1_000;
 const RETRY_INTERVAL_MS = 10_000;
 
 /** No event repeats a failed fetch, so a query for alerts retries until it succeeds. */
@@ -34,14 +32,14 @@ export function useOpenAlertCount() {
 
 interface AlertListOptions {
   status: Schema<'AlertStatus'>;
-  /** Without it, the list is the caller's whole inbox. */
+  /** Only `useInbox` omits it. */
   participantId?: string;
   limit?: number;
 }
 
 export function useAlerts({ status, participantId, limit = 25 }: AlertListOptions) {
   return useInfiniteQuery({
-    queryKey: [...ALERTS_KEY, 'list', { status, participantId, limit }],
+    queryKey: [...LIST_KEY, { status, participantId, limit }],
     queryFn: ({ pageParam }) => {
       const query = { status, offset: pageParam, limit };
       return participantId
@@ -51,9 +49,18 @@ export function useAlerts({ status, participantId, limit = 25 }: AlertListOption
     initialPageParam: 0,
     getNextPageParam: (page, pages) => (page.hasMore ? pages.length * limit : undefined),
     select: joinPages,
-    meta: { participantId, refetchOn: LIST_EVENTS },
+    meta: {
+      participantId,
+      refetchOn: participantId ? [...LIST_EVENTS, 'entry:saved'] : LIST_EVENTS,
+    },
     ...RETRY_OPTIONS,
   });
+}
+
+/** Returns the caller's whole inbox. */
+export function useInbox(status: Schema<'AlertStatus'>) {
+  useThrottledRefetch(LIST_KEY, 'entry:saved', INBOX_REFETCH_INTERVAL_MS);
+  return useAlerts({ status });
 }
 
 /** An alert that opens between two requests shifts the next page, which then repeats a row. */

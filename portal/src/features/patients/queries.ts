@@ -1,11 +1,18 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { api } from '../../services/api';
+import { useThrottledRefetch } from '../../services/realtime';
 
 export const PAGE_SIZE = 25;
 const TIMELINE_PAGE_SIZE = 7;
 
+const LIST_KEY = ['patientList'];
+const CASELOAD_KEY = ['caseload'];
+
+const LIST_REFETCH_INTERVAL_MS = 200;
+/** The tiles count the whole site, which is the page's most expensive request. */
+const CASELOAD_REFETCH_INTERVAL_MS = 1_000;
+
 const LIST_EVENTS = [
-  'entry:saved',
   'alert:open',
   'alert:acknowledged',
   'participant:changed',
@@ -21,8 +28,9 @@ interface PatientFilters {
 
 export function usePatientList(filters: PatientFilters, offset: number) {
   const query = { ...filters, offset, limit: PAGE_SIZE };
+  useThrottledRefetch(LIST_KEY, 'entry:saved', LIST_REFETCH_INTERVAL_MS);
   return useQuery({
-    queryKey: ['patientList', query],
+    queryKey: [...LIST_KEY, query],
     queryFn: () => api.get('/participants', { query }),
     placeholderData: keepPreviousData,
     meta: { refetchOn: LIST_EVENTS },
@@ -30,10 +38,11 @@ export function usePatientList(filters: PatientFilters, offset: number) {
 }
 
 export function useCaseload() {
+  useThrottledRefetch(CASELOAD_KEY, 'entry:saved', CASELOAD_REFETCH_INTERVAL_MS);
   return useQuery({
-    queryKey: ['caseload'],
+    queryKey: CASELOAD_KEY,
     queryFn: () => api.get('/caseload'),
-    meta: { refetchOn: ['entry:saved', 'alert:acknowledged', 'participant:changed'] },
+    meta: { refetchOn: ['alert:acknowledged', 'participant:changed'] },
   });
 }
 
