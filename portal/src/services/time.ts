@@ -26,18 +26,27 @@ export function useRefetchAtMidnight(timeZone: string) {
   useDidUpdate(() => void queryClient.invalidateQueries(), [today]);
 }
 
-/** Returns UTC for a zone that the server knows and this browser does not. */
-function resolveTimeZone(timeZone: string): string {
+// Creating an Intl formatter costs far more than using one, and each row of a list needs one.
+const isoDateFormatters = new Map<string, Intl.DateTimeFormat>();
+
+/** Falls back to UTC for a zone that the server knows and this browser does not. */
+function createIsoDateFormatter(timeZone: string): Intl.DateTimeFormat {
+  // The Swedish locale writes dates as YYYY-MM-DD.
   try {
-    return new Intl.DateTimeFormat(undefined, { timeZone }).resolvedOptions().timeZone;
+    return new Intl.DateTimeFormat('sv', { timeZone });
   } catch {
-    return 'UTC';
+    return new Intl.DateTimeFormat('sv', { timeZone: 'UTC' });
   }
 }
 
+function getIsoDateFormatter(timeZone: string): Intl.DateTimeFormat {
+  const formatter = isoDateFormatters.get(timeZone) ?? createIsoDateFormatter(timeZone);
+  isoDateFormatters.set(timeZone, formatter);
+  return formatter;
+}
+
 export function getDateInZone(instant: string | Date, timeZone: string): IsoDate {
-  // The Swedish locale writes dates as YYYY-MM-DD.
-  return new Date(instant).toLocaleDateString('sv', { timeZone: resolveTimeZone(timeZone) });
+  return getIsoDateFormatter(timeZone).format(new Date(instant));
 }
 
 /** Returns today's date at the site, whatever the browser's time zone. */
@@ -46,7 +55,7 @@ export function useSiteToday(): IsoDate {
 }
 
 export function formatInZone(instant: string, format: DateFormat, timeZone: string): string {
-  return formatDate(instant, format, resolveTimeZone(timeZone));
+  return formatDate(instant, format, getIsoDateFormatter(timeZone).resolvedOptions().timeZone);
 }
 
 export function countSeconds(from: string | Date, to: string | Date): number {

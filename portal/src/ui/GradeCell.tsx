@@ -1,5 +1,6 @@
-import { Center } from '@mantine/core';
-import { useTranslation } from 'react-i18next';
+import { rem } from '@mantine/core';
+import { t } from 'i18next';
+import classes from './GradeCell.module.css';
 
 interface Props {
   /** Null is a day with no record, drawn as a gap. */
@@ -9,28 +10,24 @@ interface Props {
   context?: string;
 }
 
+/** The patient list draws 175 of these, so it is a plain element with no hooks. */
 export function GradeCell({ grade, size = 26, context }: Props) {
-  const { t } = useTranslation();
   const value = grade === null ? t('noRecord') : t('grade', { grade });
   const label = context ? `${context}: ${value}` : value;
-  const appearance =
+  const colors =
     grade === null
-      ? { bd: '1px dashed var(--color-inputBorder)' }
-      : { bg: `var(--grade-${grade}-fill)`, c: `var(--grade-${grade}-text)` };
+      ? undefined
+      : { background: `var(--grade-${grade}-fill)`, color: `var(--grade-${grade}-text)` };
   return (
-    <Center
+    <div
       role="img"
       aria-label={label}
       title={label}
-      w={size}
-      h={size}
-      flex="none"
-      bdrs="sm"
-      fz={size > 30 ? 'md' : 'xs'}
-      fw={700}
-      {...appearance}
+      className={classes.cell}
+      data-large={size > 30}
+      style={{ width: rem(size), height: rem(size), ...colors }}
     >
       {grade}
-    </Center>
+    </div>
   );
 }

@@ -1,7 +1,7 @@
 import { countDays, formatDate, shiftDate, type Schema } from '@calendula/common';
 import { Anchor, Group, Table, Text } from '@mantine/core';
 import type { TFunction } from 'i18next';
-import type { MouseEvent } from 'react';
+import { memo, type MouseEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useNavigate } from 'react-router';
 import { countSeconds, formatDuration, getDateInZone, useNow } from '../../services/time';
@@ -9,6 +9,8 @@ import { GradeCell, Panel } from '../../ui';
 import { CycleDayText } from './CycleDayText';
 import { RowFlags } from './PatientFlags';
 import classes from './PatientTable.module.css';
+
+const PERCENT_FORMAT = new Intl.NumberFormat(undefined, { style: 'percent' });
 
 type Row = Schema<'ParticipantRow'>;
 
@@ -38,7 +40,7 @@ export function PatientTable({ rows }: { rows: Row[] }) {
   );
 }
 
-function PatientRow({ row, now }: { row: Row; now: Date }) {
+const PatientRow = memo(function PatientRow({ row, now }: { row: Row; now: Date }) {
   const { t } = useTranslation('patients');
   const navigate = useNavigate();
   const path = `/patients/${row.id}`;
@@ -85,7 +87,7 @@ function PatientRow({ row, now }: { row: Row; now: Date }) {
       </Table.Td>
     </Table.Tr>
   );
-}
+});
 
 function RecentGrades({ row: { recentGrades, today } }: { row: Row }) {
   const { t } = useTranslation('patients');
@@ -105,7 +107,7 @@ function RecordedDays({ row: { recordedDayCount, expectedDayCount } }: { row: Ro
   if (expectedDayCount === 0) return t('noValue');
   return (
     <>
-      {(recordedDayCount / expectedDayCount).toLocaleString(undefined, { style: 'percent' })}
+      {PERCENT_FORMAT.format(recordedDayCount / expectedDayCount)}
       <Text size="xs" c="dimmed">
         {t('fraction', { part: recordedDayCount, total: expectedDayCount })}
       </Text>

@@ -1,10 +1,12 @@
 import { Text } from '@mantine/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TrendChart } from '../../chart/TrendChart';
 import { Panel } from '../../ui';
 import { buildChart, type CHART_NAMES, type Report } from './report';
 
-export function ChartPanel({
+/** Memoised, because recharts lays out the whole chart again on each render. */
+export const ChartPanel = memo(function ChartPanel({
   report,
   name,
 }: {
@@ -23,4 +25,4 @@ export function ChartPanel({
       <TrendChart title={title} height={150} {...buildChart(report, name, t)} />
     </Panel>
   );
-}
+});

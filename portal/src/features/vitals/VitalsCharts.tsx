@@ -1,5 +1,6 @@
 import { formatDate, type Schema } from '@calendula/common';
 import { SimpleGrid } from '@mantine/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getPulseRange } from '../../chart/pulseRange';
 import { TrendChart } from '../../chart/TrendChart';
@@ -7,7 +8,8 @@ import { Panel } from '../../ui';
 
 const MAX_TICK_COUNT = 4;
 
-export function VitalsCharts({ days }: { days: Schema<'VitalsDay'>[] }) {
+/** Memoised, because recharts lays out the whole chart again on each render. */
+export const VitalsCharts = memo(function VitalsCharts({ days }: { days: Schema<'VitalsDay'>[] }) {
   const { t } = useTranslation('vitals');
   const tickInterval = Math.ceil(days.length / MAX_TICK_COUNT);
   const points = days.map(({ date }, index) => ({
@@ -39,4 +41,4 @@ export function VitalsCharts({ days }: { days: Schema<'VitalsDay'>[] }) {
       ))}
     </SimpleGrid>
   );
-}
+});
