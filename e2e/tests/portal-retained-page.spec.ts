@@ -4,6 +4,7 @@ import { checkScreen } from '../support/checkScreen';
 import { expect, test } from '../support/fixtures';
 import { ROOT_DIRECTORY } from '../support/paths';
 import { installSocketFake, signInAgain, waitUntilLive } from '../support/portal';
+import { planCycleAround } from '../support/reportCycles';
 import type { Person, Site } from '../support/site';
 import { buildItem, saveEntry } from '../support/writes';
 
@@ -125,6 +126,22 @@ test('a guidance edit returns as it was left', async ({ stack, site, openPortal 
   await waitUntilLive(portal);
   await expect(portal.getByLabel('Title', { exact: true })).toHaveValue('Resting well');
   await expect(removeButton).toBeHidden();
+});
+
+test('a chart is drawn again after signing in', async ({ stack, site, openPortal }) => {
+  const patient = await site.createPatient();
+  await planCycleAround(site, patient, 3);
+  await saveEntry(patient, []);
+  const portal = await openPortal(site.clinician, { path: `/patients/${patient.participantId}` });
+  const dot = portal.getByRole('img', { name: /^Emotional temperature/ }).locator('circle');
+  await waitUntilLive(portal);
+  await expect(dot).toBeVisible();
+  await endSession(portal, site.clinician);
+
+  await signInAgain(portal, stack, site.clinician);
+
+  await waitUntilLive(portal);
+  await expect(dot).toBeVisible();
 });
 
 test('an alert that opened while signed out shows after signing in', async ({
