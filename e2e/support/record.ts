@@ -13,6 +13,12 @@ export function chooseGrade(app: Page, grade: GradeName) {
   return app.getByRole('radio', { name: new RegExp(`^${grade},`) }).click();
 }
 
+/** From Today: opens the record form at the page of one symptom, and grades it. */
+export async function startGradedRecord(app: Page, symptomName: string, grade: GradeName) {
+  await startRecord(app, symptomName);
+  await chooseGrade(app, grade);
+}
+
 export function chooseAnswer(app: Page, question: string, option: string) {
   return app
     .getByRole('radiogroup', { name: question })
@@ -43,8 +49,7 @@ export async function finishRecord(app: Page) {
 
 /** From Today: records nausea at grade 2 with harmless answers, and saves. */
 export async function recordModerateNausea(app: Page) {
-  await startRecord(app, 'Nausea');
-  await chooseGrade(app, 'Moderate');
+  await startGradedRecord(app, 'Nausea', 'Moderate');
   await chooseAnswer(app, 'Can you keep drinks down?', 'Yes');
   await chooseAnswer(app, 'Are you weeing much less than usual?', 'No');
   await confirmPage(app);

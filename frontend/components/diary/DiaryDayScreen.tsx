@@ -8,7 +8,7 @@ import { useToday } from '../../hooks/useToday';
 import { useEntryOfAnyDate, useSymptomsOfVersion } from '../../services/record/history';
 import type { DiaryEntry } from '../../utils/diary';
 import { getMoodLevel } from '../record/moodLevels';
-import { Photo } from '../record/Photo';
+import { PhotoThumbnail } from '../record/PhotoThumbnail';
 import { useEntryWording } from '../record/useEntryWording';
 import {
   Button,
@@ -141,11 +141,7 @@ function ItemCard({ item, symptom }: { item: Schema<'SymptomItem'>; symptom?: Sc
       {item.photoIds.length > 0 && (
         <View style={[styles.row, styles.photos]}>
           {item.photoIds.map((photoId, index) => (
-            <Photo
-              key={photoId}
-              photoId={photoId}
-              label={t('photos.label', { number: index + 1 })}
-            />
+            <PhotoThumbnail key={photoId} photoId={photoId} number={index + 1} />
           ))}
         </View>
       )}

@@ -8,7 +8,7 @@ import { openSystemSettings } from '../../services/permissions';
 import { pickPhoto, type PhotoSource } from '../../services/record/photos';
 import { EMPTY_ITEM, MAX_PHOTOS_PER_SYMPTOM } from '../../utils/recordDraft';
 import { Button, IconButton, Notice, Text } from '../ui';
-import { Photo } from './Photo';
+import { PhotoThumbnail } from './PhotoThumbnail';
 import { useRecordForm } from './RecordFormContext';
 
 export function PhotoField({ symptomId }: { symptomId: string }) {
@@ -51,7 +51,7 @@ export function PhotoField({ symptomId }: { symptomId: string }) {
         <View style={styles.row}>
           {item.photoIds.map((photoId, index) => (
             <View key={photoId} style={styles.thumbnail}>
-              <Photo photoId={photoId} label={t('photos.label', { number: index + 1 })} />
+              <PhotoThumbnail photoId={photoId} number={index + 1} />
               <IconButton
                 label={t('photos.remove', { number: index + 1 })}
                 icon="trash-can-outline"
