@@ -1,6 +1,32 @@
+import type { Page } from '@playwright/test';
 import { checkScreen } from '../support/checkScreen';
-import { expect, test } from '../support/fixtures';
+import { expect, test as base } from '../support/fixtures';
 import { checkRequestStates } from '../support/requestStates';
+import type { Person } from '../support/site';
+
+interface IncomingCall {
+  app: Page;
+  patient: Person;
+  callId: string;
+}
+
+const test = base.extend<{ incomingCall: IncomingCall }>({
+  /** A voice call from the clinician, ringing in the patient's app. */
+  incomingCall: async ({ site, openApp }, provide) => {
+    const patient = await site.createPatient();
+    const app = await openApp(patient);
+    const { call } = await site.clinician.api.post('/calls', {
+      body: { mode: 'voice', participantId: patient.participantId },
+    });
+    await expect(app.getByRole('button', { name: 'Answer' })).toBeVisible();
+    await provide({ app, patient, callId: call.id });
+  },
+});
+
+async function answerCall(app: Page) {
+  await app.getByRole('button', { name: 'Answer' }).click();
+  await expect(app.getByRole('timer')).toBeVisible();
+}
 
 test('the call screen loads after a failure and a retry', async ({ stack, site, openApp }) => {
   const patient = await site.createPatient();
@@ -26,26 +52,15 @@ test('a site without calls points to its phone numbers', async ({ stack, site, o
   await checkScreen(app, 'call-unavailable');
 });
 
-test('a declined call can be returned', async ({ site, openApp }) => {
-  const patient = await site.createPatient();
-  const app = await openApp(patient);
-  await site.clinician.api.post('/calls', {
-    body: { mode: 'voice', participantId: patient.participantId },
-  });
-
+test('a declined call can be returned', async ({ incomingCall: { app } }) => {
   await app.getByRole('button', { name: 'Decline' }).click();
 
   await expect(app.getByRole('button', { name: 'Call back' })).toBeVisible();
   await checkScreen(app, 'call-declined');
 });
 
-test('a finished call says how long it lasted', async ({ site, openApp }) => {
-  const patient = await site.createPatient();
-  const app = await openApp(patient);
-  const body = { mode: 'voice', participantId: patient.participantId } as const;
-  await site.clinician.api.post('/calls', { body });
-  await app.getByRole('button', { name: 'Answer' }).click();
-  await expect(app.getByRole('timer')).toBeVisible();
+test('a finished call says how long it lasted', async ({ incomingCall: { app } }) => {
+  await answerCall(app);
 
   await app.getByRole('button', { name: 'Hang up' }).click();
 
@@ -62,15 +77,11 @@ test('a call that she cancels can be tried again', async ({ site, openApp }) => 
   await checkScreen(app, 'call-cancelled');
 });
 
-test('a ring that the team gives up on is a missed call', async ({ site, openApp }) => {
-  const patient = await site.createPatient();
-  const app = await openApp(patient);
-  const body = { mode: 'voice', participantId: patient.participantId } as const;
-  const { call } = await site.clinician.api.post('/calls', { body });
-  await expect(app.getByRole('button', { name: 'Answer' })).toBeVisible();
+test('a ring that the team gives up on is a missed call', async ({ site, incomingCall }) => {
+  const { app, callId } = incomingCall;
 
   await site.clinician.api.post('/calls/{callId}/end', {
-    path: { callId: call.id },
+    path: { callId },
     body: { hasFailed: false },
   });
 
@@ -78,15 +89,11 @@ test('a ring that the team gives up on is a missed call', async ({ site, openApp
   await checkScreen(app, 'call-missed');
 });
 
-test('a call answered on her other phone stops ringing', async ({ site, openApp }) => {
-  const patient = await site.createPatient();
-  const app = await openApp(patient);
-  const body = { mode: 'voice', participantId: patient.participantId } as const;
-  const { call } = await site.clinician.api.post('/calls', { body });
-  await expect(app.getByRole('button', { name: 'Answer' })).toBeVisible();
+test('a call answered on her other phone stops ringing', async ({ incomingCall }) => {
+  const { app, patient, callId } = incomingCall;
 
   await patient.api.post('/calls/{callId}/join', {
-    path: { callId: call.id },
+    path: { callId },
     body: { mode: 'voice' },
   });
 
@@ -94,13 +101,8 @@ test('a call answered on her other phone stops ringing', async ({ site, openApp 
   await checkScreen(app, 'call-answered-elsewhere');
 });
 
-test('a call that loses its room says that it was cut off', async ({ site, openApp }) => {
-  const patient = await site.createPatient();
-  const app = await openApp(patient);
-  const body = { mode: 'voice', participantId: patient.participantId } as const;
-  await site.clinician.api.post('/calls', { body });
-  await app.getByRole('button', { name: 'Answer' }).click();
-  await expect(app.getByRole('timer')).toBeVisible();
+test('a call that loses its room says that it was cut off', async ({ incomingCall: { app } }) => {
+  await answerCall(app);
 
   await app.evaluate("calendulaCall.emitMediaEvent({ type: 'left' })");
 
