@@ -1,5 +1,5 @@
 import { afterEach, expect, it, vi } from 'vitest';
-import { formatDate } from '../src/dates';
+import { countDays, formatDate } from '../src/dates';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -20,4 +20,13 @@ it("formats an instant in the device's new zone after it changes", () => {
 
 it('formats an invalid date as empty text', () => {
   expect(formatDate('2027-13-45', 'date')).toBe('');
+});
+
+it.each([
+  ['2027-03-27', '2027-03-29', 2],
+  ['2027-11-01', '2027-10-30', -2],
+])('counts whole days from %s to %s, across a change of clocks', (from, to, expectedCount) => {
+  vi.stubEnv('TZ', 'Europe/London');
+
+  expect(countDays(from, to)).toBe(expectedCount);
 });

@@ -1,10 +1,11 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 /** A calendar date as `YYYY-MM-DD`. Such strings sort chronologically. */
 export type IsoDate = string;
+
+const DAY_MS = 86_400_000;
 
 /** Returns the date of `instant` in the device's time zone. */
 export function toIsoDate(instant: Date): IsoDate {
@@ -21,7 +22,8 @@ export function shiftDate(date: IsoDate, dayCount: number): IsoDate {
 }
 
 export function countDays(from: IsoDate, to: IsoDate): number {
-  return differenceInCalendarDays(parseISO(to), parseISO(from));
+  // Date.parse reads a date as midnight in UTC, where every day has the same length.
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
 /** Lists `dayCount` consecutive dates, starting at `from`. */

@@ -1,5 +1,6 @@
-import { formatDate, getCycleDay, type IsoDate } from '@calendula/common';
+import { formatDate } from '@calendula/common';
 import { router } from 'expo-router';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
@@ -8,7 +9,7 @@ import { createStyles } from '../../hooks/useTheme';
 import { useCycles } from '../../services/calendar/cycles';
 import { useOlderEntries } from '../../services/record/history';
 import { useCatalogue, useDiary } from '../../services/record/queries';
-import type { DiaryEntry } from '../../utils/diary';
+import { listDiaryRows, type DiaryRow } from '../../utils/diary';
 import {
   Button,
   EmptyState,
@@ -28,34 +29,20 @@ export function DiaryScreen() {
   const { entries, query } = useDiary();
   const older = useOlderEntries();
   const refreshProps = usePullToRefresh(query.refetch);
-  const rows = [
-    ...[...entries.values()].sort((first, second) => (first.date < second.date ? 1 : -1)),
-    ...(older.data?.pages.flat() ?? []).map((entry) => ({ ...entry, isWaiting: false })),
-  ];
-  const cycles = useCycles().data ?? [];
-  const getSectionTitle = (date: IsoDate) => {
-    const number = getCycleDay(cycles, date)?.cycle.number;
-    return number ? t('diary.cycle', { number }) : t('diary.noCycle');
-  };
-  const renderRow = (entry: DiaryEntry, previous: DiaryEntry | undefined) => {
-    const title = getSectionTitle(entry.date);
-    const startsSection =
-      cycles.length > 0 && title !== (previous && getSectionTitle(previous.date));
-    return (
-      <>
-        {startsSection && <Heading style={styles.section}>{title}</Heading>}
-        <DiaryRow entry={entry} />
-      </>
-    );
-  };
+  const cycles = useCycles().data;
+  const rows = useMemo(
+    () => listDiaryRows(entries, older.data?.pages.flat() ?? [], cycles ?? []),
+    [entries, older.data, cycles],
+  );
   return (
     <Screen header={<StackHeader title={t('diary.title')} />} isScrollable={false}>
       <FlatList
         {...refreshProps}
         tabIndex={0}
         data={rows}
-        keyExtractor={({ date }) => date}
-        renderItem={({ item, index }) => renderRow(item, rows[index - 1])}
+        keyExtractor={({ entry }) => entry.date}
+        renderItem={({ item }) => <EntryRow {...item} />}
+        windowSize={5}
         contentContainerStyle={styles.list}
         onEndReached={() =>
           void (older.hasNextPage && older.fetchNextPage({ cancelRefetch: false }))
@@ -87,8 +74,9 @@ export function DiaryScreen() {
   );
 }
 
-function DiaryRow({ entry }: { entry: DiaryEntry }) {
+const EntryRow = memo(function EntryRow({ entry, cycleNumber, startsSection }: DiaryRow) {
   const { t } = useTranslation(['record', 'common']);
+  const styles = useStyles();
   const symptoms = useCatalogue().data?.symptoms ?? [];
   const present = entry.items.filter(({ grade }) => grade > 0);
   const names = present.flatMap(
@@ -96,14 +84,21 @@ function DiaryRow({ entry }: { entry: DiaryEntry }) {
   );
   const summary = present.length > 0 ? names.join(', ') : t('noSymptoms');
   return (
-    <ListRow
-      title={formatDate(entry.date, 'weekdayDayMonth')}
-      subtitle={entry.isWaiting ? `${t('common:waitingToSync')} · ${summary}` : summary}
-      leading={<GradeBadge grade={Math.max(0, ...present.map(({ grade }) => grade))} />}
-      onPress={() => router.push(`/diary/${entry.date}`)}
-    />
+    <>
+      {startsSection && (
+        <Heading style={styles.section}>
+          {cycleNumber ? t('diary.cycle', { number: cycleNumber }) : t('diary.noCycle')}
+        </Heading>
+      )}
+      <ListRow
+        title={formatDate(entry.date, 'weekdayDayMonth')}
+        subtitle={entry.isWaiting ? `${t('common:waitingToSync')} · ${summary}` : summary}
+        leading={<GradeBadge grade={Math.max(0, ...present.map(({ grade }) => grade))} />}
+        onPress={() => router.push(`/diary/${entry.date}`)}
+      />
+    </>
   );
-}
+});
 
 const useStyles = createStyles(({ spacing }) => ({
   list: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
