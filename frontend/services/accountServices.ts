@@ -4,7 +4,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient, type Query } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 import type { Adapters } from './ports';
 import { getCacheKey, type Session } from './session';
@@ -86,7 +86,11 @@ export async function loadAccountServices(
   ]);
 
   const start = () => {
-    const stopPersisting = persistQueryClientSubscribe(persistence);
+    // A save serialises the whole cache, so a transient query, such as a draft, must not start one.
+    const stopPersisting = queryClient.getQueryCache().subscribe(({ type, query }) => {
+      const isChanged = type === 'updated' || type === 'removed';
+      if (isChanged && !query.meta?.isTransient) void persistQueryClientSave(persistence);
+    });
     syncQueue.start();
     photoQueue.start();
     return () => {
