@@ -1,6 +1,6 @@
 import { shiftDate, type Schema } from '@calendula/common';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCycleLabel } from '../../hooks/useCycleLabel';
 import { useEntry } from '../../services/record/queries';
@@ -11,6 +11,8 @@ import { useRecordForm } from './RecordFormContext';
 import { SymptomGrid } from './SymptomGrid';
 
 const GROUPS = ['urgent', 'digestion', 'body', 'skin', 'mind', 'other'] as const;
+/** The sections that fill a tall phone. The others mount after the first frame. */
+const INITIAL_SECTION_COUNT = 3;
 
 export function ChecklistScreen() {
   const { t } = useTranslation('record');
@@ -48,6 +50,7 @@ export function ChecklistScreen() {
       ),
     })),
   ].filter((section) => section.symptoms.length > 0);
+  const sectionCount = useDeferredValue(Infinity, INITIAL_SECTION_COUNT);
 
   return (
     <Screen
@@ -68,7 +71,7 @@ export function ChecklistScreen() {
         tone="accent"
         onPress={() => removeSymptoms(Object.keys(draft.items), () => router.push('/record/mood'))}
       />
-      {sections.map((section) => (
+      {sections.slice(0, sectionCount).map((section) => (
         <SymptomGrid
           key={section.title}
           {...section}

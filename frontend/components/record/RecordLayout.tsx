@@ -1,5 +1,6 @@
 import { formatDate } from '@calendula/common';
 import { Stack } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStoredDraft } from '../../services/record/draft';
 import { useCatalogue } from '../../services/record/queries';
@@ -31,12 +32,17 @@ export function RecordLayout() {
   );
 }
 
+/** Memoised, so that a change to the draft does not render the navigator again. */
+const RecordStack = memo(function RecordStack() {
+  return <Stack screenOptions={{ headerShown: false }} />;
+});
+
 function RecordPages() {
   const { t } = useTranslation('record');
   const { describeItems } = useEntryWording();
   const { draft, items, symptoms, isFromEarlierDay, moveDraftToToday, discardDraft } =
     useRecordForm();
-  if (!isFromEarlierDay) return <Stack screenOptions={{ headerShown: false }} />;
+  if (!isFromEarlierDay) return <RecordStack />;
   return (
     <Screen
       header={<StackHeader title={t('title')} action={<ContactButton />} />}

@@ -1,6 +1,8 @@
 import type { Schema } from '@calendula/common';
+import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useFontScale } from '../../hooks/useFontScale';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { createStyles } from '../../hooks/useTheme';
 import { Heading, Icon, Text, Touchable } from '../ui';
 import { getSymptomIcon } from './symptomIcons';
@@ -19,6 +21,7 @@ export function SymptomGrid({ title, symptoms, selectedIds, onToggle }: Props) {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const fontScale = useFontScale();
+  const toggleSymptom = useStableCallback(onToggle);
   const hasTwoColumns = width / fontScale >= MIN_WIDTH_FOR_TWO_COLUMNS && symptoms.length > 1;
   return (
     <View style={styles.section}>
@@ -26,31 +29,49 @@ export function SymptomGrid({ title, symptoms, selectedIds, onToggle }: Props) {
         {title}
       </Heading>
       <View style={styles.grid}>
-        {symptoms.map(({ id, name }) => {
-          const isSelected = selectedIds.includes(id);
-          return (
-            <Touchable
-              key={id}
-              role="checkbox"
-              label={name}
-              aria-checked={isSelected}
-              onPress={() => onToggle(id)}
-              style={[styles.symptom, hasTwoColumns && styles.half, isSelected && styles.selected]}
-            >
-              <Icon
-                name={isSelected ? 'check-circle' : getSymptomIcon(id)}
-                color={isSelected ? 'text' : 'primary'}
-              />
-              <Text variant="label" style={[styles.name, !isSelected && styles.unselectedName]}>
-                {name}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {symptoms.map((symptom) => (
+          <SymptomCheckbox
+            key={symptom.id}
+            symptom={symptom}
+            isSelected={selectedIds.includes(symptom.id)}
+            isHalfWidth={hasTwoColumns}
+            onToggle={toggleSymptom}
+          />
+        ))}
       </View>
     </View>
   );
 }
+
+interface CheckboxProps {
+  symptom: Schema<'Symptom'>;
+  isSelected: boolean;
+  isHalfWidth: boolean;
+  onToggle: (symptomId: string) => void;
+}
+
+/** Memoised, because the checklist stays mounted under the form's pages and renders at each answer. */
+const SymptomCheckbox = memo(function SymptomCheckbox(props: CheckboxProps) {
+  const { symptom, isSelected, isHalfWidth, onToggle } = props;
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="checkbox"
+      label={symptom.name}
+      aria-checked={isSelected}
+      onPress={() => onToggle(symptom.id)}
+      style={[styles.symptom, isHalfWidth && styles.half, isSelected && styles.selected]}
+    >
+      <Icon
+        name={isSelected ? 'check-circle' : getSymptomIcon(symptom.id)}
+        color={isSelected ? 'text' : 'primary'}
+      />
+      <Text variant="label" style={[styles.name, !isSelected && styles.unselectedName]}>
+        {symptom.name}
+      </Text>
+    </Touchable>
+  );
+});
 
 const useStyles = createStyles(({ colors, radius, spacing }) => ({
   section: { gap: spacing.sm, marginTop: spacing.xs },
