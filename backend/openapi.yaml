@@ -2,7 +2,7 @@
 openapi: 3.0.3
 info:
   title: Calendula API
-  version: 0.2.0
+  version: 0.3.0
   description: |
     Every operation declares `x-access`, which the server enforces before it reads the body:
 

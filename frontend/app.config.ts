@@ -26,7 +26,7 @@ const config: ExpoConfig = {
   name: 'Calendula',
   slug: 'calendula',
   scheme: 'calendula',
-  version: '0.2.0',
+  version: '0.3.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

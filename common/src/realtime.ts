@@ -78,7 +78,7 @@ export function connectRealtime(
   let delayMs = MIN_RECONNECT_DELAY_MS;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
-  // socket.io-client gives up after the server refuses or closes a socket.
+  // socket.io-client stops reconnecting after the server refuses or closes a socket.
   const reconnectIfInactive = () => {
     if (socket.active) return;
     reconnectTimer = setTimeout(() => socket.connect(), delayMs * (0.5 + Math.random() / 2));

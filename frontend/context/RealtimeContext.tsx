@@ -11,7 +11,7 @@ import { useRequiredContext } from './useRequiredContext';
 
 const SocketContext = createContext<Socket | null>(null);
 
-/** Keeps the account, its queries and its queues in step with the server. Nothing polls. */
+/** Keeps the account, its queries and its queues synchronised with the server. Nothing polls. */
 export function RealtimeProvider({ children }: PropsWithChildren) {
   const { apiUrl } = useAdapters();
   const session = useSession();
@@ -41,13 +41,13 @@ export function RealtimeProvider({ children }: PropsWithChildren) {
     };
   }, [socket, queryClient, syncQueue, photoQueue, refetchAccount]);
 
-  const catchUp = () => {
+  const flushAndRefetch = () => {
     syncQueue.flush();
     photoQueue.flush();
     void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
   };
-  useOnForeground(catchUp);
-  useOnOnline(catchUp);
+  useOnForeground(flushAndRefetch);
+  useOnOnline(flushAndRefetch);
 
   return <SocketContext value={socket}>{children}</SocketContext>;
 }

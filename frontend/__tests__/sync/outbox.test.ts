@@ -72,7 +72,7 @@ it('keeps an item whose id the response does not echo', async () => {
   expect(listStates(outbox)).toEqual(['a waiting']);
 });
 
-it('sets a refused item aside and sends the next', async () => {
+it('marks an item as refused and sends the next', async () => {
   const outbox = await openOutbox(
     jest.fn(echoId).mockImplementationOnce(failWith(422, 'unknown_symptom')),
   );

@@ -50,7 +50,7 @@ export interface LocalWrite<P extends WritePath> {
 }
 
 /**
- * Returns the writes to `path` that query data may not show yet, oldest first, to be laid over it.
+ * Returns the writes to `path` that query data may not show yet, oldest first, to be merged with it.
  * A sent write stays listed until the queries with `path` in `meta.refetchOn` have refetched.
  */
 export function useLocalWrites<P extends WritePath>(path: P): LocalWrite<P>[] {

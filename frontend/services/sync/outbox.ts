@@ -6,7 +6,7 @@ import { Store } from '../../utils/store';
 
 const FIRST_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 60_000;
-/** After this many 5xx responses in a row, an item holds back only its own resource. */
+/** After this many 5xx responses in a row, an item blocks only its own resource. */
 const SERVER_ERRORS_BEFORE_BYPASS = 2;
 
 export interface OutboxItem<Payload> {
@@ -167,7 +167,7 @@ export class Outbox<Payload> extends Store<OutboxItem<Payload>[]> {
     this.retryTimer = setTimeout(this.flush, delayMs * (0.5 + Math.random() / 2));
   }
 
-  /** Memory changes first: if storage is full, the queue must still move on and free space. */
+  /** Memory changes first: if storage is full, the queue must still advance and free space. */
   private replaceItem(item: OutboxItem<Payload>) {
     return this.runInOrder(async () => {
       if (!this.getState().some((other) => other.id === item.id)) return;

@@ -16,7 +16,7 @@ export function createPhotoQueue(accountId: string, api: ApiClient, files: Photo
     keyPrefix: `account/${accountId}/photos/`,
     payloadSchema: photoSchema,
     send: async ({ id }) => {
-      // React Native reports a missing file as a network error, which would block the queue for good.
+      // React Native reports a missing file as a network error, which would block the queue forever.
       if (!files.getUri(id)) throw new ApiError(404, 'file_missing', `Photo ${id} has no file`);
       const form = new FormData();
       form.append('id', id);
