@@ -1,6 +1,6 @@
 import { formatDate, formatNumber, type IsoDate } from '@calendula/common';
-import type { TFunction } from 'i18next';
 import { createContext } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 import { useRequiredContext } from '../../context/useRequiredContext';
@@ -11,24 +11,21 @@ import { listMarks, MARKS } from './marks';
 
 const MAX_MARK_COUNT = 3;
 const MARK_SIZE = 14;
-/** Leaves room for a row of marks, so that all cells are equally tall. */
-const CELL_HEIGHT = 54;
 
 interface GridState {
   days?: CalendarDays;
   today: IsoDate;
   selectedDate: IsoDate;
   onSelect: (date: IsoDate) => void;
-  /** Shared, because `useTranslation` is the costliest part of a cell's render. */
-  t: TFunction<'calendar'>;
 }
 
 /** The calendar library creates the cells, so their data arrives through a context. */
 export const GridContext = createContext<GridState | null>(null);
 
 export function DayCell({ date: dateData }: { date?: DateData }) {
+  const { t } = useTranslation('calendar');
   const styles = useStyles();
-  const { days, today, selectedDate, onSelect, t } = useRequiredContext(GridContext, 'GridContext');
+  const { days, today, selectedDate, onSelect } = useRequiredContext(GridContext, 'GridContext');
   if (!dateData) return null;
   const date = dateData.dateString;
   const day = days?.get(date);
@@ -58,13 +55,11 @@ export function DayCell({ date: dateData }: { date?: DateData }) {
           {formatNumber(dateData.day)}
         </Text>
       </View>
-      {marks.length > 0 && (
-        <View style={styles.marks}>
-          {marks.slice(0, MAX_MARK_COUNT).map((name) => (
-            <Icon key={name} name={MARKS[name].icon} color={MARKS[name].color} size={MARK_SIZE} />
-          ))}
-        </View>
-      )}
+      <View style={styles.marks}>
+        {marks.slice(0, MAX_MARK_COUNT).map((name) => (
+          <Icon key={name} name={MARKS[name].icon} color={MARKS[name].color} size={MARK_SIZE} />
+        ))}
+      </View>
     </Touchable>
   );
 }
@@ -73,7 +68,6 @@ const useStyles = createStyles(({ colors, radius }) => ({
   cell: {
     alignSelf: 'stretch',
     alignItems: 'center',
-    minHeight: CELL_HEIGHT,
     paddingVertical: 1,
     gap: 1,
     borderRadius: radius.input,

@@ -72,7 +72,7 @@ export function MonthGrid({ days, selectedDate, onSelect }: Props) {
         ))}
       </View>
       <View role="radiogroup" aria-label={t('month.days')}>
-        <GridContext value={{ days, today, selectedDate, onSelect, t }}>
+        <GridContext value={{ days, today, selectedDate, onSelect }}>
           <Calendar
             // `initialDate` would follow the month too, but renders every cell twice on mount.
             key={monthStart}
@@ -85,8 +85,6 @@ export function MonthGrid({ days, selectedDate, onSelect }: Props) {
             theme={GRID_THEME}
             // The library's header has English names only, so the one above replaces it.
             headerStyle={styles.hidden}
-            hideArrows
-            hideDayNames
             style={styles.grid}
           />
         </GridContext>
