@@ -4,6 +4,8 @@ import { isSessionEndCode } from './apiClient';
 
 const MIN_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 10_000;
+/** A connection that closes before its handshake is retried only after this. The default is 20 s. */
+const HANDSHAKE_TIMEOUT_MS = 8_000;
 
 export type EventIds = Partial<Record<string, string>>;
 
@@ -61,6 +63,7 @@ export function createSocket(url: string, token?: string): Socket {
     auth: token ? { token } : {},
     autoConnect: false,
     forceNew: true,
+    timeout: HANDSHAKE_TIMEOUT_MS,
     reconnectionDelay: MIN_RECONNECT_DELAY_MS,
     reconnectionDelayMax: MAX_RECONNECT_DELAY_MS,
   });

@@ -179,12 +179,16 @@ test('a refused entry is kept under "Not sent" with its content', async ({ site,
 test('the app catches up when its socket reconnects', async ({ site, openApp }) => {
   const patient = await site.createPatient();
   let isReachable = false;
+  let refusalCount = 0;
   const app = await openApp(patient, {
     prepare: (page) =>
-      page.routeWebSocket(/socket\.io/, (socket) =>
-        isReachable ? socket.connectToServer() : socket.close(),
-      ),
+      page.routeWebSocket(/socket\.io/, (socket) => {
+        if (isReachable) return socket.connectToServer();
+        refusalCount++;
+        return socket.close();
+      }),
   });
+  await expect.poll(() => refusalCount).toBeGreaterThan(0);
   await expect(app.getByRole('button', { name: 'Record, How are you today?' })).toBeVisible();
   await saveEntry(patient, [buildItem('nausea', 1)]);
 
