@@ -48,7 +48,7 @@ export async function refetchQueries(
  * Lets the fetch in flight finish, then refetches once. Restarting it instead would never deliver
  * data while events arrive faster than responses.
  */
-async function refetchWhenIdle(queryClient: QueryClient, query: Query) {
+export async function refetchWhenIdle(queryClient: QueryClient, query: Query) {
   if (query.state.fetchStatus === 'fetching') await Promise.allSettled([query.promise]);
   await queryClient.invalidateQueries(
     { predicate: (other) => other === query },

@@ -26,8 +26,8 @@ function trackRequests(portal: Page, path: string) {
   return () => requestCount;
 }
 
-/** Announces saves one by one, leaving the time of a round trip between them. */
-async function announceSaves(portal: Page, sendEvent: SendEvent) {
+/** Sends `entry:saved` events one by one, leaving the time of a round trip between them. */
+async function sendSaveEvents(portal: Page, sendEvent: SendEvent) {
   for (let index = 0; index < SAVE_COUNT; index++) {
     sendEvent('entry:saved', {});
     await portal.evaluate(() => fetch('/readyz').then(() => {}));
@@ -47,7 +47,7 @@ for (const { path, apiPath } of [
     const sendEvent = await loadPausedPortal(portal, path);
     const countRequests = trackRequests(portal, apiPath);
 
-    await announceSaves(portal, sendEvent);
+    await sendSaveEvents(portal, sendEvent);
     expect(countRequests()).toBe(1);
 
     await portal.clock.runFor(1_000);
@@ -61,7 +61,7 @@ test('an alert during a burst of saves shows without waiting for the throttle', 
 }) => {
   const portal = await openPortal(site.clinician);
   const sendEvent = await loadPausedPortal(portal, '/alerts');
-  await announceSaves(portal, sendEvent);
+  await sendSaveEvents(portal, sendEvent);
 
   await saveEntry(await site.createPatient(), [buildItem('nausea', 3)]);
   sendEvent('alert:open', {});

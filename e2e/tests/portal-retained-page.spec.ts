@@ -90,7 +90,11 @@ test('a save that finds the session ended keeps its text and says to try again',
   await expect(getNote(portal)).toHaveValue(NOTE);
 });
 
-test('an annotation outlasts an hour of being signed out', async ({ stack, site, openPortal }) => {
+test('an annotation is retained for an hour while signed out', async ({
+  stack,
+  site,
+  openPortal,
+}) => {
   let sendEvent: Awaited<ReturnType<typeof installSocketFake>> | undefined;
   const portal = await openPortal(site.clinician, {
     path: await createAlertedPatient(site),

@@ -17,7 +17,7 @@ async function listStartTimes(callTimes: number[], durationMs = 10) {
   return startTimes;
 }
 
-it('runs at once after a quiet interval', async () => {
+it('runs at once after an idle interval', async () => {
   expect(await listStartTimes([0, 250])).toEqual([0, 250]);
 });
 
@@ -31,7 +31,7 @@ it('keeps running while calls never pause', async () => {
   expect(await listStartTimes(callTimes)).toEqual([0, 200, 400, 600]);
 });
 
-it('waits for a run that outlasts the interval', async () => {
+it('waits for a run that exceeds the interval', async () => {
   expect(await listStartTimes([0, 300], 500)).toEqual([0, 500]);
 });
 

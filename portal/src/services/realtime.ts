@@ -1,4 +1,4 @@
-import type { EventIds } from '@calendula/common';
+import { refetchWhenIdle, type EventIds } from '@calendula/common';
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { queryClient, socket } from './api';
 import { throttleTask } from './throttle';
@@ -47,11 +47,9 @@ export function useSocketEvent(event: string, listener: (ids: EventIds) => void)
  */
 export function useThrottledRefetch(queryKey: string[], event: string, intervalMs: number) {
   useEffect(() => {
-    const joinOrFetch = () => queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
-    const requestRefetch = throttleTask(async () => {
-      // A fetch in flight may have read the data before the event.
-      if (queryClient.isFetching({ queryKey }) > 0) await joinOrFetch();
-      await joinOrFetch();
+    const requestRefetch = throttleTask(() => {
+      const queries = queryClient.getQueryCache().findAll({ queryKey });
+      return Promise.all(queries.map((query) => refetchWhenIdle(queryClient, query)));
     }, intervalMs);
     socket.on(event, requestRefetch);
     return () => void socket.off(event, requestRefetch);

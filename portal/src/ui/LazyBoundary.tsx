@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyPanel } from './EmptyState';
 
 /**
- * Contains the failure of a lazy component, so that the alerts around it stay on
- * screen. A deployment removes the chunks that an open page would load.
+ * Contains the failure of a lazy component, so that the alerts around it stay on screen. A
+ * deployment removes the chunks that an open page would load.
  */
 export class LazyBoundary extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
   override state = { hasFailed: false };
